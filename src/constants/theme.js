@@ -1,0 +1,54 @@
+// The one place for colours, type and measures. LOOK.md says how they are used.
+
+export const palette = {
+  chassisDeep: '#050508',
+  chassis: '#0a0b12',
+  panelDeep: '#0f172a',
+  panel: '#1e293b',
+  panelLight: '#334155',
+  display: '#050a10',
+  litEdge: 'rgba(255, 255, 255, 0.16)',
+  hairline: 'rgba(255, 255, 255, 0.07)',
+  scrim: 'rgba(2, 3, 8, 0.78)',
+  text: '#f8fafc',
+  textSoft: '#cbd5e1',
+  textMuted: '#9fb0c7',
+  textOnLight: '#0a0b12',
+  violetDeep: '#7c3aed',
+  violet: '#c084fc',
+  tealDeep: '#0f766e',
+  teal: '#03dac6',
+  amber: '#fbbf24',
+  green: '#10b981',
+  red: '#f87171',
+};
+
+/** The colour of layer A, then of layer B. */
+export const layerAccents = [palette.violet, palette.teal];
+
+export const gaps = { tight: 4, normal: 8, wide: 16, section: 24 };
+
+export const radii = { control: 8, panel: 12, sheet: 24 };
+
+export const TOUCH_POINTS = 44;
+
+export const typefaces = {
+  label: 'BarlowSemiCondensed_800ExtraBold',
+  body: 'BarlowSemiCondensed_500Medium',
+  readout: 'JetBrainsMono_500Medium',
+};
+
+const engraved = { fontFamily: typefaces.label, textTransform: 'uppercase' };
+
+export const textStyles = {
+  title: { ...engraved, fontSize: 15, letterSpacing: 1.6, color: palette.text },
+  label: { ...engraved, fontSize: 11, letterSpacing: 0.9, color: palette.textMuted },
+  body: { fontFamily: typefaces.body, fontSize: 15, color: palette.textSoft },
+  readout: { fontFamily: typefaces.readout, fontSize: 11, color: palette.text },
+};
+
+export const depth = {
+  raised: { boxShadow: '0 4px 10px rgba(0, 0, 0, 0.6)' },
+  recessed: { boxShadow: 'inset 0 2px 6px rgba(0, 0, 0, 0.85)' },
+  glow: (color) => ({ boxShadow: `0 0 8px ${color}` }),
+};
