@@ -1,0 +1,24 @@
+import { mapChildren } from './fields.js';
+import { clamp } from './taper.js';
+
+const isNumber = (value) => typeof value === 'number' && !Number.isNaN(value);
+
+/**
+ * The nearest valid value for a field, as a fresh copy. Numbers are clamped, and whatever is
+ * missing or of the wrong kind keeps its `current` value.
+ */
+export function coerceValue(field, value, current) {
+  if (field.children) {
+    return mapChildren(field, (child, key) => coerceValue(child, value?.[key], current[key]));
+  }
+  if (field.options) return field.options.includes(value) ? value : current;
+  if (field.kind === 'series') {
+    const usable = Array.isArray(value) && value.length >= field.minLength;
+    return Array.from((usable ? value : current).slice(0, field.maxLength), (item, index) =>
+      coerceValue(field.item, item, current[index] ?? field.item.initial)
+    );
+  }
+  if (value === null && field.nullable) return null;
+  if (!isNumber(value)) return current;
+  return clamp(field.integer ? Math.round(value) : value, field.min, field.max);
+}

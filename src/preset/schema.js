@@ -1,0 +1,109 @@
+import * as v from 'valibot';
+import { CATEGORIES } from './enumerations.js';
+import { mapChildren } from './fields.js';
+import { SCHEMA_VERSION } from './initialPreset.js';
+import { PATCH_FIELDS } from './parameters.js';
+
+export const MAX_NAME_LENGTH = 40;
+export const MAX_RECORD_BYTES = 1_000_000;
+
+/** `code` is 'tooLarge', 'notJson' or 'invalidField'; `field` is the dotted path at fault. */
+export class PresetError extends Error {
+  constructor(code, message, field = null) {
+    super(message);
+    this.name = 'PresetError';
+    this.code = code;
+    this.field = field;
+  }
+}
+
+function requiredSchema(field) {
+  switch (field.kind) {
+    case 'group':
+      return v.object(mapChildren(field, fieldSchema));
+    case 'list':
+      return v.strictTuple(mapChildren(field, fieldSchema));
+    case 'series':
+      return v.pipe(
+        v.array(fieldSchema(field.item)),
+        v.minLength(field.minLength),
+        v.maxLength(field.maxLength)
+      );
+    case 'number':
+      return v.pipe(
+        v.number(),
+        v.minValue(field.min),
+        v.maxValue(field.max),
+        ...(field.integer ? [v.integer()] : [])
+      );
+    default:
+      return v.picklist(field.options, ({ received }) => `${received} is not one of its values`);
+  }
+}
+
+/** The schema of one row, or one branch, of the parameter table. */
+export function fieldSchema(field) {
+  const schema = field.nullable ? v.nullable(requiredSchema(field)) : requiredSchema(field);
+  return field.optional ? v.optional(schema, field.whenAbsent ?? field.initial) : schema;
+}
+
+export function cleanName(name) {
+  return name.trim().normalize('NFC');
+}
+
+/** What is wrong with a cleaned name: 'empty', 'tooLong' or null. */
+export function findNameFault(name) {
+  if (name === '') return 'empty';
+  return [...name].length > MAX_NAME_LENGTH ? 'tooLong' : null;
+}
+
+const timestamp = v.pipe(v.string(), v.isoTimestamp());
+
+const presetSchema = v.object({
+  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  id: v.pipe(v.string(), v.nonEmpty(), v.maxLength(200)),
+  name: v.pipe(
+    v.string(),
+    v.transform(cleanName),
+    v.check((name) => !findNameFault(name), `must be 1–${MAX_NAME_LENGTH} characters`)
+  ),
+  category: v.picklist(CATEGORIES),
+  origin: v.picklist(['factory', 'user']),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  ...mapChildren(PATCH_FIELDS, fieldSchema),
+});
+
+const sizeSchema = v.pipe(v.string(), v.maxLength(MAX_RECORD_BYTES), v.maxBytes(MAX_RECORD_BYTES));
+
+/** Reads stored JSON text, refusing an oversized record before parsing it. */
+export function readRecord(text) {
+  if (!v.safeParse(sizeSchema, text, { abortEarly: true }).success) {
+    throw new PresetError('tooLarge', 'The preset is larger than 1 MB');
+  }
+  try {
+    // Trimming also drops the byte order mark that Windows editors add.
+    return JSON.parse(text.trim());
+  } catch (error) {
+    throw new PresetError('notJson', `The preset is not JSON: ${error.message}`);
+  }
+}
+
+/** Validates a preset or its JSON. Returns a fresh copy without unknown fields, or throws. */
+export function parsePreset(value) {
+  const record = readRecord(typeof value === 'string' ? value : JSON.stringify(value ?? null));
+  const result = v.safeParse(presetSchema, record, { abortEarly: true });
+  if (!result.success) {
+    const [issue] = result.issues;
+    const field = v.getDotPath(issue);
+    throw new PresetError('invalidField', `${field ?? 'preset'}: ${issue.message}`, field);
+  }
+  const notices = [];
+  if (result.output.schemaVersion > SCHEMA_VERSION) {
+    notices.push({
+      code: 'newerVersion',
+      message: 'This preset was made by a newer version. Settings unknown here were dropped.',
+    });
+  }
+  return { preset: { ...result.output, schemaVersion: SCHEMA_VERSION }, notices };
+}
