@@ -1,0 +1,25 @@
+import once from 'lodash/once.js';
+
+/** Asks the browser not to evict the library. A refusal changes nothing else. */
+export const requestPersistentStorage = once(() => {
+  // Pages served over plain HTTP from another machine have no `navigator.storage`.
+  navigator.storage?.persist().catch(() => {});
+});
+
+/** Calls back at the last moment at which the page is sure to run. */
+export function subscribeToLeaving(listener) {
+  const onVisibilityChange = () => document.hidden && listener();
+  document.addEventListener('visibilitychange', onVisibilityChange);
+  window.addEventListener('pagehide', listener);
+  return () => {
+    document.removeEventListener('visibilitychange', onVisibilityChange);
+    window.removeEventListener('pagehide', listener);
+  };
+}
+
+/** Calls back with the key that another tab has written, or null when it cleared them all. */
+export function subscribeToOtherWriters(listener) {
+  const onStorage = (event) => listener(event.key);
+  window.addEventListener('storage', onStorage);
+  return () => window.removeEventListener('storage', onStorage);
+}

@@ -1,0 +1,80 @@
+import isEqual from 'lodash/isEqual.js';
+import { cleanName, findNameFault } from '../preset/schema.js';
+import { createRecordId, isStorageFull } from '../services/storage/keyValueStorage.js';
+import { removePresetRecord, writePresetRecord } from '../services/storage/presetRecords.js';
+import { showToast } from './interfaceStore.js';
+import { readLibrary, refreshLibrary } from './libraryStore.js';
+import { markPatchSaved, markPatchUnsaved, usePatchStore } from './patchStore.js';
+import { presetOperations, usePresetFlowStore } from './presetFlow.js';
+import { isSameName } from './presetSearch.js';
+import { updateSettings } from './settingsStore.js';
+
+/** Why saving over a record needs the user's word, or null if it is simply the loaded preset. */
+function findCollision({ preset, notices }, { patch, baseline }) {
+  if (preset.id !== patch.id) return 'nameTaken';
+  if (!isEqual(preset, baseline)) return 'changedElsewhere';
+  return notices.length ? 'newerVersion' : null;
+}
+
+async function save(name, category, overwriteId) {
+  // Taken first: a host can replace the patch while storage answers.
+  const source = usePatchStore.getState();
+  const namesakes = (await readLibrary()).filter(({ preset }) => isSameName(preset.name, name));
+  const target = namesakes.find(({ preset }) => preset.id === source.patch.id) ?? namesakes[0];
+  const collision = target && target.preset.id !== overwriteId && findCollision(target, source);
+  if (collision) {
+    return {
+      outcome: 'collision',
+      reason: collision,
+      id: target.preset.id,
+      name: target.preset.name,
+    };
+  }
+  const now = new Date().toISOString();
+  const saved = await writePresetRecord({
+    ...source.patch,
+    id: target?.preset.id ?? createRecordId(),
+    name,
+    category,
+    origin: 'user',
+    createdAt: target?.preset.createdAt ?? now,
+    updatedAt: now,
+  });
+  if (usePatchStore.getState().loadCount === source.loadCount) markPatchSaved(saved);
+  showToast('library.saved', { name });
+  await updateSettings({ lastPresetId: saved.id });
+  await refreshLibrary();
+  return { outcome: 'saved', id: saved.id };
+}
+
+/**
+ * Saves the patch as a user preset, and never rejects. The result's `outcome` is 'saved',
+ * 'badName', 'failed' or 'collision', and all but the first have a `reason`. To overwrite, call
+ * again with the collision's `id` as `overwriteId`.
+ */
+export async function savePreset({ name: typedName, category, overwriteId = null }) {
+  const name = cleanName(typedName);
+  const nameFault = findNameFault(name);
+  if (nameFault) return { outcome: 'badName', reason: nameFault };
+  try {
+    return await presetOperations.runExclusive(() => save(name, category, overwriteId));
+  } catch (error) {
+    usePresetFlowStore.setState({ pendingId: null });
+    return { outcome: 'failed', reason: isStorageFull(error) ? 'storageFull' : 'writeFailed' };
+  }
+}
+
+/** Deletes a user preset. If it is the loaded one, its sound stays in place, unsaved. */
+export function deletePreset(id) {
+  return presetOperations.runExclusive(async () => {
+    try {
+      await removePresetRecord(id);
+    } catch {
+      showToast('library.deleteFailed');
+      return;
+    }
+    const { patch } = usePatchStore.getState();
+    if (patch.origin === 'user' && patch.id === id) markPatchUnsaved();
+    await refreshLibrary();
+  });
+}

@@ -1,0 +1,99 @@
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import isEmpty from 'lodash/isEmpty.js';
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
+import * as v from 'valibot';
+import { create } from 'zustand';
+import { VELOCITY_CURVES } from '../preset/enumerations.js';
+import { choice, toggle, whole } from '../preset/fields.js';
+import { TEMPO } from '../preset/parameters.js';
+import { fieldSchema } from '../preset/schema.js';
+import { synthEngine } from '../services/audio/synthEngine.js';
+import { pluginHost } from '../services/pluginHost.js';
+import { readSettingsRecord, writeSettingsRecord } from '../services/storage/settingsRecord.js';
+import { showToast } from './interfaceStore.js';
+
+const LANGUAGES = ['en', 'es'];
+
+const deviceLanguage = getLocales()
+  .map((locale) => locale.languageCode)
+  .find((code) => LANGUAGES.includes(code));
+
+/** The settings that a control can show, as rows like those of the parameter table. */
+export const SETTINGS_FIELDS = {
+  midiChannel: choice(['omni', ...Array.from({ length: 16 }, (_, index) => index + 1)]),
+  mpeEnabled: toggle(false),
+  mpeBendRange: whole(1, 96, 48, 'semitones'),
+  velocityCurve: choice(VELOCITY_CURVES),
+  tourDone: toggle(false),
+  language: choice(LANGUAGES, deviceLanguage),
+  tempo: TEMPO,
+};
+
+const SCHEMAS = {
+  ...mapValues(SETTINGS_FIELDS, fieldSchema),
+  midiInputs: v.array(v.looseObject({ id: v.string(), enabled: v.boolean() })),
+  lastPresetId: v.nullable(v.string()),
+};
+
+const ENGINE_SETTINGS = ['midiChannel', 'mpeEnabled', 'mpeBendRange', 'velocityCurve'];
+
+// In a plug-in these belong to one instance and its host, not to the storage that all share.
+const HOSTED_SETTINGS = [...ENGINE_SETTINGS, 'tempo', 'lastPresetId'];
+
+export const useSettingsStore = create(() => ({
+  ...mapValues(SETTINGS_FIELDS, 'initial'),
+  midiInputs: [],
+  lastPresetId: null,
+}));
+
+/** The changes that a failed write left behind, which the next write takes along. */
+let unwritten = {};
+
+const isValid = (value, name) => Object.hasOwn(SCHEMAS, name) && v.is(SCHEMAS[name], value);
+
+const isStored = (_, name) => !(pluginHost && HOSTED_SETTINGS.includes(name));
+
+function apply(changes) {
+  const configuration = pick(changes, ENGINE_SETTINGS);
+  if (!isEmpty(configuration)) synthEngine.configure(configuration);
+  if ('tempo' in changes) synthEngine.setTempo(changes.tempo);
+  if ('language' in changes) i18next.changeLanguage(changes.language);
+  useSettingsStore.setState(changes);
+}
+
+async function persist(changes) {
+  const names = Object.keys({ ...unwritten, ...changes });
+  try {
+    await writeSettingsRecord(pick(useSettingsStore.getState(), names));
+    unwritten = {};
+  } catch {
+    if (isEmpty(unwritten)) showToast('library.settingsNotStored');
+    unwritten = { ...unwritten, ...changes };
+  }
+}
+
+/** Applies and stores the valid fields of `partial`. Never rejects. */
+export async function updateSettings(partial) {
+  const current = useSettingsStore.getState();
+  const valid = pickBy(partial, isValid);
+  apply(pickBy(valid, (value, name) => !isEqual(value, current[name])));
+  // Unchanged values are stored too, since another tab may have stored different ones.
+  const stored = pickBy(valid, isStored);
+  if (!isEmpty(stored)) await persist(stored);
+}
+
+/** A field that cannot be read keeps its default, and costs no other field its value. */
+export async function restoreSettings() {
+  const record = await readSettingsRecord().catch(() => ({}));
+  const { language } = useSettingsStore.getState();
+  apply({ language, ...pickBy(pickBy(record, isValid), isStored) });
+}
+
+synthEngine.subscribe((event) => {
+  if (event.type === 'tempo') useSettingsStore.setState({ tempo: event.bpm });
+  if (event.type === 'configured') updateSettings(pick(event, ENGINE_SETTINGS));
+});
