@@ -1,0 +1,162 @@
+import { EFFECT_CATALOG } from '../../preset/effectCatalog.js';
+import { CONTROL_FRAMES } from '../dsp/rates.js';
+import { EffectContext } from './effectContext.js';
+import { Ramp } from './parts/ramp.js';
+import { ALGORITHMS } from './registry.js';
+import { SlotControls } from './slotControls.js';
+
+const FADE_SECONDS = 0.02;
+
+/** A period's summed magnitudes at about −105 dBFS. */
+const SILENT_LEVEL = 2 * CONTROL_FRAMES * 5e-6;
+
+/** An inaudible square wave on each effect's input keeps its tails clear of slow denormals. */
+const DENORMAL_GUARD = 1e-15;
+
+/**
+ * Runs one effect and mixes it with the dry sound. To change effects, the old one fades out to the
+ * dry sound and the new one fades in, so that they can take turns with one delay memory.
+ */
+export class EffectSlot {
+  constructor(sampleRate, seed, offsets) {
+    this.context = new EffectContext(sampleRate, seed);
+    this.controls = new SlotControls(sampleRate, offsets);
+    this.wanted = 'empty';
+    this.running = 'empty';
+    this.effect = null;
+    this.mixesLinearly = false;
+    this.mustRestart = false;
+    this.mustJump = false;
+
+    this.presence = 0;
+    this.fadeStep = CONTROL_FRAMES / (FADE_SECONDS * sampleRate);
+    this.sendGain = new Ramp();
+    this.dryGain = new Ramp();
+    this.wetGain = new Ramp();
+    this.wetLeft = new Float64Array(CONTROL_FRAMES);
+    this.wetRight = new Float64Array(CONTROL_FRAMES);
+    this.guard = DENORMAL_GUARD;
+
+    /** How many frames of this control period are done. */
+    this.cursor = 0;
+    this.level = 0;
+    this.framesUntilSilent = 0;
+    this.isSilent = true;
+  }
+
+  set(slot) {
+    this.wanted = slot.bypass ? 'empty' : slot.algorithm;
+    this.controls.store(slot);
+  }
+
+  /** Takes on what was set with no fade or glide. */
+  settle() {
+    if (this.mustRestart || this.wanted !== this.running) this.swap();
+    this.presence = 1;
+    this.mustJump = true;
+    this.context.frame += this.cursor - CONTROL_FRAMES;
+    this.cursor = CONTROL_FRAMES;
+  }
+
+  swap() {
+    this.context.reset();
+    this.running = this.wanted;
+    this.effect = null;
+    this.mustRestart = false;
+    this.mustJump = true;
+    this.presence = 0;
+    this.cursor = 0;
+    this.level = 0;
+    this.framesUntilSilent = 0;
+    if (!(this.running in ALGORITHMS)) return;
+
+    const Algorithm = ALGORITHMS[this.running];
+    this.effect = new Algorithm(this.context);
+    this.mixesLinearly = Algorithm.mixesLinearly === true;
+    this.controls.useRows(EFFECT_CATALOG[this.running].params);
+  }
+
+  control() {
+    let isLeaving = this.mustRestart || this.wanted !== this.running;
+    if (isLeaving && (this.effect === null || this.presence === 0)) {
+      this.swap();
+      isLeaving = false;
+    }
+    if (this.effect === null) {
+      this.isSilent = true;
+      return;
+    }
+
+    // An echo may still be on its way for as long as the longest delay line.
+    this.framesUntilSilent =
+      this.level > SILENT_LEVEL
+        ? this.context.longestDelayFrames
+        : Math.max(0, this.framesUntilSilent - this.cursor);
+    this.isSilent = this.framesUntilSilent === 0 && !isLeaving;
+    this.level = 0;
+    this.guard = -this.guard;
+
+    // The stored values already belong to the next effect, so a leaving one keeps its last.
+    const jump = this.mustJump;
+    if (!isLeaving) this.controls.update(jump);
+    this.context.beginPeriod(this.cursor, jump);
+    this.effect.control(this.controls.settings);
+    this.context.advanceRamps();
+    this.updateGains(isLeaving, jump);
+    this.mustJump = false;
+    this.cursor = 0;
+  }
+
+  updateGains(isLeaving, jump) {
+    if (!jump) {
+      const next = this.presence + (isLeaving ? -this.fadeStep : this.fadeStep);
+      this.presence = Math.max(0, Math.min(1, next));
+    }
+    const fade = this.presence * this.presence * (3 - 2 * this.presence);
+    const mix = this.controls.values[0];
+    // A wet sound in phase with the dry adds by amplitude; any other adds by power.
+    const wet = this.mixesLinearly ? mix : Math.sin(0.5 * Math.PI * mix);
+    const dry = this.mixesLinearly ? 1 - mix : Math.sqrt(1 - wet * wet);
+    // The input fades in too, or its abrupt start would click in the first echo.
+    this.sendGain.target = fade;
+    this.wetGain.target = fade * wet;
+    this.dryGain.target = 1 - fade * (1 - dry);
+    this.sendGain.advance(jump);
+    this.wetGain.advance(jump);
+    this.dryGain.advance(jump);
+  }
+
+  /** Processes from `first` up to `last`, or to the end of the period. Returns how many frames. */
+  process(left, right, first, last) {
+    const { wetLeft, wetRight, guard } = this;
+    const from = this.cursor;
+    const to = Math.min(CONTROL_FRAMES, from + last - first);
+    const shift = first - from;
+
+    const { start: sendStart, step: sendStep } = this.sendGain;
+    for (let i = from; i < to; i++) {
+      const send = sendStart + sendStep * i;
+      wetLeft[i] = left[i + shift] * send + guard;
+      wetRight[i] = right[i + shift] * send + guard;
+    }
+
+    this.effect.process(wetLeft, wetRight, from, to);
+
+    const { start: dryStart, step: dryStep } = this.dryGain;
+    const { start: wetStart, step: wetStep } = this.wetGain;
+    let level = this.level;
+    for (let i = from; i < to; i++) {
+      const dry = dryStart + dryStep * i;
+      const wet = wetStart + wetStep * i;
+      const dryLeft = left[i + shift];
+      const dryRight = right[i + shift];
+      level +=
+        Math.abs(dryLeft) + Math.abs(dryRight) + Math.abs(wetLeft[i]) + Math.abs(wetRight[i]);
+      left[i + shift] = dryLeft * dry + wetLeft[i] * wet;
+      right[i + shift] = dryRight * dry + wetRight[i] * wet;
+    }
+    this.level = level;
+    this.cursor = to;
+    return to - from;
+  }
+}

@@ -1,0 +1,69 @@
+import { DECAY_EXPONENT } from './decay.js';
+import { DelayLine } from './delayLine.js';
+import { AllPass } from './diffuser.js';
+
+/** In frames per frame: a change of size bends the tail by less than a semitone. */
+const MAX_LENGTH_STEP = 0.04;
+
+/**
+ * One leg of a reverb's loop: a delay whose length sways, so that no resonance can settle and ring,
+ * then the losses of that much travel, then an all-pass that multiplies the echoes.
+ */
+export class ReverbBranch {
+  constructor(context, maxMs, allPassMs, allPassGain, swayHz) {
+    this.sampleRate = context.sampleRate;
+    this.line = new DelayLine(context, maxMs);
+    this.length = context.createRamp(MAX_LENGTH_STEP);
+    this.allPass = new AllPass(context, allPassMs, allPassGain);
+    this.output = context.createBuffer();
+
+    this.frames = 0;
+    this.swayFrames = 0;
+    this.swayStep = 2 * Math.PI * swayHz * context.periodSeconds;
+    const phase = Math.PI * context.random.bipolar();
+    this.sine = Math.sin(phase);
+    this.cosine = Math.cos(phase);
+
+    this.gain = 0;
+    this.pole = 0;
+    this.lowPassed = 0;
+  }
+
+  /** Sets the losses from `{ decayMs, dampingHz }`. At dampingHz the decay is twice as fast. */
+  tune(reverb) {
+    const exponentPerFrame = DECAY_EXPONENT / (0.001 * reverb.decayMs * this.sampleRate);
+    this.allPass.retention = Math.exp(exponentPerFrame * this.allPass.frames);
+
+    // The one-pole low-pass whose power gain at dampingHz is `kept`.
+    const kept = Math.exp(2 * exponentPerFrame * (this.frames + this.allPass.frames));
+    const angle = 2 * Math.PI * Math.min(0.45, reverb.dampingHz / this.sampleRate);
+    const middle = (1 - kept * Math.cos(angle)) / (1 - kept);
+    this.pole = middle - Math.sqrt(middle * middle - 1);
+    this.gain = Math.exp(exponentPerFrame * this.frames) * (1 - this.pole);
+  }
+
+  control() {
+    this.sine += this.swayStep * this.cosine;
+    this.cosine -= this.swayStep * this.sine;
+    this.length.target = this.frames + this.swayFrames * this.sine;
+  }
+
+  /** Fills `output`. Linear interpolation will do, as its loss of treble is like that of air. */
+  read(from, to) {
+    const { samples, mask } = this.line;
+    const { output, gain, pole } = this;
+    const start = this.line.origin() - this.length.start;
+    const speed = 1 - this.length.step;
+    let lowPassed = this.lowPassed;
+    for (let i = from; i < to; i++) {
+      const position = start + speed * i;
+      const whole = position | 0;
+      const here = samples[whole & mask];
+      const delayed = here + (position - whole) * (samples[(whole + 1) & mask] - here);
+      lowPassed = gain * delayed + pole * lowPassed;
+      output[i] = lowPassed;
+    }
+    this.lowPassed = lowPassed;
+    this.allPass.process(output, from, to);
+  }
+}

@@ -1,0 +1,3 @@
+import { Hall } from './algorithms/hall.js';
+
+export const ALGORITHMS = { hall: Hall };
