@@ -1,0 +1,38 @@
+const DIMENSIONS = ['bend', 'pressure', 'slide'];
+
+/** Writes the controls that act on every note. The device that moved one last owns it. */
+export class GlobalControllers {
+  constructor({ patch, controls }) {
+    this.patch = patch;
+    this.controls = controls;
+    this.owners = { bend: null, pressure: null, slide: null };
+  }
+
+  /** `dimension` is bend, pressure or slide. */
+  set(dimension, value, device) {
+    this.owners[dimension] = device;
+    this.controls[dimension] = value;
+    this.scaleBend();
+  }
+
+  scaleBend() {
+    this.controls.bendSemitones = this.controls.bend * (this.owners.bend?.bendRange ?? 0);
+  }
+
+  /** Returns to rest whatever `device` moved last. */
+  release(device) {
+    for (const dimension of DIMENSIONS) {
+      if (this.owners[dimension] === device) this.set(dimension, 0, null);
+    }
+  }
+
+  setModWheel(value) {
+    this.controls.modWheel = value;
+    this.moveMorph('modWheel', value);
+    this.moveMorph('cc:1', value);
+  }
+
+  moveMorph(source, value) {
+    if (this.patch.morphSource === source) this.controls.morph = value;
+  }
+}

@@ -1,0 +1,216 @@
+import { whole } from '../../preset/fields.js';
+import { CHANNEL, PLAYING_SETTINGS, addressOf, isDataByte, orDefault } from '../playing/inputs.js';
+import { createExpression } from '../playing/keys.js';
+import { GlobalControllers } from './globalControllers.js';
+import { DEFAULT_BEND_SEMITONES, MidiDevice } from './midiDevice.js';
+
+const MOD_WHEEL = 1;
+const DATA_ENTRY = 6;
+const DATA_ENTRY_FINE = 38;
+const SUSTAIN_PEDAL = 64;
+const SLIDE = 74;
+const ALL_SOUND_OFF = 120;
+const RESET_CONTROLLERS = 121;
+const ALL_NOTES_OFF = 123;
+
+const BEND_RANGE_RPN = 0;
+const MPE_CONFIGURATION_RPN = 6;
+const MANAGER_CHANNEL = 1;
+const MEMBER_BEND_SEMITONES = PLAYING_SETTINGS.children.mpeBendRange.initial;
+
+const BEND_CENTRE = 8192;
+const BEND = whole(0, 16383, BEND_CENTRE, 'count');
+
+/** Bounds the memory that a flood of device names can take. */
+const MAX_DEVICES = 64;
+
+/** Each end of the wheel reaches the whole range, though the top is one count nearer. */
+const bendPosition = (value) =>
+  (value - BEND_CENTRE) / (value > BEND_CENTRE ? BEND_CENTRE - 1 : BEND_CENTRE);
+
+/** Gives `MidiSource` events their meaning: the channel filter, MPE, the pedal and controllers. */
+export class MidiReceiver {
+  constructor({ performer, patch, controls, emit }) {
+    this.performer = performer;
+    this.conductor = performer.conductor;
+    this.emit = emit;
+    this.controllers = new GlobalControllers({ patch, controls });
+    this.devices = new Map();
+  }
+
+  handle(event) {
+    const deviceId = event?.deviceId ?? null;
+    const channel = orDefault(CHANNEL, event?.channel);
+    switch (event?.type) {
+      case 'deviceRemoved':
+        return this.removeDevice(deviceId);
+      // Never filtered: the filter may have changed since the note began.
+      case 'noteOff':
+        return this.performer.liftKey(
+          addressOf(deviceId, null, event.note, channel),
+          event.velocity
+        );
+      case 'noteOn':
+        return this.noteOn(deviceId, channel, event);
+      case 'cc':
+        return this.controlChange(deviceId, channel, event);
+      case 'pressure':
+        return this.pressure(deviceId, channel, event);
+      case 'pitchBend':
+        if (!this.accepts(channel)) return;
+        return this.express(deviceId, channel, 'bend', bendPosition(orDefault(BEND, event.value)));
+    }
+  }
+
+  settingsChanged(before) {
+    const { midiChannel, mpeEnabled, mpeBendRange } = this.performer.settings;
+    const mpeChanged = mpeEnabled !== before.mpeEnabled;
+    for (const device of this.devices.values()) {
+      if (mpeChanged) device.bendRange = DEFAULT_BEND_SEMITONES;
+      // The message that would bring a wheel back to rest may now go unheard.
+      if (mpeChanged || midiChannel !== before.midiChannel) this.restControllers(device);
+      else if (mpeBendRange !== before.mpeBendRange) this.rescaleMemberBends(device);
+    }
+  }
+
+  liftPedals() {
+    for (const device of this.devices.values()) {
+      for (const channel of device.channels) channel.pedalDown = false;
+    }
+    this.followPedals();
+  }
+
+  accepts(channel) {
+    const { midiChannel, mpeEnabled } = this.performer.settings;
+    return mpeEnabled || midiChannel === 'omni' || midiChannel === channel;
+  }
+
+  isMember(channel) {
+    return this.performer.settings.mpeEnabled && channel !== MANAGER_CHANNEL;
+  }
+
+  device(deviceId) {
+    if (!this.devices.has(deviceId)) {
+      if (this.devices.size === MAX_DEVICES) this.removeDevice(this.devices.keys().next().value);
+      this.devices.set(deviceId, new MidiDevice(deviceId));
+    }
+    return this.devices.get(deviceId);
+  }
+
+  removeDevice(deviceId) {
+    if (this.devices.has(deviceId)) this.controllers.release(this.devices.get(deviceId));
+    this.devices.delete(deviceId);
+    this.conductor.keys.removeWhere((key) => key.deviceId === deviceId);
+    this.followPedals();
+  }
+
+  noteOn(deviceId, channel, { note, velocity }) {
+    if (velocity !== 0 && !this.accepts(channel)) return;
+    const sentBefore = this.devices.get(deviceId)?.channel(channel).expression;
+    const expression = Object.assign(createExpression(), sentBefore);
+    this.performer.pressKey(addressOf(deviceId, null, note, channel), velocity, expression);
+  }
+
+  pressure(deviceId, channel, { note, value }) {
+    if (!isDataByte(value) || !this.accepts(channel)) return;
+    this.controllers.moveMorph('pressure', value / 127);
+    if (note === undefined) return this.express(deviceId, channel, 'pressure', value / 127);
+    const key = this.conductor.keys.find({ deviceId, channel, note, layer: null });
+    if (key?.down) key.expression.pressure = value / 127;
+  }
+
+  /** Moves bend, pressure or slide: for an MPE member channel's own notes, or else for all. */
+  express(deviceId, channel, dimension, value) {
+    const device = this.device(deviceId);
+    if (!this.isMember(channel)) return this.controllers.set(dimension, value, device);
+    device.channel(channel).expression[dimension] = value;
+    this.updateNotes(device, channel);
+  }
+
+  /** Lifted keys are left out, which freezes their expression. */
+  updateNotes(device, channel) {
+    const { expression } = device.channel(channel);
+    expression.bendSemitones = expression.bend * this.performer.settings.mpeBendRange;
+    for (const key of this.conductor.keys.all) {
+      if (key.down && key.channel === channel && key.deviceId === device.id) {
+        Object.assign(key.expression, expression);
+      }
+    }
+  }
+
+  rescaleMemberBends(device) {
+    for (let channel = MANAGER_CHANNEL + 1; channel <= CHANNEL.max; channel++) {
+      this.updateNotes(device, channel);
+    }
+  }
+
+  restControllers(device) {
+    this.controllers.release(device);
+    for (const channel of device.channels) channel.expression = createExpression();
+    this.rescaleMemberBends(device);
+  }
+
+  controlChange(deviceId, channel, { controller, value }) {
+    if (!isDataByte(controller) || !isDataByte(value)) return;
+    const device = this.device(deviceId);
+    const state = device.channel(channel);
+    const isAccepted = this.accepts(channel);
+    const isGlobal = isAccepted && !this.isMember(channel);
+    state.followSelection(controller, value);
+
+    if (controller === SUSTAIN_PEDAL || controller === RESET_CONTROLLERS) {
+      // A pedal can always be let go, whatever the filter has become.
+      state.pedalDown = controller === SUSTAIN_PEDAL && value >= 64 && isGlobal;
+      this.followPedals();
+    }
+    if (controller === DATA_ENTRY && state.parameter === MPE_CONFIGURATION_RPN) {
+      if (channel === MANAGER_CHANNEL) this.configureMpe(device, value > 0);
+    }
+    if (!isAccepted) return;
+
+    this.controllers.moveMorph(`cc:${controller}`, value / 127);
+    if (controller === SLIDE) this.express(deviceId, channel, 'slide', value / 127);
+    else if (controller === ALL_SOUND_OFF || controller === ALL_NOTES_OFF) this.performer.stopAll();
+    else if (controller === RESET_CONTROLLERS && isGlobal) this.restControllers(device);
+    else if (controller === MOD_WHEEL && isGlobal) {
+      this.controllers.setModWheel(value / 127);
+      this.emit?.({ type: 'controller', controller, value: value / 127 });
+    } else if (state.parameter === BEND_RANGE_RPN) {
+      this.setBendRange(device, isGlobal, controller, value);
+    }
+  }
+
+  followPedals() {
+    const pedalDown = [...this.devices.values()].some((device) => device.pedalDown);
+    this.conductor.keys.setPedal(pedalDown);
+    this.conductor.settle();
+  }
+
+  setBendRange(device, isGlobal, controller, value) {
+    if (!isGlobal) {
+      if (controller === DATA_ENTRY) this.configure({ mpeBendRange: value });
+      return;
+    }
+    if (controller === DATA_ENTRY) device.bendRange = value;
+    if (controller === DATA_ENTRY_FINE) {
+      device.bendRange = Math.floor(device.bendRange) + Math.min(value, 99) / 100;
+    }
+    this.controllers.scaleBend();
+  }
+
+  /** The MPE specification has this message restore both default bend ranges. */
+  configureMpe(device, mpeEnabled) {
+    device.bendRange = DEFAULT_BEND_SEMITONES;
+    this.controllers.scaleBend();
+    this.configure({ mpeEnabled, mpeBendRange: mpeEnabled ? MEMBER_BEND_SEMITONES : undefined });
+  }
+
+  configure(changes) {
+    const before = this.performer.settings;
+    this.performer.configure(changes);
+    const { mpeEnabled, mpeBendRange } = this.performer.settings;
+    if (mpeEnabled !== before.mpeEnabled || mpeBendRange !== before.mpeBendRange) {
+      this.emit?.({ type: 'configured', mpeEnabled, mpeBendRange });
+    }
+  }
+}

@@ -1,0 +1,32 @@
+import { wrap } from './scales.js';
+
+const BEATS_PER_BAR = 4;
+
+/** The click of real-time recording: every quarter note, with an accent on the bar. */
+export class Metronome {
+  constructor({ clock, sound }) {
+    this.clock = clock;
+    this.sound = sound;
+    this.running = false;
+    this.nextBeat = 0;
+    this.clickFrame = -Infinity;
+    this.dueFrame = Infinity;
+  }
+
+  /** `moved` says that the clock has been put somewhere else since the last call. */
+  follow(running, moved) {
+    if (moved || !this.running) this.nextBeat = Math.ceil(this.clock.earliestDueBeat());
+    this.running = running;
+    this.dueFrame = running ? this.clock.frameAt(this.nextBeat) : Infinity;
+  }
+
+  click() {
+    const { clock } = this;
+    // A host's loop can bring back the beat that has only just clicked.
+    if (clock.frame - this.clickFrame > clock.graceFrames) {
+      this.sound.click(wrap(this.nextBeat, BEATS_PER_BAR) === 0);
+    }
+    this.clickFrame = clock.frame;
+    this.dueFrame = clock.frameAt(++this.nextBeat);
+  }
+}
