@@ -61,7 +61,7 @@ export class Conductor {
     if (mode === this.recorder.mode) return;
     this.recorder.setMode(mode);
     if (mode === 'realtime') this.playing = true;
-    if (mode !== 'off') {
+    if (mode === 'step' || mode === 'realtime') {
       // What is recorded must come back at the pitch that was played.
       this.keys.removeWhere((key) => key.inChord);
       this.sequence.transposingKey = null;

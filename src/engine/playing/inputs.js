@@ -10,8 +10,10 @@ export const VELOCITY = whole(1, 127, 100, 'count');
 export const RELEASE_VELOCITY = whole(1, 127, 64, 'count');
 export const WHEEL = continuous(0, 1, 0, 'fraction');
 export const LATENCY_SECONDS = continuous(0, 1, 0, 'seconds');
-export const RECORDING_MODE = choice(['off', 'step', 'realtime']);
 export const STEP_INDEX = whole(0, 31, 0, 'count');
+
+/** In 'audition', keys sound as played and leave the pattern alone, but nothing is written. */
+export const RECORDING_MODE = choice(['off', 'step', 'realtime', 'audition']);
 
 /** Wider than our own tempo, since a clamped one would drift off the host's grid. */
 export const HOST_TEMPO = continuous(1, 1000, 120, 'bpm');

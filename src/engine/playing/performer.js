@@ -83,6 +83,7 @@ export class Performer {
     this.conductor.keys.removeWhere(() => true);
     this.conductor.playing = false;
     this.midi.liftPedals();
+    this.conductor.settle();
   }
 
   setRecording(mode) {
@@ -113,6 +114,7 @@ export class Performer {
     this.conductor.silenced = true;
     this.conductor.keys.liftAll();
     this.midi.liftPedals();
+    this.conductor.settle();
   }
 
   resume() {

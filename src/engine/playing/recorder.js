@@ -7,7 +7,13 @@ const STEP_FIELD = PARAMETERS.get('seq.steps.0');
 const OVERHANG_FRAMES = 1;
 
 /** A recorded note plays back as it was played, whatever the step did before. */
-const AS_PLAYED = { probability: 100, ratchet: 1 };
+const playedStep = ({ note, velocity }, tie) => ({
+  note: tie ? null : note,
+  velocity,
+  probability: 100,
+  ratchet: 1,
+  tie,
+});
 
 const isInitialStep = (step) =>
   Object.entries(STEP_FIELD.children).every(([name, field]) => step[name] === field.initial);
@@ -38,7 +44,7 @@ export class Recorder {
 
   keyPressed(key, overlaps) {
     if (this.mode === 'step') this.fillCursorStep(key, overlaps);
-    else if (this.player.pattern === this.sequence) this.beginTake(key);
+    else if (this.mode === 'realtime' && this.player.pattern === this.sequence) this.beginTake(key);
   }
 
   /** Ends the open note once its key is up or gone, or the pattern has stopped. */
@@ -69,7 +75,7 @@ export class Recorder {
       sequence.stepIndexAt(tick + offset)
     );
     this.take = { key, tick, indices, frame: clock.frame };
-    this.write(indices[0], { ...AS_PLAYED, note: key.note, velocity: key.velocity, tie: false });
+    this.write(indices[0], playedStep(key, false));
     this.muteAhead(tick);
   }
 
@@ -88,9 +94,8 @@ export class Recorder {
       const isOver = start >= tieBeforeBeat || indices[offset] === indices[0];
       if (tick + offset === followingTick || (offset > 0 && isOver)) break;
       const gate = (endBeat - start) / (grid.startOf(tick + offset + 1) - start);
-      const tied = offset > 0 && { ...AS_PLAYED, note: null, velocity: key.velocity, tie: true };
-      this.write(indices[offset], { ...tied, gate });
-      if (tied) this.muteAhead(tick + offset);
+      this.write(indices[offset], { ...playedStep(key, offset > 0), gate });
+      if (offset > 0) this.muteAhead(tick + offset);
     }
   }
 
