@@ -1,0 +1,1 @@
+export { webViewLink as audioHost } from './webViewLink.js';

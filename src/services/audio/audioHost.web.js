@@ -1,0 +1,4 @@
+import { pluginHost } from '../pluginHost';
+import { createWorkletHost } from './workletHost.js';
+
+export const audioHost = pluginHost?.audioHost ?? createWorkletHost();

@@ -1,0 +1,94 @@
+import workletSource from '../../../generated/worklet.json';
+import { addWorkletSource } from './addWorkletSource.js';
+import { relayHeardEvents } from './heardEvents.js';
+import { createSignal } from './signal.js';
+
+const RESUME_TIMEOUT_MS = 5000;
+
+/** Runs the engine in this page's AudioWorklet: the browser's page, or the phone's WebView's. */
+export function createWorkletHost() {
+  const reports = createSignal();
+  let state = 'off';
+  let context = null;
+  let port = null;
+  let resumeTimer = null;
+
+  const send = (message) => port?.postMessage(message);
+
+  function enter(next, reason = null) {
+    state = next;
+    reports.emit({ status: { state, reason } });
+  }
+
+  function fail(reason) {
+    clearTimeout(resumeTimer);
+    const failed = context;
+    context = port = null;
+    if (failed && failed.state !== 'closed') failed.close();
+    enter('failed', reason);
+  }
+
+  function followContext() {
+    if (!port) return;
+    if (context.state === 'closed') return fail('crashed');
+    const isRunning = context.state === 'running';
+    if (state === 'starting') {
+      clearTimeout(resumeTimer);
+      if (isRunning) enter('running');
+      else resumeTimer = setTimeout(() => fail('blocked'), RESUME_TIMEOUT_MS);
+    } else if (state === 'running' && !isRunning) {
+      send({ call: 'silence', args: [] });
+      enter('interrupted');
+    } else if (state === 'interrupted' && isRunning) {
+      send({ call: 'resume', args: [] });
+      enter('running');
+    }
+  }
+
+  async function openWorklet() {
+    // Without this, an iPhone's silent switch mutes the instrument.
+    if (navigator.audioSession) navigator.audioSession.type = 'playback';
+    const opened = (context = new AudioContext({ latencyHint: 'interactive' }));
+    opened.onstatechange = followContext;
+    await addWorkletSource(opened, workletSource);
+    const node = new AudioWorkletNode(opened, 'twinlayer', {
+      numberOfInputs: 0,
+      outputChannelCount: [2],
+      processorOptions: { seed: Math.floor(Math.random() * 2 ** 32) },
+    });
+    const relay = relayHeardEvents(opened, { send, emit: (event) => reports.emit({ event }) });
+    node.onprocessorerror = () => fail('crashed');
+    node.port.onmessage = ({ data }) => {
+      if (opened !== context) return;
+      if (data.events) return relay(data.events);
+      port = node.port;
+      node.connect(opened.destination);
+      followContext();
+    };
+  }
+
+  /** Loads and warms the engine, which needs no gesture. */
+  function prepare() {
+    if (context) return;
+    if (!globalThis.AudioWorkletNode) fail(isSecureContext ? 'unsupported' : 'insecure');
+    else openWorklet().catch(() => fail('notLoaded'));
+  }
+
+  // A refusal shows as a context that stays suspended, which followContext reports.
+  const resumeContext = () => context?.resume().catch(followContext);
+
+  /** Starts audio, or tries again. A browser allows this only inside a gesture. */
+  function start() {
+    if (state === 'off' || state === 'failed') enter('starting');
+    prepare();
+    resumeContext();
+    followContext();
+  }
+
+  // Safari leaves a context interrupted after the call or the other app has gone.
+  document.addEventListener('visibilitychange', () => {
+    if (state === 'interrupted' && !document.hidden) resumeContext();
+  });
+
+  return { prepare, start, send, subscribe: reports.subscribe };
+}

@@ -1,0 +1,2 @@
+/** The phone apps always run standalone. */
+export const pluginHost = null;
