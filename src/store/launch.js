@@ -1,8 +1,9 @@
 import { FACTORY_INDEX } from '../preset/factory.js';
-import { pluginHost } from '../services/pluginHost.js';
+import { pluginHost } from '../services/pluginHost';
 import { claimDraft } from '../services/storage/draftRecord.js';
 import { subscribeToPresetRecords } from '../services/storage/presetRecords.js';
 import { keepDraft } from './draftKeeper.js';
+import { followHostSession } from './hostSession.js';
 import { showToast, useInterfaceStore } from './interfaceStore.js';
 import { refreshLibrary } from './libraryStore.js';
 import { loadPatch } from './patchStore.js';
@@ -36,10 +37,12 @@ export function shutDown() {
  * preset that it needs: the rest of the library is read when something first lists it.
  */
 export async function launch() {
+  shutDown();
   await restoreSettings();
   if (!pluginHost) await restorePatch();
-  shutDown();
-  subscriptions.push(subscribeToPresetRecords(refreshLibrary));
-  if (!pluginHost) subscriptions.push(keepDraft());
+  subscriptions.push(
+    pluginHost ? followHostSession(pluginHost) : keepDraft(),
+    subscribeToPresetRecords(refreshLibrary)
+  );
   useInterfaceStore.setState({ launched: true });
 }

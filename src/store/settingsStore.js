@@ -1,5 +1,3 @@
-import { getLocales } from 'expo-localization';
-import i18next from 'i18next';
 import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
@@ -7,20 +5,16 @@ import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { LANGUAGES } from '../constants/translations/index.js';
 import { VELOCITY_CURVES } from '../preset/enumerations.js';
 import { choice, toggle, whole } from '../preset/fields.js';
 import { TEMPO } from '../preset/parameters.js';
 import { fieldSchema } from '../preset/schema.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
-import { pluginHost } from '../services/pluginHost.js';
+import { pluginHost } from '../services/pluginHost';
 import { readSettingsRecord, writeSettingsRecord } from '../services/storage/settingsRecord.js';
+import { deviceLanguage, i18n } from '../services/translation.js';
 import { showToast } from './interfaceStore.js';
-
-const LANGUAGES = ['en', 'es'];
-
-const deviceLanguage = getLocales()
-  .map((locale) => locale.languageCode)
-  .find((code) => LANGUAGES.includes(code));
 
 /** The settings that a control can show, as rows like those of the parameter table. */
 export const SETTINGS_FIELDS = {
@@ -61,7 +55,7 @@ function apply(changes) {
   const configuration = pick(changes, ENGINE_SETTINGS);
   if (!isEmpty(configuration)) synthEngine.configure(configuration);
   if ('tempo' in changes) synthEngine.setTempo(changes.tempo);
-  if ('language' in changes) i18next.changeLanguage(changes.language);
+  if ('language' in changes) i18n.changeLanguage(changes.language);
   useSettingsStore.setState(changes);
 }
 
@@ -89,8 +83,7 @@ export async function updateSettings(partial) {
 /** A field that cannot be read keeps its default, and costs no other field its value. */
 export async function restoreSettings() {
   const record = await readSettingsRecord().catch(() => ({}));
-  const { language } = useSettingsStore.getState();
-  apply({ language, ...pickBy(pickBy(record, isValid), isStored) });
+  apply(pickBy(pickBy(record, isValid), isStored));
 }
 
 synthEngine.subscribe((event) => {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { pluginHost } from '../pluginHost.js';
+import { pluginHost } from '../pluginHost';
 
 // A plug-in's storage belongs to its host's origin, where other keys are not ours.
 const KEY_PREFIX = pluginHost ? 'twinlayer:' : '';

@@ -1,0 +1,14 @@
+// Stand-ins for what needs a device. Each but the engine is the library's own.
+import { jest } from '@jest/globals';
+import './src/services/translation.js';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('./src/services/audio/synthEngine.js', () =>
+  require('./src/services/audio/testing/recordingEngine.js')
+);

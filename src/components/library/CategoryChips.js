@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { palette } from '../../constants/theme.js';
+import { CATEGORIES } from '../../preset/enumerations.js';
+import { setFilter } from '../../store/libraryStore.js';
+import Segment from '../controls/Segment.js';
+import useTouchSize from '../controls/useTouchSize.js';
+
+/** The browser's category filter. `chosen` is null for all; tapping the chosen chip clears it. */
+function CategoryChips({ chosen }) {
+  const { t } = useTranslation();
+  const height = useTouchSize();
+  return (
+    <View role="radiogroup" aria-label={t('library.category')} style={{ height }}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.chips}
+      >
+        {[null, ...CATEGORIES].map((category) => (
+          <Segment
+            key={category ?? 'all'}
+            option={{
+              label: t(category ? `library.categories.${category}` : 'library.allCategories'),
+            }}
+            isChosen={category === chosen}
+            accent={palette.violet}
+            onPress={() => setFilter({ category: category === chosen ? null : category })}
+            style={styles.chip}
+            testID={`category-${category ?? 'all'}`}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+export default memo(CategoryChips);
+
+const styles = StyleSheet.create({
+  chips: { flexGrow: 1 },
+  chip: { flexShrink: 0, paddingHorizontal: 2 },
+});

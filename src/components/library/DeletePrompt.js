@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { palette } from '../../constants/theme.js';
+import { deletePreset } from '../../store/presetSaving.js';
+import Dialog from '../chassis/Dialog.js';
+import Legend from '../chassis/Legend.js';
+import PanelButton from '../controls/PanelButton.js';
+
+export default function DeletePrompt({ preset, onClose }) {
+  const { t } = useTranslation();
+  const confirm = () => {
+    onClose();
+    deletePreset(preset.id);
+  };
+  const actions = (
+    <>
+      <PanelButton
+        label={t('library.cancel')}
+        onPress={onClose}
+        style={styles.action}
+        testID="delete-cancel"
+      />
+      <PanelButton
+        active
+        accent={palette.red}
+        label={t('library.delete')}
+        onPress={confirm}
+        style={styles.action}
+        testID="delete-confirm"
+      />
+    </>
+  );
+  return (
+    <Dialog title={t('library.deleteTitle')} onClose={onClose} actions={actions}>
+      <Legend kind="body" numberOfLines={4}>
+        {t('library.deleteMessage', { name: preset.name })}
+      </Legend>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { minWidth: 96 },
+});

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { gaps, palette, radii, textStyles } from '../../constants/theme.js';
+import Display from '../chassis/Display.js';
+import Glyph from '../chassis/Glyph.js';
+import TouchSurface from '../controls/TouchSurface.js';
+import useTouchSize from '../controls/useTouchSize.js';
+import { TEXT_FIELD_PROPS } from './textFieldProps.js';
+
+const MAX_QUERY_LENGTH = 100;
+
+export default function SearchField({ value, onChange }) {
+  const { t } = useTranslation();
+  const size = useTouchSize();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View style={[styles.field, { height: size }]}>
+      <Display style={[styles.well, isFocused && styles.focused]} />
+      <Glyph name="search" color={isFocused ? palette.violet : palette.textMuted} />
+      <TextInput
+        {...TEXT_FIELD_PROPS}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        aria-label={t('library.searchLabel')}
+        placeholder={t('library.search')}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={styles.input}
+        testID="search"
+      />
+      {value ? (
+        <TouchSurface
+          label={t('library.clearSearch')}
+          onPress={() => onChange('')}
+          style={[styles.clear, { width: size }]}
+          testID="search-clear"
+        >
+          <Glyph name="close" size={16} />
+        </TouchSurface>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
+  well: {
+    position: 'absolute',
+    top: 3,
+    bottom: 3,
+    left: 2,
+    right: 2,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    borderRadius: radii.control,
+  },
+  focused: { borderColor: palette.violet },
+  input: {
+    ...textStyles.body,
+    position: 'relative',
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: gaps.normal,
+    paddingVertical: 0,
+    // Under 16 points, Safari zooms the page in on a focused field.
+    fontSize: 16,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  clear: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+});

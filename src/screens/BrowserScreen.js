@@ -1,0 +1,76 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Display from '../components/chassis/Display.js';
+import Panel from '../components/chassis/Panel.js';
+import BrowserToolbar from '../components/library/BrowserToolbar.js';
+import CategoryChips from '../components/library/CategoryChips.js';
+import DeletePrompt from '../components/library/DeletePrompt.js';
+import EmptyList from '../components/library/EmptyList.js';
+import PresetGrid from '../components/library/PresetGrid.js';
+import UnreadableNotice from '../components/library/UnreadableNotice.js';
+import { gaps } from '../constants/theme.js';
+import { clamp } from '../preset/taper.js';
+import {
+  findFilterAroundPatch,
+  listPresets,
+  refreshLibrary,
+  setFilter,
+  useLibraryStore,
+} from '../store/libraryStore.js';
+import { usePatchValue } from '../store/patchStore.js';
+
+const MIN_COLUMN_POINTS = { factory: 208, user: 260 };
+const MAX_COLUMNS = 3;
+
+export default function BrowserScreen({ navigation }) {
+  const filter = useLibraryStore((state) => state.filter);
+  const userPresets = useLibraryStore((state) => state.userPresets);
+  const loadedId = usePatchValue('id');
+  const [presetToDelete, setPresetToDelete] = useState(null);
+
+  // The list follows the search field at its own pace, so typing never waits for it.
+  const shown = useDeferredValue(filter);
+  const presets = useMemo(() => listPresets(shown, userPresets), [shown, userPresets]);
+
+  useEffect(() => void refreshLibrary(), []);
+  useEffect(() => setFilter(findFilterAroundPatch()), [loadedId]);
+
+  const renderGrid = ({ width, height }) => {
+    const columns = clamp(Math.floor(width / MIN_COLUMN_POINTS[shown.origin]), 1, MAX_COLUMNS);
+    return (
+      <PresetGrid
+        key={JSON.stringify([shown, columns])}
+        presets={presets}
+        columns={columns}
+        height={height}
+        showsCategory={shown.category === null}
+        onDelete={setPresetToDelete}
+      />
+    );
+  };
+
+  return (
+    <Panel style={styles.panel} testID="browser">
+      <BrowserToolbar filter={filter} count={presets.length} />
+      <CategoryChips chosen={filter.category} />
+      <Display style={styles.list}>
+        {(size) =>
+          presets.length > 0 ? (
+            renderGrid(size)
+          ) : (
+            <EmptyList filter={shown} onSave={() => navigation.navigate('Save')} />
+          )
+        }
+      </Display>
+      <UnreadableNotice />
+      {presetToDelete ? (
+        <DeletePrompt preset={presetToDelete} onClose={() => setPresetToDelete(null)} />
+      ) : null}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, margin: gaps.tight, paddingTop: 0 },
+  list: { flex: 1 },
+});
