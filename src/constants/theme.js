@@ -10,6 +10,7 @@ export const palette = {
   litEdge: 'rgba(255, 255, 255, 0.16)',
   hairline: 'rgba(255, 255, 255, 0.07)',
   scrim: 'rgba(2, 3, 8, 0.78)',
+  ivorySide: '#a9a59a',
   text: '#f8fafc',
   textSoft: '#cbd5e1',
   textMuted: '#9fb0c7',
@@ -52,3 +53,30 @@ export const depth = {
   recessed: { boxShadow: 'inset 0 2px 6px rgba(0, 0, 0, 0.85)' },
   glow: (color) => ({ boxShadow: `0 0 8px ${color}` }),
 };
+
+export const LAYER_LETTERS = ['A', 'B'];
+
+/** Gradient stops, from top to bottom. */
+export const shading = {
+  panel: ['#222e44', '#172136', palette.panelDeep],
+  chassis: [palette.chassis, '#07080d'],
+  tile: ['#36445c', '#243047', '#1a2437'],
+  bar: ['#1a2236', '#0d1220'],
+  button: ['#3a4860', '#263247', '#1c2638'],
+  buttonPressed: ['#121a2a', '#1a2436', '#202b3f'],
+  knobSkirt: ['#56657e', '#1c2536', '#080c14'],
+  knobCap: ['#222c3f', '#3a485f'],
+  wheel: ['#0b101b', '#46546d', '#2a364b', '#0b101b'],
+  ivory: ['#b9b6ae', '#f1eee4', '#fdfbf4'],
+  ebony: ['#05060a', '#1d212b', '#3a404e'],
+};
+
+/** A six-digit palette colour at an opacity from 0 to 1. */
+export function withAlpha(color, opacity) {
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
+}

@@ -1,0 +1,53 @@
+import { BarlowSemiCondensed_500Medium } from '@expo-google-fonts/barlow-semi-condensed/500Medium';
+import { BarlowSemiCondensed_800ExtraBold } from '@expo-google-fonts/barlow-semi-condensed/800ExtraBold';
+import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
+import { useFonts } from 'expo-font';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AudioGate from './src/components/audio/AudioGate';
+import CrashGuard from './src/components/chassis/CrashGuard.js';
+import { palette } from './src/constants/theme.js';
+import Instrument from './src/screens/Instrument.js';
+import { i18n } from './src/services/translation.js';
+import { useInterfaceStore } from './src/store/interfaceStore.js';
+import { launch } from './src/store/launch.js';
+
+const FONT_FILES = {
+  BarlowSemiCondensed_500Medium,
+  BarlowSemiCondensed_800ExtraBold,
+  JetBrainsMono_500Medium,
+};
+
+export default function App() {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const launched = useInterfaceStore((state) => state.launched);
+
+  useEffect(() => {
+    launch();
+    // A browser refuses the lock.
+    if (Platform.OS !== 'web') lockAsync(OrientationLock.LANDSCAPE);
+  }, []);
+
+  // Without its fonts the instrument still plays.
+  const isReady = launched && (hasFonts || fontError !== null);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider>
+          <StatusBar hidden style="light" />
+          <CrashGuard>{isReady ? <Instrument /> : null}</CrashGuard>
+          {isReady ? <AudioGate /> : null}
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: palette.chassisDeep },
+});

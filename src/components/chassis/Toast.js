@@ -1,0 +1,60 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { gaps, palette } from '../../constants/theme.js';
+import { dismissToast, useInterfaceStore } from '../../store/interfaceStore.js';
+import Led from './Led.js';
+import Legend from './Legend.js';
+import Panel from './Panel.js';
+
+const SHORTEST_MS = 3000;
+const MS_PER_CHARACTER = 50;
+
+/** A passing message above the keyboard. Touches go through it. */
+export default function Toast() {
+  const { t } = useTranslation();
+  const toast = useInterfaceStore((state) => state.toast);
+  const message = toast && t(toast.key, toast.values);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(dismissToast, SHORTEST_MS + message.length * MS_PER_CHARACTER);
+    return () => clearTimeout(timer);
+  }, [toast, message]);
+
+  return (
+    <View role="status" style={styles.place}>
+      {toast ? (
+        <Panel style={styles.toast} testID="toast">
+          <Led color={palette.amber} />
+          <Legend kind="body" color={palette.text} numberOfLines={3} style={styles.message}>
+            {message}
+          </Legend>
+        </Panel>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: gaps.section,
+    right: gaps.section,
+    bottom: gaps.normal,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gaps.normal,
+    paddingVertical: 10,
+    paddingHorizontal: gaps.wide,
+    borderColor: palette.litEdge,
+    boxShadow: '0 4px 20px 4px rgba(0, 0, 0, 0.85)',
+  },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import Display from './Display.js';
+
+/** A recess behind its siblings, inset like a button's cap so that the two line up in a row. */
+export default function Well() {
+  return <Display style={styles.well} />;
+}
+
+const styles = StyleSheet.create({
+  well: { position: 'absolute', top: 3, bottom: 3, left: 2, right: 2 },
+});

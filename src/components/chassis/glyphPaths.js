@@ -1,0 +1,34 @@
+// Icons on a 24 × 24 grid.
+
+const circle = (x, y, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+
+export const FILLED_GLYPHS = {
+  play: 'M8 5.5v13l10.5-6.5z',
+  stop: 'M7 7h10v10H7z',
+  record: circle(12, 12, 5.5),
+  more: [5, 12, 19].map((x) => circle(x, 12, 0.8)).join(''),
+  grip: [6, 12, 18].map((y) => circle(9, y, 0.5) + circle(15, y, 0.5)).join(''),
+};
+
+export const OUTLINE_GLYPHS = {
+  left: 'M15 5l-7 7 7 7',
+  right: 'M9 5l7 7-7 7',
+  up: 'M5 15l7-7 7 7',
+  down: 'M5 9l7 7 7-7',
+  back: 'M20 12H5M11 5.5L4.5 12l6.5 6.5',
+  plus: 'M12 5v14M5 12h14',
+  minus: 'M5 12h14',
+  close: 'M6 6l12 12M18 6L6 18',
+  check: 'M5 12.5l4.5 4.5L19 7',
+  search: `${circle(10.5, 10.5, 6)}M15 15l5 5`,
+  list: 'M9 6h11M9 12h11M9 18h11M4 6h1M4 12h1M4 18h1',
+  save: 'M5 4h11.5L20 7.5V19a1 1 0 0 1-1 1H5a1 1 0 0 1-1-1V5a1 1 0 0 1 1-1zM8 4v4.5h7M8 20v-6.5h8V20',
+  trash: 'M4 7h16M9 7V4h6v3M6.5 7l1 13h9l1-13M10.5 11v5M13.5 11v5',
+  undo: 'M8.5 4.5L4 9l4.5 4.5M4 9h10.5a5.25 5.25 0 0 1 0 10.5H10',
+  redo: 'M15.5 4.5L20 9l-4.5 4.5M20 9H9.5a5.25 5.25 0 0 0 0 10.5H14',
+  copy: 'M9 9h11v11H9zM5 15H4V4h11v1',
+  power: 'M12 3.5V12M7 6.5a7.5 7.5 0 1 0 10 0',
+  sliders: 'M4 7h9M17 7h3M4 17h3M11 17h9M15 4v6M9 14v6',
+  settings: `${circle(12, 12, 2.6)}M10.3 3h3.4l.6 2.7 2 1.2 2.6-.9 1.8 3-2.1 1.9v2.2l2.1 1.9-1.8 3-2.6-.9-2 1.2-.6 2.7h-3.4l-.6-2.7-2-1.2-2.6.9-1.8-3 2.1-1.9v-2.2L3.3 9l1.8-3 2.6.9 2-1.2z`,
+  warning: 'M12 4l9 16H3zM12 10v4.5M12 17.2v.1',
+};

@@ -1,0 +1,9 @@
+import OptionPicker from './OptionPicker.js';
+import usePatchControl from './usePatchControl.js';
+
+/** Offers `options`, or else all of the field's own, each named by `labelOf(value)`. */
+export default function PatchPicker({ path, labelOf = String, options, ...props }) {
+  const { field, ...control } = usePatchControl(path);
+  const offered = options ?? field.options.map((value) => ({ value, label: labelOf(value) }));
+  return <OptionPicker {...control} options={offered} {...props} />;
+}

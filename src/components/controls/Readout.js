@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { palette, TOUCH_POINTS } from '../../constants/theme.js';
+import { formatValue } from '../../utils/valueText.js';
+import Legend from '../chassis/Legend.js';
+import TouchSurface from './TouchSurface.js';
+import ValueEntry from './ValueEntry.js';
+
+/**
+ * A value with its unit; a tap lets it be typed. `caption` is a line above it, and `children`
+ * replace its whole face. `format(value)` and `parse(text)` replace the field's own unit.
+ */
+export default function Readout({
+  label,
+  caption,
+  field,
+  value,
+  onChange,
+  format = (shown) => formatValue(field, shown),
+  parse,
+  accent = palette.violet,
+  color,
+  size,
+  textTestID,
+  children,
+  style,
+  ...surfaceProps
+}) {
+  const { t } = useTranslation();
+  const [isTyping, setTyping] = useState(false);
+  const text = format(value);
+  return (
+    <>
+      <TouchSurface
+        label={t('common.control.type', { label, value: text })}
+        onPress={() => setTyping(true)}
+        style={[styles.readout, style]}
+        {...surfaceProps}
+      >
+        {caption ? <Legend style={styles.line}>{caption}</Legend> : null}
+        {children ?? (
+          <Legend kind="readout" size={size} color={color} style={styles.line} testID={textTestID}>
+            {text}
+          </Legend>
+        )}
+      </TouchSurface>
+      {isTyping ? (
+        <ValueEntry
+          {...{ label, field, value, format, parse, accent, onChange }}
+          onClose={() => setTyping(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { minWidth: TOUCH_POINTS, alignItems: 'center', justifyContent: 'center' },
+  line: { maxWidth: '100%' },
+});

@@ -1,0 +1,61 @@
+// What a computer keyboard and a browser's screen reader need to work a control.
+
+const STEPS_BY_KEY = {
+  ArrowUp: 1,
+  ArrowRight: 1,
+  ArrowDown: -1,
+  ArrowLeft: -1,
+  PageUp: 10,
+  PageDown: -10,
+  End: Infinity,
+  Home: -Infinity,
+};
+
+function consume(event) {
+  event.preventDefault();
+  event.stopPropagation();
+}
+
+/** Props for something that is pressed. Shift with Enter is its long press. */
+export function pressAccess({ onPress, onLongPress }) {
+  return {
+    tabIndex: 0,
+    onKeyDown(event) {
+      if (event.key !== 'Enter' && event.key !== ' ') return;
+      consume(event);
+      if (!event.repeat) (event.shiftKey && onLongPress ? onLongPress : onPress)();
+    },
+    // A click that no pointer made comes from a screen reader.
+    onClick(event) {
+      if (event.detail !== 0) return;
+      consume(event);
+      onPress();
+    },
+    // The mouse events that follow a touch would take the focus from a field that it has opened.
+    onTouchEnd(event) {
+      if (event.cancelable) event.preventDefault();
+    },
+  };
+}
+
+/** Props for a value that is adjusted. `onStep` is given a signed number of steps. */
+export function adjustAccess({ label, text, min, max, value, onStep, onReset }) {
+  return {
+    role: 'slider',
+    tabIndex: 0,
+    'aria-label': label,
+    'aria-valuemin': min,
+    'aria-valuemax': max,
+    'aria-valuenow': value ?? min,
+    'aria-valuetext': text,
+    onKeyDown(event) {
+      if (event.key in STEPS_BY_KEY) {
+        consume(event);
+        onStep(STEPS_BY_KEY[event.key]);
+      } else if (onReset && (event.key === 'Delete' || event.key === 'Backspace')) {
+        consume(event);
+        onReset();
+      }
+    },
+  };
+}

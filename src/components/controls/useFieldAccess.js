@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { formatValue } from '../../utils/valueText.js';
+import { adjustAccess } from './accessProps';
+import { stepValue } from './stepValue.js';
+
+/** Props that make a view the accessible, adjustable face of a numeric field. */
+export default function useFieldAccess({
+  label,
+  field,
+  value,
+  onChange,
+  format,
+  disabled = false,
+}) {
+  const { t } = useTranslation();
+  const change = (next) => disabled || onChange(next);
+  return {
+    'aria-disabled': disabled,
+    ...adjustAccess({
+      label,
+      text: format ? format(value) : formatValue(field, value),
+      min: field.min,
+      max: field.max,
+      value,
+      onStep: (steps) => change(stepValue(field, value, steps)),
+      onReset: () => change(field.initial),
+      resetLabel: t('common.control.reset'),
+    }),
+  };
+}

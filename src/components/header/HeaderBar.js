@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { gaps, palette, shading } from '../../constants/theme.js';
+import Shading from '../chassis/Shading.js';
+import PanelButton from '../controls/PanelButton.js';
+import useTouchSize from '../controls/useTouchSize.js';
+import { tourTarget } from '../tour/tourTargets.js';
+import BackButton from './BackButton.js';
+import LayerSelector from './LayerSelector.js';
+import PresetStrip from './PresetStrip.js';
+import TransportStrip from './TransportStrip.js';
+import Wordmark from './Wordmark.js';
+
+/** `section` is the route on show, or null on the main panel. `onOpen` takes a route's name. */
+export default function HeaderBar({ section, editsLayer, onOpen, onBack }) {
+  const { t } = useTranslation();
+  const height = useTouchSize();
+  return (
+    <View role="banner" style={[styles.bar, { height }]}>
+      <Shading colors={shading.bar} />
+      <View style={{ minWidth: Math.round(height * 2.7) }}>
+        {section ? (
+          <BackButton title={t(`common.screen.${section}`)} onPress={onBack} />
+        ) : (
+          <Wordmark />
+        )}
+      </View>
+      {editsLayer ? <LayerSelector /> : null}
+      <PresetStrip onOpen={onOpen} />
+      <TransportStrip onOpen={onOpen} />
+      <PanelButton
+        ref={tourTarget('settings')}
+        icon="settings"
+        label={t('common.screen.Settings')}
+        active={section === 'Settings'}
+        onPress={() => onOpen('Settings')}
+        testID="settings"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    zIndex: 1,
+    flexDirection: 'row',
+    paddingHorizontal: gaps.tight,
+    boxShadow: `0 1px 0 ${palette.hairline}, 0 2px 6px rgba(0, 0, 0, 0.6)`,
+  },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { palette } from '../../constants/theme.js';
+import { tapHaptic } from '../../services/haptics.js';
+import { showToast } from '../../store/interfaceStore.js';
+import { getPatchValue } from '../../store/patchStore.js';
+import { setHold, setPlaying, stopAll, usePerformanceStore } from '../../store/performanceStore.js';
+import LedToggle from '../controls/LedToggle.js';
+import PanelButton from '../controls/PanelButton.js';
+import { tourTarget } from '../tour/tourTargets.js';
+import TempoControl from './TempoControl.js';
+
+function panic() {
+  stopAll();
+  tapHaptic();
+  showToast('common.header.stoppedAll');
+}
+
+/** Hold, tempo and Play. */
+export default function TransportStrip({ onOpen }) {
+  const { t } = useTranslation();
+  const hold = usePerformanceStore((state) => state.hold);
+  const playing = usePerformanceStore((state) => state.playing);
+  const togglePlay = () => {
+    setPlaying(!playing);
+    // Play runs the sequencer, so a patch without one is taken to where it is switched on.
+    if (!playing && getPatchValue('playMode') !== 'seq') onOpen('Sequencer');
+  };
+  return (
+    <View ref={tourTarget('transport')} collapsable={false} style={styles.row}>
+      <LedToggle
+        label={t('common.header.hold')}
+        value={hold}
+        onChange={setHold}
+        accent={palette.amber}
+        testID="hold"
+      />
+      <TempoControl />
+      <PanelButton
+        icon={playing ? 'stop' : 'play'}
+        label={t(playing ? 'common.header.stop' : 'common.header.play')}
+        active={playing}
+        accent={palette.green}
+        color={palette.green}
+        onPress={togglePlay}
+        onLongPress={panic}
+        longPressLabel={t('common.header.stopAll')}
+        testID="play"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+});

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layerAccents, palette, shading, withAlpha } from '../../constants/theme.js';
+import { usePatchStore } from '../../store/patchStore.js';
+import { usePerformanceStore } from '../../store/performanceStore.js';
+import { noteName } from '../../utils/noteNames.js';
+import Legend from '../chassis/Legend.js';
+import Shading from '../chassis/Shading.js';
+import { pressAccess } from '../controls/accessProps';
+import { liftFinger, PLAIN_VELOCITY, putFinger } from './fingers.js';
+
+const SPOKEN_PRESS_MS = 400;
+
+/** A screen reader cannot hold a key, so it plays a note of fixed length. */
+function playBriefly(note) {
+  const finger = Symbol('screen reader');
+  putFinger(finger, note, PLAIN_VELOCITY);
+  setTimeout(() => liftFinger(finger), SPOKEN_PRESS_MS);
+}
+
+/** The picture of one key. Touches are read by the keyboard as a whole. */
+function PianoKey({ note, isBlack, frame }) {
+  const isDown = usePerformanceStore((state) => Boolean(state.downKeys[note]));
+  const splitLayer = usePatchStore(({ patch }) =>
+    patch.layerMode === 'split' ? Number(note >= patch.splitNote) : null
+  );
+  const accent = layerAccents[splitLayer ?? 0];
+  const lip = Math.round(frame.height * (isBlack ? 0.14 : 0.07));
+  return (
+    <View
+      role="button"
+      aria-label={noteName(note)}
+      {...pressAccess({ onPress: () => playBriefly(note) })}
+      tabIndex={-1}
+      dataSet={{ down: isDown }}
+      style={[styles.slot, frame, isBlack && styles.blackSlot]}
+      testID={`key-${note}`}
+    >
+      <View style={[styles.body, isBlack ? styles.ebony : styles.ivory, isDown && styles.sunk]}>
+        <View style={[styles.top, isBlack && styles.ebonyTop, { marginBottom: isDown ? 1 : lip }]}>
+          <Shading colors={isBlack ? shading.ebony : shading.ivory} radius={isBlack ? 2 : 4} />
+          {isDown ? (
+            <Shading colors={[withAlpha(accent, 0.25), withAlpha(accent, 0.95)]} radius={3} />
+          ) : null}
+          {note % 12 === 0 ? (
+            <Legend color={palette.panelLight} style={styles.name}>
+              {noteName(note)}
+            </Legend>
+          ) : null}
+          {splitLayer === null ? null : <View style={[styles.zone, { backgroundColor: accent }]} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export default memo(PianoKey);
+
+const styles = StyleSheet.create({
+  slot: {
+    position: 'absolute',
+    top: 0,
+    paddingHorizontal: 0.75,
+    cursor: 'pointer',
+    outlineWidth: 0,
+  },
+  blackSlot: { zIndex: 1, paddingHorizontal: 0 },
+  body: { flex: 1, borderBottomLeftRadius: 5, borderBottomRightRadius: 5, pointerEvents: 'none' },
+  ivory: { backgroundColor: palette.ivorySide },
+  ebony: {
+    backgroundColor: palette.chassisDeep,
+    borderBottomLeftRadius: 3,
+    borderBottomRightRadius: 3,
+    boxShadow: '1px 3px 4px rgba(0, 0, 0, 0.55)',
+  },
+  sunk: { boxShadow: '0 1px 1px rgba(0, 0, 0, 0.5)' },
+  top: { flex: 1, marginTop: -4, alignItems: 'center', justifyContent: 'flex-end' },
+  ebonyTop: {
+    marginHorizontal: 2.5,
+    borderRadius: 2,
+    boxShadow: '0 1px 0 rgba(255, 255, 255, 0.28)',
+  },
+  name: { marginBottom: 4, letterSpacing: 0.4 },
+  zone: { position: 'absolute', left: 3, right: 3, bottom: 1.5, height: 3, borderRadius: 1.5 },
+});

@@ -1,0 +1,49 @@
+import enAudio from './en/audio.json';
+import enCommon from './en/common.json';
+import enEffects from './en/effects.json';
+import enLibrary from './en/library.json';
+import enModulation from './en/modulation.json';
+import enParameters from './en/parameters.json';
+import enSequencer from './en/sequencer.json';
+import enSettings from './en/settings.json';
+import enSound from './en/sound.json';
+import enTour from './en/tour.json';
+import esAudio from './es/audio.json';
+import esCommon from './es/common.json';
+import esEffects from './es/effects.json';
+import esLibrary from './es/library.json';
+import esModulation from './es/modulation.json';
+import esParameters from './es/parameters.json';
+import esSequencer from './es/sequencer.json';
+import esSettings from './es/settings.json';
+import esSound from './es/sound.json';
+import esTour from './es/tour.json';
+
+export const TRANSLATIONS = {
+  en: {
+    audio: enAudio,
+    common: enCommon,
+    effects: enEffects,
+    library: enLibrary,
+    modulation: enModulation,
+    parameters: enParameters,
+    sequencer: enSequencer,
+    settings: enSettings,
+    sound: enSound,
+    tour: enTour,
+  },
+  es: {
+    audio: esAudio,
+    common: esCommon,
+    effects: esEffects,
+    library: esLibrary,
+    modulation: esModulation,
+    parameters: esParameters,
+    sequencer: esSequencer,
+    settings: esSettings,
+    sound: esSound,
+    tour: esTour,
+  },
+};
+
+export const LANGUAGES = Object.keys(TRANSLATIONS);

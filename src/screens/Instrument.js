@@ -1,0 +1,100 @@
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import Shading from '../components/chassis/Shading.js';
+import Toast from '../components/chassis/Toast.js';
+import HeaderBar from '../components/header/HeaderBar.js';
+import KeyboardDeck from '../components/keyboard/KeyboardDeck.js';
+import UnsavedPrompt from '../components/library/UnsavedPrompt.js';
+import useTourOffer from '../components/tour/useTourOffer.js';
+import { palette, shading } from '../constants/theme.js';
+import { HOME_ROUTE, ROUTES } from './routes.js';
+import ScreenFrame, { ZOOM_MS } from './ScreenFrame.js';
+
+const Stack = createStackNavigator();
+const navigation = createNavigationContainerRef();
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: 'transparent' },
+};
+const DOCUMENT_TITLE = { formatter: () => 'Twinlayer' };
+
+// ScreenFrame moves and hides the screens. The stack only keeps a closing one for that long.
+const WAIT = { animation: 'timing', config: { duration: ZOOM_MS } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: 'transparentModal',
+  animation: 'fade',
+  gestureEnabled: false,
+  cardOverlayEnabled: false,
+  cardStyleInterpolator: () => ({}),
+  transitionSpec: { open: WAIT, close: WAIT },
+};
+
+const frameScreen = (screen) => <ScreenFrame {...screen} />;
+
+// A screen that is already in the stack is returned to, not opened twice.
+const open = (name) => navigation.navigate(name, undefined, { pop: true, merge: true });
+const goBack = () => navigation.canGoBack() && navigation.goBack();
+
+/** The header and the keyboard, which stay in place, and the stack of screens between them. */
+export default function Instrument() {
+  const [shownRoute, setShownRoute] = useState(HOME_ROUTE);
+  const [canNavigate, setCanNavigate] = useState(false);
+  const isTourDue = useTourOffer();
+
+  useEffect(() => {
+    if (!canNavigate || !isTourDue) return;
+    open(HOME_ROUTE);
+    open('Tour');
+  }, [canNavigate, isTourDue]);
+
+  const followStack = ({ routes }) =>
+    setShownRoute(routes.findLast((route) => !ROUTES[route.name].isOverlay).name);
+
+  return (
+    <SafeAreaView style={styles.chassis}>
+      <Shading colors={shading.chassis} />
+      <HeaderBar
+        section={shownRoute === HOME_ROUTE ? null : shownRoute}
+        editsLayer={ROUTES[shownRoute].editsLayer}
+        onOpen={open}
+        onBack={goBack}
+      />
+      <View role="main" style={styles.stage}>
+        <NavigationContainer
+          ref={navigation}
+          theme={NAVIGATION_THEME}
+          documentTitle={DOCUMENT_TITLE}
+          onReady={() => setCanNavigate(true)}
+          onStateChange={followStack}
+        >
+          <Stack.Navigator
+            initialRouteName={HOME_ROUTE}
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={frameScreen}
+          >
+            {Object.entries(ROUTES).map(([name, { component }]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+        <Toast />
+      </View>
+      <KeyboardDeck />
+      <UnsavedPrompt />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chassis: { flex: 1, backgroundColor: palette.chassisDeep },
+  stage: { flex: 1, overflow: 'hidden' },
+});

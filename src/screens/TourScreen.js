@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useMeasuredSize from '../components/chassis/useMeasuredSize.js';
+import usePanelScale from '../components/chassis/usePanelScale.js';
+import WindowOverlay from '../components/chassis/WindowOverlay.js';
+import { placeCard } from '../components/tour/placeCard.js';
+import Spotlight from '../components/tour/Spotlight.js';
+import TourCard from '../components/tour/TourCard.js';
+import { TOUR_STEPS } from '../components/tour/tourSteps.js';
+import { measureTargets } from '../components/tour/tourTargets.js';
+import { updateSettings } from '../store/settingsStore.js';
+
+const CARD_POINTS = 350;
+
+export default function TourScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [index, setIndex] = useState(0);
+  const [box, setBox] = useState(null);
+  const [area, onAreaLayout] = useMeasuredSize();
+  const [card, onCardLayout] = useMeasuredSize();
+  const insets = useSafeAreaInsets();
+  const width = CARD_POINTS * (1 + (usePanelScale() - 1) / 2);
+
+  useEffect(() => {
+    let isCurrent = true;
+    // After a resize the tiles take a frame to follow the window.
+    const frame = requestAnimationFrame(async () => {
+      const measured = await measureTargets(TOUR_STEPS[index].targets);
+      if (isCurrent) setBox(measured);
+    });
+    return () => {
+      isCurrent = false;
+      cancelAnimationFrame(frame);
+    };
+  }, [index, area]);
+
+  const end = () => {
+    updateSettings({ tourDone: true });
+    navigation.goBack();
+  };
+
+  const place = area && card ? placeCard({ area, insets, card, box }) : styles.unplaced;
+  return (
+    <WindowOverlay label={t('tour.name')} onClose={end}>
+      <View style={styles.area} onLayout={onAreaLayout}>
+        {area ? <Spotlight area={area} box={box} /> : null}
+        <TourCard
+          index={index}
+          onGoTo={setIndex}
+          onEnd={end}
+          onLayout={onCardLayout}
+          style={[{ width }, place]}
+        />
+      </View>
+    </WindowOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  // Out of sight until it has been measured.
+  unplaced: { top: '100%' },
+});
