@@ -1,2 +1,7 @@
 /** Envelopes, LFOs and coefficients are computed this often, and ramped in between. */
 export const CONTROL_FRAMES = 32;
+
+/** The share of the way that a one-pole smoother moves in each control period. */
+export function smoothingPerControl(timeConstantMs, sampleRate) {
+  return 1 - Math.exp((-1000 * CONTROL_FRAMES) / (timeConstantMs * sampleRate));
+}

@@ -1,0 +1,75 @@
+import { createInitPreset } from '../preset/initialPreset.js';
+import { PERFORMER_CALLS } from './calls.js';
+import { writePath, writePreset } from './patchWriter.js';
+import { Performer } from './playing/performer.js';
+import { Sound } from './sound/sound.js';
+import { ALL_WAVES, bankOf } from './voice/methods/tableBank.js';
+
+class Engine {
+  constructor(sampleRate, seed, onEvent) {
+    const emit = onEvent ? (event) => onEvent({ ...event, frame: this.frame }) : null;
+    this.frame = 0;
+    this.patch = createInitPreset();
+    this.sound = new Sound({ sampleRate, seed, patch: this.patch, emit });
+    this.performer = new Performer({
+      sampleRate,
+      seed,
+      patch: this.patch,
+      sound: this.sound,
+      emit,
+    });
+  }
+
+  render(left, right) {
+    const { sound, performer } = this;
+    const { left: soundLeft, right: soundRight } = sound;
+    for (let start = 0; start < left.length;) {
+      const frames = performer.fireDueEvents(
+        Math.min(left.length - start, sound.timing.framesLeft)
+      );
+      const isAudible = sound.render(frames, performer.clock);
+      for (let frame = 0; frame < frames; frame++) {
+        left[start + frame] = isAudible ? soundLeft[frame] : 0;
+        right[start + frame] = isAudible ? soundRight[frame] : 0;
+      }
+      performer.advance(frames);
+      this.frame += frames;
+      start += frames;
+    }
+  }
+}
+
+/** The synthesizer. docs/engine.md lists its calls and events. */
+export function createEngine({ sampleRate, seed = 1, onEvent } = {}) {
+  if (!(sampleRate >= 8000 && sampleRate <= 384000)) {
+    throw new RangeError(`sampleRate must be from 8000 to 384000, not ${sampleRate}`);
+  }
+  // Built now, as building a wave's tables on its first use would interrupt the sound.
+  ALL_WAVES.forEach(bankOf);
+  const engine = new Engine(sampleRate, seed | 0, onEvent);
+  const { patch, sound, performer } = engine;
+
+  return {
+    ...Object.fromEntries(PERFORMER_CALLS.map((name) => [name, performer[name].bind(performer)])),
+    setParam(path, value) {
+      if (!writePath(patch, path, value)) return;
+      sound.patchChanged(path);
+      performer.patchChanged(path);
+    },
+    loadPreset(preset) {
+      if (!Array.isArray(preset?.layers)) return;
+      writePreset(patch, preset);
+      sound.presetLoaded();
+      performer.presetLoaded();
+    },
+    silence() {
+      performer.silence();
+      sound.silence();
+    },
+    resume() {
+      sound.resume();
+      performer.resume();
+    },
+    render: engine.render.bind(engine),
+  };
+}

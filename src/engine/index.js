@@ -1,0 +1,3 @@
+export { createEngine } from './engine.js';
+export { decodeMidi } from './midi/decodeMidi.js';
+export { warmUp } from './warmUp.js';

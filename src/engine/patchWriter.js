@@ -1,0 +1,35 @@
+// The engine's patch is changed in place, so that its parts can keep references into it.
+import { coerceValue } from '../preset/coerce.js';
+import { createInitPreset } from '../preset/initialPreset.js';
+import { PARAMETERS, PATCH_FIELDS } from '../preset/parameters.js';
+
+function writeField(parent, key, field, value, fallback) {
+  if (field.children) writeBranch(parent[key], field, value, fallback);
+  else parent[key] = coerceValue(field, value, fallback);
+}
+
+function writeBranch(branch, field, value, fallback) {
+  for (const key in field.children) {
+    writeField(branch, key, field.children[key], value?.[key], fallback[key]);
+  }
+}
+
+/** Sets a value or a whole branch. False if there is no such path. */
+export function writePath(patch, path, value) {
+  const field = PARAMETERS.get(path);
+  if (field === undefined) return false;
+  const keys = path.split('.');
+  const lastKey = keys.pop();
+  const parent = keys.reduce((branch, key) => branch[key], patch);
+  writeField(parent, lastKey, field, value, parent[lastKey]);
+  return true;
+}
+
+// A filter that doesn't say whether it is enabled is enabled, as in the schema.
+const FALLBACKS = createInitPreset();
+for (const layer of FALLBACKS.layers) for (const filter of layer.filters) filter.enabled = true;
+
+/** Copies a preset in. Whatever is missing or invalid in it takes its default. */
+export function writePreset(patch, preset) {
+  writeBranch(patch, PATCH_FIELDS, preset, FALLBACKS);
+}

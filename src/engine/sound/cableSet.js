@@ -1,0 +1,84 @@
+import { isCableLive } from '../../preset/polyphony.js';
+import { SOURCE } from '../voice/slots.js';
+
+// Sixteen live cables, and room for as many again that are still fading out.
+const CAPACITY = 32;
+
+/** The live cables that end in one place. Their amounts glide, so that patching never clicks. */
+export class CableSet {
+  /** `indexOf(path)` gives a destination's index here, or undefined if it is elsewhere. */
+  constructor(indexOf) {
+    this.indexOf = indexOf;
+    this.count = 0;
+    this.sources = new Uint8Array(CAPACITY);
+    this.destinations = new Uint8Array(CAPACITY);
+    this.amounts = new Float64Array(CAPACITY);
+    this.targets = new Float64Array(CAPACITY);
+    this.isMoving = false;
+  }
+
+  read(matrix, immediate) {
+    if (immediate) this.count = 0;
+    this.targets.fill(0);
+    this.removeSpent(CAPACITY - matrix.length);
+    for (const slot of matrix) {
+      const destination = isCableLive(slot) ? this.indexOf(slot.destination) : undefined;
+      if (destination !== undefined)
+        this.targets[this.findOrAdd(SOURCE[slot.source], destination)] += slot.amount;
+    }
+    if (immediate) this.amounts.set(this.targets);
+    this.isMoving = true;
+  }
+
+  findOrAdd(source, destination) {
+    let cable = 0;
+    while (
+      cable < this.count &&
+      (this.sources[cable] !== source || this.destinations[cable] !== destination)
+    )
+      cable++;
+    if (cable === this.count) {
+      this.count++;
+      this.sources[cable] = source;
+      this.destinations[cable] = destination;
+      this.amounts[cable] = 0;
+      this.targets[cable] = 0;
+    }
+    return cable;
+  }
+
+  /** Drops the cables that have faded out, and any beyond the first `room`. */
+  removeSpent(room) {
+    let kept = 0;
+    for (let cable = 0; cable < this.count && kept < room; cable++) {
+      if (this.amounts[cable] === 0 && this.targets[cable] === 0) continue;
+      this.sources[kept] = this.sources[cable];
+      this.destinations[kept] = this.destinations[cable];
+      this.amounts[kept] = this.amounts[cable];
+      this.targets[kept] = this.targets[cable];
+      kept++;
+    }
+    this.count = kept;
+  }
+
+  glide(timing) {
+    this.isMoving = false;
+    for (let cable = 0; cable < this.count; cable++) {
+      const distance = this.targets[cable] - this.amounts[cable];
+      if (Math.abs(distance) < 1e-5) {
+        this.amounts[cable] = this.targets[cable];
+      } else {
+        this.amounts[cable] += distance * timing.knobSmoothing;
+        this.isMoving = true;
+      }
+    }
+    this.removeSpent(CAPACITY);
+  }
+
+  /** Adds each cable's share of its source to its destination in `sums`. */
+  addTo(sums, sourceValues) {
+    for (let cable = 0; cable < this.count; cable++) {
+      sums[this.destinations[cable]] += this.amounts[cable] * sourceValues[this.sources[cable]];
+    }
+  }
+}

@@ -1,0 +1,89 @@
+import { countPlayableVoices } from '../../preset/polyphony.js';
+import { toNormalized } from '../../preset/taper.js';
+import { describeLfo } from '../voice/lfo.js';
+import { placeValue, SLOT_FIELDS, SLOT_PATHS, slotOf } from '../voice/slots.js';
+import { describeStructure, structureKey } from '../voice/structure.js';
+import { CableSet } from './cableSet.js';
+
+const SLOT_COUNT = SLOT_PATHS.length;
+const SLOT_KEYS = SLOT_PATHS.map((path) => path.split('.'));
+const MODULATED_POSITIONS = new Float64Array(SLOT_COUNT);
+
+/** A layer's part of the patch, as its voices read it, with every knob smoothed. */
+export class LayerSettings {
+  constructor(patch, index) {
+    const prefix = `layers.${index}.`;
+    this.patch = patch;
+    this.index = index;
+    this.values = new Float64Array(SLOT_COUNT);
+    this.positions = new Float64Array(SLOT_COUNT);
+    this.targetValues = new Float64Array(SLOT_COUNT).fill(NaN);
+    this.targetPositions = new Float64Array(SLOT_COUNT);
+    this.cables = new CableSet((path) =>
+      path.startsWith(prefix) ? slotOf(path.slice(prefix.length)) : undefined
+    );
+    // Goes up whenever `values` changes, so that voices copy them only then.
+    this.revision = 0;
+    this.isMoving = false;
+    this.structure = null;
+    this.voiceLfo = null;
+    this.globalLfo = null;
+    this.voiceMode = 'poly';
+    this.voiceLimit = 1;
+    this.enabled = false;
+    this.read(true);
+  }
+
+  read(immediate) {
+    const { patch } = this;
+    const layer = patch.layers[this.index];
+    SLOT_KEYS.forEach((keys, slot) => {
+      // Pitch is the one slot that the patch doesn't store.
+      const value = keys.reduce((branch, key) => branch[key], layer) ?? 0;
+      if (value === this.targetValues[slot]) return;
+      this.targetValues[slot] = value;
+      this.targetPositions[slot] = toNormalized(SLOT_FIELDS[slot], value);
+    });
+    if (immediate) {
+      this.values.set(this.targetValues);
+      this.positions.set(this.targetPositions);
+    }
+    this.cables.read(patch.matrix, immediate);
+    if (structureKey(layer) !== this.structure?.key) this.structure = describeStructure(layer);
+    this.voiceLfo = describeLfo(layer.voiceLfo, patch.seq.swing);
+    this.globalLfo = describeLfo(layer.globalLfo, patch.seq.swing);
+    this.voiceMode = layer.voiceMode;
+    this.voiceLimit = layer.voiceMode === 'poly' ? countPlayableVoices(patch, this.index) : 1;
+    this.enabled = layer.enabled;
+    this.isMoving = true;
+    this.revision++;
+  }
+
+  glide(timing) {
+    const { values, positions, targetPositions } = this;
+    this.cables.glide(timing);
+    this.isMoving = this.cables.isMoving;
+    this.revision = (this.revision + 1) & 0xfffffff;
+    for (let slot = 0; slot < SLOT_COUNT; slot++) {
+      const distance = targetPositions[slot] - positions[slot];
+      if (Math.abs(distance) < 1e-5) {
+        positions[slot] = targetPositions[slot];
+        values[slot] = this.targetValues[slot];
+      } else {
+        positions[slot] += distance * timing.knobSmoothing;
+        placeValue(values, positions, slot);
+        this.isMoving = true;
+      }
+    }
+  }
+
+  /** Sets each modulated slot of `values`: cables sum onto the parameter's 0–1 position. */
+  modulate(values, sources) {
+    const { count, destinations } = this.cables;
+    const positions = MODULATED_POSITIONS;
+    for (let cable = 0; cable < count; cable++)
+      positions[destinations[cable]] = this.positions[destinations[cable]];
+    this.cables.addTo(positions, sources);
+    for (let cable = 0; cable < count; cable++) placeValue(values, positions, destinations[cable]);
+  }
+}

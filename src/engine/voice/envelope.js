@@ -1,0 +1,81 @@
+import { slotOf } from './slots.js';
+
+const IDLE = 0;
+const ATTACK = 1;
+const DECAY = 2;
+const RELEASE = 3;
+
+// A little over 60 dB, so that a stage which starts between control points still ends in time.
+const NEPERS_PER_STAGE = 7;
+const SETTLED = 3e-5;
+
+/** An ADSR at control rate: a straight attack, then exponential decay and release. */
+export class Envelope {
+  constructor(path, sampleRate) {
+    this.attackSlot = slotOf(`${path}.attack`);
+    this.decaySlot = slotOf(`${path}.decay`);
+    this.sustainSlot = slotOf(`${path}.sustain`);
+    this.releaseSlot = slotOf(`${path}.release`);
+    this.msPerFrame = 1000 / sampleRate;
+    this.stage = IDLE;
+    this.level = 0;
+    this.previousLevel = 0;
+    this.frames = 1;
+    this.timeMs = -1;
+    this.shrink = 0;
+  }
+
+  get isIdle() {
+    return this.stage === IDLE;
+  }
+
+  reset() {
+    this.stage = IDLE;
+    this.level = 0;
+    this.previousLevel = 0;
+  }
+
+  /** Starts from the current level. */
+  trigger() {
+    this.stage = ATTACK;
+  }
+
+  release() {
+    if (this.stage !== IDLE) this.stage = RELEASE;
+  }
+
+  /** Takes back the last `frames` of `advance`, for an event between two control points. */
+  rewind(frames) {
+    this.level -= ((this.level - this.previousLevel) * frames) / this.frames;
+  }
+
+  advance(values, frames) {
+    const { stage, level } = this;
+    this.previousLevel = level;
+    if (stage === IDLE) return;
+    if (stage === ATTACK) {
+      this.frames = frames;
+      this.timeMs = -1;
+      this.level = Math.min(
+        1,
+        level + (frames * this.msPerFrame) / Math.max(1, values[this.attackSlot])
+      );
+      if (this.level === 1) this.stage = DECAY;
+      return;
+    }
+    const timeMs = values[stage === DECAY ? this.decaySlot : this.releaseSlot];
+    if (timeMs !== this.timeMs || frames !== this.frames) {
+      this.timeMs = timeMs;
+      this.frames = frames;
+      this.shrink = Math.exp((-NEPERS_PER_STAGE * frames * this.msPerFrame) / Math.max(1, timeMs));
+    }
+    const target = stage === DECAY ? values[this.sustainSlot] : 0;
+    const distance = (level - target) * this.shrink;
+    if (Math.abs(distance) > SETTLED) {
+      this.level = target + distance;
+    } else {
+      this.level = target;
+      if (stage === RELEASE) this.stage = IDLE;
+    }
+  }
+}

@@ -1,0 +1,55 @@
+import { PARAMETERS } from '../../../preset/parameters.js';
+import { slotOf } from '../slots.js';
+import { Drive } from './drive.js';
+import { createFilters } from './index.js';
+
+const { min: LOWEST_HZ, max: HIGHEST_HZ } = PARAMETERS.get('layers.0.filters.0.cutoff');
+const RANGE_NEPERS = Math.log(HIGHEST_HZ / LOWEST_HZ);
+const PIVOT_NOTE = 60;
+
+/** One of a voice's two filters: works out its cutoff, and runs drive and then the chosen type. */
+export class FilterStage {
+  constructor(index, sampleRate) {
+    this.cutoffSlot = slotOf(`filters.${index}.cutoff`);
+    this.resonanceSlot = slotOf(`filters.${index}.resonance`);
+    this.driveSlot = slotOf(`filters.${index}.drive`);
+    this.keyTrackSlot = slotOf(`filters.${index}.keyTrack`);
+    this.envAmountSlot = slotOf(`filters.${index}.envAmount`);
+    this.highestHz = Math.min(HIGHEST_HZ, 0.47 * sampleRate);
+    this.filters = createFilters(sampleRate);
+    this.filter = this.filters.svf;
+    this.saturator = new Drive();
+    this.mode = 'lp';
+    this.cutoffHz = HIGHEST_HZ;
+    this.resonance = 0;
+    this.drive = 0;
+  }
+
+  reset({ type, mode }) {
+    this.filter = this.filters[type];
+    this.mode = mode;
+    this.filter.reset();
+    this.saturator.reset();
+  }
+
+  update(voice, frames, jump) {
+    const { values } = voice;
+    const octaves =
+      (values[this.keyTrackSlot] * (voice.pitch - PIVOT_NOTE)) / 12 +
+      voice.tolerance * voice.card.cutoffOctaves;
+    const nepers =
+      octaves * Math.LN2 + values[this.envAmountSlot] * voice.filterEnvelope.level * RANGE_NEPERS;
+    const cutoffHz = values[this.cutoffSlot] * Math.exp(nepers);
+    this.cutoffHz =
+      cutoffHz < LOWEST_HZ ? LOWEST_HZ : cutoffHz > this.highestHz ? this.highestHz : cutoffHz;
+    this.resonance = values[this.resonanceSlot];
+    this.drive = values[this.driveSlot];
+    this.filter.update(this, frames, jump);
+    if (this.drive > 0 || this.saturator.isActive) this.saturator.update(this, frames, jump);
+  }
+
+  process(buffer, frames) {
+    if (this.saturator.isActive) this.saturator.process(buffer, frames);
+    this.filter.process(buffer, frames);
+  }
+}

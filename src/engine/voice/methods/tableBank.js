@@ -1,0 +1,75 @@
+// Band-limited tables: for each frame of a wave, one table per half octave of bandwidth. They
+// don't depend on the sample rate, so every engine in a page shares them.
+import FFT from 'fft.js';
+import { SUB_WAVE } from './virtualAnalog.js';
+import { METHOD_WAVES } from './waves.js';
+
+const LEVEL_HARMONICS = [
+  0, 1, 2, 3, 4, 6, 8, 11, 16, 22, 32, 45, 64, 90, 128, 181, 256, 362, 512, 724, 1024,
+];
+const DEFAULT_TABLE_BITS = 11;
+
+export const MOST_HARMONICS = LEVEL_HARMONICS.at(-1);
+
+/** The richest level that has no more than a given number of harmonics. */
+export const LEVEL_FOR_HARMONICS = Uint8Array.from({ length: MOST_HARMONICS + 1 }, (_, limit) =>
+  LEVEL_HARMONICS.findLastIndex((harmonics) => harmonics <= limit)
+);
+
+function createSynthesizer(size) {
+  const transform = new FFT(size);
+  const weights = new Float64Array(size);
+  const bins = new Float64Array(2 * size);
+  // A Hartley transform: one real FFT sums both the sines and the cosines.
+  return ({ sines, cosines }, harmonics) => {
+    weights.fill(0);
+    for (let harmonic = 1; harmonic <= harmonics; harmonic++) {
+      weights[harmonic] = (cosines[harmonic] + sines[harmonic]) / 2;
+      weights[size - harmonic] = (cosines[harmonic] - sines[harmonic]) / 2;
+    }
+    transform.realTransform(bins, weights);
+    // One sample more than a cycle, so that interpolation needs no wrap.
+    const table = new Float32Array(size + 1);
+    for (let index = 0; index <= size / 2; index++) {
+      table[index] = bins[2 * index] - bins[2 * index + 1];
+      table[size - index] = bins[2 * index] + bins[2 * index + 1];
+    }
+    return table;
+  };
+}
+
+function buildFrames(wave, synthesize) {
+  const frames = Array.from({ length: wave.frameCount }, (_, frame) => wave.partials(frame));
+  const silence = synthesize(frames[0], 0);
+  const complete = frames.map((partials) => synthesize(partials, partials.sines.length - 1));
+  return frames.map((partials, frame) =>
+    LEVEL_HARMONICS.map((harmonics) => {
+      if (harmonics === 0) return silence;
+      if (harmonics >= partials.sines.length - 1) return complete[frame];
+      // An additive frame without its top partials is an earlier frame.
+      if (wave.topHarmonics)
+        return complete[wave.topHarmonics.findLastIndex((top) => top <= harmonics)];
+      return synthesize(partials, harmonics);
+    })
+  );
+}
+
+const banks = new Map();
+
+/** A wave's tables, as `frames[frame][level]`, and how to read them. */
+export function bankOf(wave) {
+  if (!banks.has(wave)) {
+    const tableBits = (wave.pulseOf ?? wave).tableBits ?? DEFAULT_TABLE_BITS;
+    banks.set(wave, {
+      frames: wave.pulseOf
+        ? bankOf(wave.pulseOf).frames
+        : buildFrames(wave, createSynthesizer(2 ** tableBits)),
+      fractionBits: 32 - tableBits,
+      isPulse: Boolean(wave.pulseOf),
+      isAdditive: Boolean(wave.topHarmonics),
+    });
+  }
+  return banks.get(wave);
+}
+
+export const ALL_WAVES = [SUB_WAVE, ...Object.values(METHOD_WAVES).flatMap(Object.values)];

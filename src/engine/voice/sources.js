@@ -1,0 +1,69 @@
+import { FmOscillator } from './methods/fm.js';
+import { TableOscillator } from './methods/tableOscillator.js';
+import { Noise } from './noise.js';
+import { slotOf } from './slots.js';
+
+const OSCILLATOR_SLOTS = [0, 1].map((index) => ({
+  tablePos: slotOf(`osc.${index}.tablePos`),
+  fine: slotOf(`osc.${index}.fine`),
+  level: slotOf(`osc.${index}.level`),
+}));
+const SUB_LEVEL_SLOT = slotOf('subLevel');
+const NEPERS_PER_SEMITONE = Math.LN2 / 12;
+const SUB = 2;
+
+/** All that makes a voice's raw sound: two oscillators (or FM and Osc 2), the sub and the noise. */
+export class Sources {
+  constructor(sampleRate) {
+    this.oscillators = Array.from({ length: 3 }, () => new TableOscillator(sampleRate));
+    this.fm = new FmOscillator(sampleRate);
+    this.noise = new Noise(sampleRate);
+    // The note that each frequency was last worked out for, as most notes hold their pitch.
+    this.tunedNotes = new Float64Array(3).fill(NaN);
+  }
+
+  reset(random) {
+    for (let index = 0; index <= SUB; index++) this.oscillators[index].reset(random);
+    this.fm.reset(random);
+    this.noise.reset(random);
+  }
+
+  update(voice, timing, jump) {
+    const { structure, values, card } = voice;
+    for (let index = 0; index <= SUB; index++) {
+      const oscillator = this.oscillators[index];
+      let note = voice.pitch + structure.transpositions[index];
+      if (index === SUB) {
+        oscillator.level = values[SUB_LEVEL_SLOT];
+      } else {
+        const slots = OSCILLATOR_SLOTS[index];
+        note += values[slots.fine] / 100;
+        oscillator.level = values[slots.level];
+        oscillator.tablePos = values[slots.tablePos];
+      }
+      // The sub is divided down from Osc 1, so it shares that circuit's error.
+      note += voice.tolerance * card.detuneSemitones[index & 1];
+      if (note !== this.tunedNotes[index]) {
+        this.tunedNotes[index] = note;
+        oscillator.hz = 440 * Math.exp((note - 69) * NEPERS_PER_SEMITONE);
+      }
+      if (index === 0 && structure.routes !== null) {
+        this.fm.hz = oscillator.hz;
+        this.fm.level = oscillator.level;
+        this.fm.update(structure, values, timing, jump);
+      } else if (oscillator.level > 0 || oscillator.isAudible) {
+        oscillator.update(structure.banks[index], structure.copies, timing, jump);
+      }
+    }
+    this.noise.update(values, timing, jump);
+  }
+
+  addTo(buffer, frames, structure) {
+    if (structure.routes !== null) this.fm.addTo(buffer, frames, structure);
+    for (let index = 0; index <= SUB; index++) {
+      const oscillator = this.oscillators[index];
+      if (oscillator.isAudible) oscillator.addTo(buffer, frames);
+    }
+    if (this.noise.isAudible) this.noise.addTo(buffer, frames);
+  }
+}

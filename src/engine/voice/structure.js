@@ -1,0 +1,39 @@
+import { routeOperators } from './methods/fmRouting.js';
+import { bankOf } from './methods/tableBank.js';
+import { SUB_WAVE } from './methods/virtualAnalog.js';
+import { findWave } from './methods/waves.js';
+
+/** The settings of a layer that can't be swept: a sounding voice fades through a change of them. */
+export function structureKey({ engine, osc, fm, filters, filterRouting, unison }) {
+  return JSON.stringify([
+    engine,
+    unison,
+    filterRouting,
+    osc.map(({ wave, octave, semi }) => [wave, octave, semi]),
+    engine === 'fm' && [fm.operatorCount, fm.algorithm, fm.operators.map(({ mode }) => mode)],
+    filters.map(({ enabled, type, mode }) => enabled && [type, mode]),
+  ]);
+}
+
+/** Those settings, in the form that a voice plays from. It never changes once made. */
+export function describeStructure(layer) {
+  const copies = layer.unison === 'three' ? 3 : 1;
+  const routes = layer.engine === 'fm' ? routeOperators(layer.fm) : null;
+  const carriers = routes?.filter((route) => route.output === null).length ?? 1;
+  const filters = layer.filters.flatMap(({ enabled, type, mode }, index) =>
+    enabled ? [{ index, type, mode }] : []
+  );
+  return {
+    key: structureKey(layer),
+    copies,
+    banks: [...layer.osc.map(({ wave }) => findWave(layer.engine, wave)), SUB_WAVE].map(bankOf),
+    transpositions: Float64Array.of(
+      ...layer.osc.map(({ octave, semi }) => 12 * octave + semi),
+      -12
+    ),
+    routes,
+    carrierGain: 1 / Math.sqrt(carriers * copies),
+    filters,
+    isParallel: layer.filterRouting === 'parallel' && filters.length === 2,
+  };
+}

@@ -1,0 +1,12 @@
+export const MOST_COPIES = 3;
+
+const SPREAD = 2 ** (12 / 1200);
+
+/** The frequency of each unison copy, relative to the note. Without unison, only the first plays. */
+export const COPY_RATIOS = Float64Array.of(1, SPREAD, 1 / SPREAD);
+
+/** The first copy always starts at zero, for an even attack. The others start anywhere. */
+export function startPhases(phases, random) {
+  phases[0] = 0;
+  for (let copy = 1; copy < MOST_COPIES; copy++) phases[copy] = random.bipolar() * 2 ** 31;
+}

@@ -1,0 +1,194 @@
+import { Envelope } from './envelope.js';
+import { Glide } from './glide.js';
+import { Modulators, NO_EXPRESSION } from './modulators.js';
+import { SignalPath } from './signalPath.js';
+import { SLOT_PATHS, slotOf } from './slots.js';
+
+const PITCH_SLOT = slotOf('pitch');
+const FADE_SECONDS = 0.007;
+
+// The softest note is 22 dB below the hardest.
+const VELOCITY_GAINS = Float64Array.from(
+  { length: 128 },
+  (_, velocity) => 0.08 + 0.92 * (velocity / 127) ** 1.7
+);
+
+/** One sounding note of a layer. This is its control-rate half, which steers its `SignalPath`. */
+export class Voice {
+  constructor(layer) {
+    const { sampleRate } = layer.timing;
+    this.layer = layer;
+    this.path = new SignalPath(sampleRate);
+    this.modulators = new Modulators(sampleRate);
+    this.glide = new Glide(sampleRate);
+    this.ampEnvelope = new Envelope('ampEnv', sampleRate);
+    this.filterEnvelope = new Envelope('filterEnv', sampleRate);
+    this.modEnvelope = new Envelope('modEnv', sampleRate);
+    const operatorEnvelopes = this.path.sources.fm.operators.map((operator) => operator.envelope);
+    this.envelopes = [
+      this.ampEnvelope,
+      this.filterEnvelope,
+      this.modEnvelope,
+      ...operatorEnvelopes,
+    ];
+    // The layer's parameters with this voice's modulation on them.
+    this.values = new Float64Array(SLOT_PATHS.length);
+    this.revision = -1;
+    this.structure = layer.settings.structure;
+    this.card = layer.shared.cards[0];
+    this.expression = NO_EXPRESSION;
+
+    this.noteId = -1;
+    this.note = 60;
+    this.velocity = 0;
+    this.startOrder = 0;
+    this.isHeld = false;
+    // Not yet rendered, so it has nothing to fade or to smooth from.
+    this.isNew = false;
+    // Stolen or left behind by a preset change: it keeps the settings it had, and fades out.
+    this.isDying = false;
+    this.isFinished = true;
+    this.needsUpdate = false;
+
+    this.fade = 1;
+    this.fadePerFrame = 1 / (FADE_SECONDS * sampleRate);
+    this.velocityGain = 0;
+    this.bendSemitones = 0;
+    this.layerGain = 0;
+    this.tolerance = 0;
+    this.pitch = 60;
+  }
+
+  start(card, fadesIn) {
+    for (let index = 0; index < this.envelopes.length; index++) this.envelopes[index].reset();
+    this.card = card;
+    this.fade = fadesIn ? 0 : 1;
+    this.revision = -1;
+    this.isNew = true;
+    this.isDying = false;
+    this.isFinished = false;
+    this.needsUpdate = true;
+  }
+
+  /** Takes on a note without an attack. */
+  follow(note) {
+    this.interrupt();
+    this.noteId = note.id;
+    this.note = note.pitch;
+    this.expression = note.expression ?? NO_EXPRESSION;
+    this.isHeld = true;
+  }
+
+  strike(note) {
+    const { layer, modulators } = this;
+    this.follow(note);
+    this.velocity = note.velocity;
+    this.startOrder = layer.shared.strikes++;
+    for (let index = 0; index < this.envelopes.length; index++) this.envelopes[index].trigger();
+    modulators.strike(note, layer.random);
+    if (layer.settings.voiceLfo.retrigger) modulators.lfo.cyclesRun = 0;
+    else if (this.isNew) modulators.lfo.cyclesRun = layer.freeLfo.cyclesRun;
+    modulators.lfo.seed = (layer.random.bipolar() * 2 ** 29) | 0;
+  }
+
+  release(releaseVelocity) {
+    this.interrupt();
+    this.isHeld = false;
+    this.modulators.release(releaseVelocity);
+    for (let index = 0; index < this.envelopes.length; index++) this.envelopes[index].release();
+  }
+
+  fadeOut() {
+    this.isHeld = false;
+    this.isDying = true;
+    if (this.isNew) this.isFinished = true;
+  }
+
+  /** Lets an event take effect on its very frame, though the ramps run to the next control point. */
+  interrupt() {
+    const { timing } = this.layer;
+    if (!this.needsUpdate && !timing.onGrid) {
+      for (let index = 0; index < this.envelopes.length; index++)
+        this.envelopes[index].rewind(timing.framesLeft);
+    }
+    this.needsUpdate = true;
+  }
+
+  update(timing) {
+    const { layer, values, path, isNew } = this;
+    const frames = timing.framesLeft;
+    this.needsUpdate = false;
+    if (
+      !isNew &&
+      timing.onGrid &&
+      path.amplifier.level === 0 &&
+      (this.isDying || this.ampEnvelope.isIdle)
+    ) {
+      this.isFinished = true;
+      return;
+    }
+    // A new voice needs its modulated envelope times before its envelopes move.
+    if (isNew) this.modulate(true);
+    const restarts = this.advanceFade(timing);
+    this.ampEnvelope.advance(values, frames);
+    this.filterEnvelope.advance(values, frames);
+    this.modEnvelope.advance(values, frames);
+    const unspentFrames = isNew || timing.onGrid ? frames : 0;
+    if (this.glide.progress < 1) this.glide.advance(values, unspentFrames);
+    if (!this.isDying) {
+      this.modulators.lfo.advance(layer.settings.voiceLfo, values, timing, unspentFrames);
+      this.modulate(isNew);
+      this.followPlayer(isNew);
+    }
+    const eased = this.fade * this.fade * (3 - 2 * this.fade);
+    path.amplifier.level = this.ampEnvelope.level * this.velocityGain * this.layerGain * eased;
+    path.update(this, timing, restarts);
+    this.isNew = false;
+  }
+
+  /** A change of structure fades the voice out, swaps it, and fades in. True when it is swapped. */
+  advanceFade(timing) {
+    const { structure } = this.layer.settings;
+    const swaps =
+      this.isNew ||
+      (structure !== this.structure && this.fade === 0 && timing.onGrid && !this.isDying);
+    if (swaps) {
+      this.structure = structure;
+      this.path.reset(structure, this.layer.random);
+    }
+    const change = timing.framesLeft * this.fadePerFrame;
+    if (this.isDying || structure !== this.structure) this.fade = Math.max(0, this.fade - change);
+    else if (this.fade < 1) this.fade = Math.min(1, this.fade + change);
+    return swaps;
+  }
+
+  modulate(jump) {
+    const { layer } = this;
+    const { settings } = layer;
+    if (this.revision !== settings.revision) {
+      this.revision = settings.revision;
+      this.values.set(settings.values);
+    }
+    if (settings.cables.count > 0 || layer.shared.hasGlobalCables) {
+      this.modulators.update(this, layer, jump);
+      settings.modulate(this.values, this.modulators.sources);
+    } else {
+      this.modulators.isCurrent = false;
+    }
+  }
+
+  followPlayer(jump) {
+    const { shared } = this.layer;
+    const smoothing = jump ? 1 : this.modulators.smoothing;
+    const bendSemitones = shared.controls.bendSemitones + this.expression.bendSemitones;
+    const bendDistance = bendSemitones - this.bendSemitones;
+    this.bendSemitones =
+      Math.abs(bendDistance) < 1e-5 ? bendSemitones : this.bendSemitones + bendDistance * smoothing;
+    const velocityGain = VELOCITY_GAINS[this.velocity];
+    this.velocityGain = velocityGain + (this.velocityGain - velocityGain) * (1 - smoothing);
+    this.layerGain = this.layer.gain;
+    this.tolerance = shared.tolerance;
+    this.pitch =
+      this.glide.note + this.bendSemitones + this.values[PITCH_SLOT] - shared.sagSemitones;
+  }
+}
