@@ -71,8 +71,10 @@ export class Performer {
   }
 
   setModWheel(position) {
-    const value = coerceValue(inputs.WHEEL, position, null);
-    if (value !== null) this.midi.controllers.setModWheel(value);
+    const { controllers } = this.midi;
+    const value = coerceValue(inputs.WHEEL, position, controllers.controls.modWheel);
+    // A wheel replayed at rest to a fresh engine has not moved, and must not take over the morph.
+    if (value !== controllers.controls.modWheel) controllers.setModWheel(value);
   }
 
   setLearning(on) {

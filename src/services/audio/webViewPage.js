@@ -1,13 +1,17 @@
 // The script of the page in the phone's invisible WebView.
+import { createPageMidi } from '../midi/pageMidi.js';
 import { createWorkletHost } from './workletHost.js';
 
 const host = createWorkletHost();
 
 const report = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
 
+const receiveMidiSettings = createPageMidi({ sendToWorklet: host.send, report });
+
 function receive({ data }) {
   const message = JSON.parse(data);
   if (message.call) host.send(message);
+  if (message.midi) receiveMidiSettings(message.midi);
 }
 
 // iOS delivers messages to the window, and Android to the document.
