@@ -47,13 +47,18 @@ export function fieldSchema(field) {
   return field.optional ? v.optional(schema, field.whenAbsent ?? field.initial) : schema;
 }
 
+/** One trimmed line. Pasted tabs, line breaks and no-break spaces become the spaces they look like. */
 export function cleanName(name) {
-  return name.trim().normalize('NFC');
+  return name
+    .replace(/[\p{Cc}\u00a0]/gu, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
 /** What is wrong with a cleaned name: 'empty', 'tooLong' or null. */
 export function findNameFault(name) {
-  if (name === '') return 'empty';
+  // Zero-width characters alone would make a blank row in the browser.
+  if (/^[\s\p{Cf}]*$/u.test(name)) return 'empty';
   return [...name].length > MAX_NAME_LENGTH ? 'tooLong' : null;
 }
 
@@ -89,9 +94,18 @@ export function readRecord(text) {
   }
 }
 
+function toText(value) {
+  if (typeof value === 'string') return value;
+  try {
+    return JSON.stringify(value) ?? 'null';
+  } catch (error) {
+    throw new PresetError('notJson', `The preset is not JSON: ${error.message}`);
+  }
+}
+
 /** Validates a preset or its JSON. Returns a fresh copy without unknown fields, or throws. */
 export function parsePreset(value) {
-  const record = readRecord(typeof value === 'string' ? value : JSON.stringify(value ?? null));
+  const record = readRecord(toText(value));
   const result = v.safeParse(presetSchema, record, { abortEarly: true });
   if (!result.success) {
     const [issue] = result.issues;
