@@ -1,9 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { exportApp } from './steps/exportApp.js';
-import { generateAudioScripts } from './steps/generate.js';
+import { buildSite } from './steps/buildSite.js';
 
 const { values } = parseArgs({ options: { out: { type: 'string', default: 'dist' } } });
-await generateAudioScripts();
-await exportApp(path.resolve(values.out));
-console.log(`Built ${values.out}`);
+await buildSite(path.resolve(values.out));
+console.log(`Built the web app in ${values.out}, and the plug-in in ${values.out}/plugin.`);

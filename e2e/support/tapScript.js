@@ -66,10 +66,13 @@ export function installTap(sampleRate) {
       const part = channels[side].subarray(Math.max(0, start - frame), start + frames - frame);
       samples.set(part, Math.max(0, frame - start));
     }
-    return new Promise((resolve) => {
+    return tap.toBase64(samples);
+  };
+
+  tap.toBase64 = (samples) =>
+    new Promise((resolve) => {
       const reader = new FileReader();
       reader.onload = () => resolve(reader.result.split(',')[1]);
       reader.readAsDataURL(new Blob([samples]));
     });
-  };
 }

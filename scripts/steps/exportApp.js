@@ -1,19 +1,20 @@
-import { cp, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { inProject } from '../tools/project.js';
 import { runExpo } from '../tools/run.js';
 
-/** Runs `expo export` and copies the result to `folder`, which Expo would refuse outside the project. */
-export async function exportApp(folder, platforms = ['web']) {
+/** Runs `expo export` into a scratch folder, which lasts until `useExport` has finished with it. */
+export async function exportApp(platforms, useExport) {
+  // Expo refuses to write outside the project.
   await mkdir(inProject('.expo'), { recursive: true });
-  const staging = await mkdtemp(inProject('.expo', 'export-'));
-  const args = ['export', '--output-dir', staging];
+  const folder = await mkdtemp(inProject('.expo', 'export-'));
+  const args = ['export', '--output-dir', folder];
   args.push(...platforms.flatMap((platform) => ['--platform', platform]));
   // Expo ships no Hermes compiler for Linux on Arm.
   if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
   try {
     await runExpo(args, { quiet: true });
-    await cp(staging, folder, { recursive: true });
+    await useExport?.(folder);
   } finally {
-    await rm(staging, { recursive: true, force: true });
+    await rm(folder, { recursive: true, force: true });
   }
 }

@@ -1,2 +1,2 @@
-/** What src/plugin/panelBridge.js hands to the panel's frame, or null when standalone. */
-export const pluginHost = window.frameElement?.twinlayerHost ?? null;
+/** The bridge from src/plugin/panelBridge.js when this page is a plug-in's panel, or else null. */
+export const pluginHost = window.frameElement?.connectTwinlayer?.(window) ?? null;

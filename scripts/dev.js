@@ -1,0 +1,14 @@
+import { watch } from 'node:fs';
+import debounce from 'lodash/debounce.js';
+import { generateAudioScripts } from './steps/generate.js';
+import { inProject } from './tools/project.js';
+import { runExpo } from './tools/run.js';
+
+await generateAudioScripts();
+
+// Metro never sees the engine's sources, only the generated scripts.
+const regenerate = () => generateAudioScripts().catch((error) => console.error(error.message));
+const watcher = watch(inProject('src'), { recursive: true }, debounce(regenerate, 200));
+
+await runExpo(['start', ...process.argv.slice(2)]).catch(() => (process.exitCode = 1));
+watcher.close();

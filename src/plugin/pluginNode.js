@@ -1,0 +1,60 @@
+/* global PROCESSOR_SOURCE -- the bundled processor, put here by the build */
+import { WamNode } from '@webaudiomodules/sdk';
+import { addWorkletSource } from '../services/audio/addWorkletSource.js';
+import { relayHeardEvents } from '../services/audio/heardEvents.js';
+import { createInstrument } from './instrument.js';
+
+const modulesByContext = new WeakMap();
+
+async function addModules(context, moduleId) {
+  await WamNode.addModules(context, moduleId);
+  await addWorkletSource(context, PROCESSOR_SOURCE);
+}
+
+/** The node that a host connects, schedules events on, and asks for state. */
+export class PluginNode extends WamNode {
+  static async create(module) {
+    const { audioContext: context, moduleId } = module;
+    if (!modulesByContext.has(context))
+      modulesByContext.set(context, addModules(context, moduleId));
+    await modulesByContext.get(context);
+    const node = new PluginNode(module);
+    await node._initialize();
+    // In small pieces, because the host's other tracks share the audio thread.
+    const needsWarmth = !(context instanceof OfflineAudioContext);
+    while (needsWarmth && !(await node.#ask('warmUp')));
+    return node;
+  }
+
+  constructor(module) {
+    // The input is unused, but hosts connect one to every plug-in.
+    super(module, { numberOfInputs: 1, numberOfOutputs: 1, outputChannelCount: [2] });
+    const send = (message) => this.port.postMessage(message);
+    this.instrument = createInstrument(send);
+    const relay = relayHeardEvents(this.context, { send, emit: this.instrument.receiveEvent });
+    this.port.addEventListener('message', ({ data }) => data.events && relay(data.events));
+  }
+
+  #ask(question) {
+    const id = this._generateMessageId();
+    return new Promise((resolve) => {
+      this._pendingResponses[id] = resolve;
+      this.port.postMessage({ id, question });
+    });
+  }
+
+  /** Resolves once the audio thread has taken everything sent so far. */
+  async #catchUp() {
+    if (!this._destroyed && this.context.state !== 'closed') await this.#ask('catchUp');
+  }
+
+  async getState() {
+    await this.#catchUp();
+    return this.instrument.getSession().patch;
+  }
+
+  async setState(state) {
+    this.instrument.restore(state);
+    await this.#catchUp();
+  }
+}

@@ -1,0 +1,100 @@
+import { decodeMidi, warmUp } from '../engine/index.js';
+import { createMessageEngine } from '../services/audio/messageEngine.js';
+import { identifier } from './descriptor.json';
+import { dueSeconds, transportAt } from './hostTime.js';
+
+// The same project must bounce to the same samples.
+const SEED = 1;
+const SUSTAIN_PEDAL = 64;
+
+const moduleScope = globalThis.webAudioModules.getModuleScope(identifier);
+const warming = warmUp(sampleRate);
+
+const decodeHostMidi = ({ bytes }) => decodeMidi(bytes, 'host');
+
+const endsNotes = (midi) =>
+  midi?.type === 'noteOff' || (midi?.controller === SUSTAIN_PEDAL && midi.value < 64);
+
+/** The SDK cuts each block at the host's events, and `_process` renders the pieces. */
+class PluginProcessor extends moduleScope.WamProcessor {
+  constructor(options) {
+    super(options);
+    this.synth = createMessageEngine({ sampleRate, seed: SEED, port: this.port });
+    this.renderedFrames = 0;
+  }
+
+  _onMessage(message) {
+    const { call, question, id, content } = message.data;
+    if (call) return this.synth.receive(message.data);
+    if (question) {
+      const answer = question === 'warmUp' && warming.next().done;
+      return this.port.postMessage({ id, response: question, content: answer });
+    }
+    if (content?.event) content.event = this.withTime(content.event);
+    return super._onMessage(message);
+  }
+
+  scheduleEvents(...events) {
+    super.scheduleEvents(...events.map(this.withTime));
+  }
+
+  /** The SDK sorts by time, and would leave an event with none waiting behind later ones. */
+  withTime(event) {
+    return { ...event, time: dueSeconds(event, currentTime) };
+  }
+
+  /** A host that stops drops its scheduled note-offs too, which would leave those notes stuck. */
+  clearEvents() {
+    for (const { event } of this._eventQueue) {
+      const midi = event.data?.bytes && decodeHostMidi(event.data);
+      if (endsNotes(midi)) this.synth.engine.handleMidi(midi);
+    }
+    super.clearEvents();
+  }
+
+  _onMidi(data) {
+    this.synth.engine.handleMidi(decodeHostMidi(data));
+  }
+
+  _onMpe(data) {
+    this._onMidi(data);
+  }
+
+  _onSysex() {}
+
+  _onOsc() {}
+
+  _onTransport(data) {
+    const seconds = (currentFrame + this.renderedFrames) / sampleRate;
+    this.synth.engine.setTransport(transportAt(data, seconds));
+  }
+
+  _process(startFrame, endFrame, inputs, outputs) {
+    const [left, right] = outputs[0];
+    this.synth.engine.render(
+      left.subarray(startFrame, endFrame),
+      right.subarray(startFrame, endFrame)
+    );
+    this.renderedFrames = endFrame;
+  }
+
+  /** Whether the block needs the SDK's slicing, which allocates. */
+  hasEventsDue() {
+    if (this._eventQueue.length === 0) return false;
+    const endSeconds = currentTime + this._samplesPerQuantum / sampleRate;
+    return this._eventQueueRequiresSort || this._eventQueue[0].event.time < endSeconds;
+  }
+
+  process(inputs, outputs, parameters) {
+    if (this._destroyed) return false;
+    this.renderedFrames = 0;
+    if (this.hasEventsDue()) super.process(inputs, outputs, parameters);
+    else this.synth.engine.render(outputs[0][0], outputs[0][1]);
+    this.synth.postEvents();
+    return true;
+  }
+}
+
+// A host may load the plug-in from two addresses.
+if (!moduleScope.isRegistered) registerProcessor(identifier, PluginProcessor);
+moduleScope.isRegistered = true;
