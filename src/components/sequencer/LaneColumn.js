@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { palette, withAlpha } from '../../constants/theme.js';
+import { laneField } from '../../store/sequencer/lanes.js';
+import { nudgeStep } from '../../store/sequencer/stepEdits.js';
+import { useSequencerStore } from '../../store/sequencerStore.js';
+import { adjustAccess } from '../controls/accessProps';
+import LaneBar from './LaneBar.js';
+import NoteBar from './NoteBar.js';
+import RatchetStack from './RatchetStack.js';
+import { laneText } from './stepText.js';
+import TieCell from './TieCell.js';
+import useStep from './useStep.js';
+
+const PICTURES = { note: NoteBar, ratchet: RatchetStack, tie: TieCell };
+
+/** One step of one lane. To a keyboard or a screen reader it is a slider. */
+function LaneColumn({ lane, index, rows, width, height }) {
+  const { t } = useTranslation();
+  const step = useStep(index);
+  const isSelected = useSequencerStore((state) => state.selected === index);
+  const { min = 0, max = 1 } = laneField(lane);
+  const text = laneText(t, lane, step);
+  const Picture = PICTURES[lane] ?? LaneBar;
+  return (
+    <View
+      {...adjustAccess({
+        label: t('sequencer.laneOfStep', { lane: t(`sequencer.lanes.${lane}`), number: index + 1 }),
+        text,
+        min,
+        max,
+        value: Number(step[lane]),
+        onStep: (rowCount) => nudgeStep(lane, index, rowCount),
+      })}
+      style={[styles.column, isSelected && styles.selected]}
+      testID={`seq.steps.${index}.${lane}`}
+    >
+      <Picture {...{ lane, step, rows, width, height, text }} />
+    </View>
+  );
+}
+
+export default memo(LaneColumn);
+
+const styles = StyleSheet.create({
+  column: { flex: 1, cursor: 'pointer', pointerEvents: 'box-only', outlineOffset: -2 },
+  selected: { backgroundColor: withAlpha(palette.text, 0.08) },
+});
