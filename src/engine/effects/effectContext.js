@@ -23,6 +23,7 @@ export class EffectContext {
     this.random = new Random(seed);
     /** The frame at index 0 of this control period, which places every delay line's write head. */
     this.frame = 0;
+    this.lastPeriodFrames = 0;
     /** In this period, whatever glides goes straight to its target. */
     this.jump = true;
     this.memory = new Float32Array(3 * nextPowerOfTwo(LONGEST_LINE_SECONDS * sampleRate));
@@ -55,6 +56,7 @@ export class EffectContext {
 
   beginPeriod(framesDone, jump) {
     this.frame = (this.frame + framesDone) & FRAME_MASK;
+    this.lastPeriodFrames = framesDone;
     this.jump = jump;
   }
 

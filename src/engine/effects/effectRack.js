@@ -60,7 +60,7 @@ export class EffectRack {
       let done = 0;
       while (done < frames && slot.effect !== null) {
         // An engine that wakes between two grid points has skipped a control().
-        if (slot.cursor === CONTROL_FRAMES) slot.control();
+        if (slot.cursor === CONTROL_FRAMES || slot.mustJump) slot.control();
         else done += slot.process(left, right, done, frames);
       }
     }

@@ -54,8 +54,6 @@ export class EffectSlot {
     if (this.mustRestart || this.wanted !== this.running) this.swap();
     this.presence = 1;
     this.mustJump = true;
-    this.context.frame += this.cursor - CONTROL_FRAMES;
-    this.cursor = CONTROL_FRAMES;
   }
 
   swap() {
@@ -68,7 +66,7 @@ export class EffectSlot {
     this.cursor = 0;
     this.level = 0;
     this.framesUntilSilent = 0;
-    if (!(this.running in ALGORITHMS)) return;
+    if (this.running === 'empty') return;
 
     const Algorithm = ALGORITHMS[this.running];
     this.effect = new Algorithm(this.context);
@@ -137,7 +135,7 @@ export class EffectSlot {
     for (let i = from; i < to; i++) {
       const send = sendStart + sendStep * i;
       wetLeft[i] = left[i + shift] * send + guard;
-      wetRight[i] = right[i + shift] * send + guard;
+      wetRight[i] = right[i + shift] * send + 0.5 * guard;
     }
 
     this.effect.process(wetLeft, wetRight, from, to);

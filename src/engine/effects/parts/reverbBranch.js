@@ -1,4 +1,4 @@
-import { DECAY_EXPONENT } from './decay.js';
+import { Damping, DECAY_EXPONENT } from './decay.js';
 import { DelayLine } from './delayLine.js';
 import { AllPass } from './diffuser.js';
 
@@ -11,7 +11,7 @@ const MAX_LENGTH_STEP = 0.04;
  */
 export class ReverbBranch {
   constructor(context, maxMs, allPassMs, allPassGain, swayHz) {
-    this.sampleRate = context.sampleRate;
+    this.framesPerMs = context.framesPerMs;
     this.line = new DelayLine(context, maxMs);
     this.length = context.createRamp(MAX_LENGTH_STEP);
     this.allPass = new AllPass(context, allPassMs, allPassGain);
@@ -25,21 +25,18 @@ export class ReverbBranch {
     this.cosine = Math.cos(phase);
 
     this.gain = 0;
-    this.pole = 0;
+    this.damping = new Damping(context);
     this.lowPassed = 0;
   }
 
-  /** Sets the losses from `{ decayMs, dampingHz }`. At dampingHz the decay is twice as fast. */
+  /** Sets the losses from a reverb's `decayMs` and `dampingHz`. */
   tune(reverb) {
-    const exponentPerFrame = DECAY_EXPONENT / (0.001 * reverb.decayMs * this.sampleRate);
+    const exponentPerFrame = DECAY_EXPONENT / (reverb.decayMs * this.framesPerMs);
     this.allPass.retention = Math.exp(exponentPerFrame * this.allPass.frames);
-
-    // The one-pole low-pass whose power gain at dampingHz is `kept`.
-    const kept = Math.exp(2 * exponentPerFrame * (this.frames + this.allPass.frames));
-    const angle = 2 * Math.PI * Math.min(0.45, reverb.dampingHz / this.sampleRate);
-    const middle = (1 - kept * Math.cos(angle)) / (1 - kept);
-    this.pole = middle - Math.sqrt(middle * middle - 1);
-    this.gain = Math.exp(exponentPerFrame * this.frames) * (1 - this.pole);
+    this.damping.exponent = exponentPerFrame * (this.frames + this.allPass.frames);
+    this.damping.hz = reverb.dampingHz;
+    this.damping.tune();
+    this.gain = Math.exp(exponentPerFrame * this.frames) * (1 - this.damping.pole);
   }
 
   control() {
@@ -51,7 +48,8 @@ export class ReverbBranch {
   /** Fills `output`. Linear interpolation will do, as its loss of treble is like that of air. */
   read(from, to) {
     const { samples, mask } = this.line;
-    const { output, gain, pole } = this;
+    const { output, gain } = this;
+    const { pole } = this.damping;
     const start = this.line.origin() - this.length.start;
     const speed = 1 - this.length.step;
     let lowPassed = this.lowPassed;

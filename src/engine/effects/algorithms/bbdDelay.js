@@ -1,0 +1,58 @@
+import { BucketLine, BUCKETS } from '../parts/bucketLine.js';
+import { EchoLoop } from '../parts/echoLoop.js';
+import { Lfo } from '../parts/lfo.js';
+import { Ramp } from '../parts/ramp.js';
+import { MAX_DELAY_STEP } from '../parts/stereoDelay.js';
+import { createLowPass } from '../parts/stereoFilter.js';
+
+const LONGEST_MS = 820;
+const CHIP_CEILING = 1.3;
+const CLOCK_SWING = 0.012;
+const STEREO_RADIANS = 1.2;
+const CUTOFF_PER_CLOCK = 0.22;
+const HIGHEST_CUTOFF_HZ = 9000;
+
+/** A bucket-brigade echo: the longer the time, the darker. An LFO on the clock adds chorus. */
+export class BbdDelay {
+  constructor(context) {
+    this.context = context;
+    this.lines = [new BucketLine(context, LONGEST_MS), new BucketLine(context, LONGEST_MS)];
+    this.frames = new Ramp(MAX_DELAY_STEP);
+    this.loop = new EchoLoop(context, CHIP_CEILING);
+    this.lfo = new Lfo(context);
+    this.inputFilter = createLowPass(context);
+    this.outputFilter = createLowPass(context);
+  }
+
+  control(settings) {
+    const { context, frames, lfo } = this;
+    frames.target = settings[0] * context.framesPerMs;
+    frames.advance(context.jump);
+    this.loop.feedback.target = settings[1];
+    lfo.hz = settings[2];
+    lfo.advance();
+    const swing = CLOCK_SWING * settings[3];
+
+    const bucketsPerFrame = BUCKETS / frames.end;
+    const clockHz = bucketsPerFrame * context.sampleRate;
+    this.inputFilter.hz = Math.min(HIGHEST_CUTOFF_HZ, CUTOFF_PER_CLOCK * clockHz);
+    this.outputFilter.hz = this.inputFilter.hz;
+    for (let side = 0; side < 2; side++) {
+      const line = this.lines[side];
+      const wave = Math.sin(lfo.phase + side * STEREO_RADIANS);
+      line.bucketsPerFrame = bucketsPerFrame * (1 + swing * wave);
+      line.control();
+    }
+  }
+
+  process(left, right, from, to) {
+    const { loop, lines } = this;
+    lines[0].read(loop.left, from, to);
+    lines[1].read(loop.right, from, to);
+    this.outputFilter.process(loop.left, loop.right, from, to);
+    loop.exchange(left, right, from, to);
+    this.inputFilter.process(loop.left, loop.right, from, to);
+    lines[0].write(loop.left, from, to);
+    lines[1].write(loop.right, from, to);
+  }
+}

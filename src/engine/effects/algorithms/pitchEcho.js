@@ -1,0 +1,33 @@
+import { CLEAN_CEILING, EchoLoop } from '../parts/echoLoop.js';
+import { PitchShifter } from '../parts/pitchShifter.js';
+import { createHighPass, createLowPass } from '../parts/stereoFilter.js';
+
+/** An echo with a pitch shifter in its loop, so that each repeat is another Shift away. */
+export class PitchEcho {
+  constructor(context) {
+    this.context = context;
+    this.shifter = new PitchShifter(context, 1550);
+    this.loop = new EchoLoop(context, CLEAN_CEILING);
+    this.tone = createLowPass(context);
+    this.lowCut = createHighPass(context, 50);
+  }
+
+  control(settings) {
+    const { shifter, context } = this;
+    shifter.delayFrames = settings[0] * context.framesPerMs;
+    this.loop.feedback.target = settings[1];
+    shifter.ratio = Math.exp((Math.LN2 / 12) * settings[2]);
+    // The filter comes before the shift, so that it also holds back what would alias.
+    this.tone.hz = Math.min(settings[3], 0.35 * context.sampleRate) / Math.max(1, shifter.ratio);
+    shifter.control();
+  }
+
+  process(left, right, from, to) {
+    const { loop } = this;
+    this.shifter.read(loop.left, loop.right, from, to);
+    this.lowCut.process(loop.left, loop.right, from, to);
+    loop.exchange(left, right, from, to);
+    this.tone.process(loop.left, loop.right, from, to);
+    this.shifter.write(loop.left, loop.right, from, to);
+  }
+}
