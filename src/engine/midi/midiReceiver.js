@@ -114,7 +114,9 @@ export class MidiReceiver {
   pressure(deviceId, channel, { note, value }) {
     if (!isDataByte(value) || !this.accepts(channel)) return;
     this.controllers.moveMorph('pressure', value / 127);
-    if (note === undefined) return this.express(deviceId, channel, 'pressure', value / 127);
+    if (note === undefined || this.isMember(channel)) {
+      return this.express(deviceId, channel, 'pressure', value / 127);
+    }
     const key = this.conductor.keys.find({ deviceId, channel, note, layer: null });
     if (key?.down) key.expression.pressure = value / 127;
   }

@@ -76,7 +76,7 @@ export class Recorder {
     );
     this.take = { key, tick, indices, frame: clock.frame };
     this.write(indices[0], playedStep(key, false));
-    this.muteAhead(tick);
+    this.muteAhead(tick, indices[0]);
   }
 
   /** Writes the open note's length: its gate, and ties up to the following note's tick. */
@@ -95,13 +95,13 @@ export class Recorder {
       if (tick + offset === followingTick || (offset > 0 && isOver)) break;
       const gate = (endBeat - start) / (grid.startOf(tick + offset + 1) - start);
       this.write(indices[offset], { ...playedStep(key, offset > 0), gate });
-      if (offset > 0) this.muteAhead(tick + offset);
+      if (offset > 0) this.muteAhead(tick + offset, indices[offset]);
     }
   }
 
   /** A tick that is still to come has been heard from the keyboard already. */
-  muteAhead(tick) {
-    if (tick === this.player.nextTick) this.sequence.mutedTick = tick;
+  muteAhead(tick, index) {
+    if (tick === this.player.nextTick) this.sequence.mutedStep = index;
   }
 
   write(index, changes) {

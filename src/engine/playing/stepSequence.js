@@ -27,8 +27,8 @@ export class StepSequence {
     this.dice = new Random(seed);
     this.salt = 0;
     this.transposingKey = null;
-    // A tick that was just recorded, and has been heard from the keyboard.
-    this.mutedTick = null;
+    // A step recorded just ahead of its time, which the next tick must not play a second time.
+    this.mutedStep = null;
   }
 
   get rate() {
@@ -39,10 +39,10 @@ export class StepSequence {
   begin() {
     this.salts.bipolar();
     this.salt = this.salts.state;
-    this.mutedTick = null;
   }
 
   end() {
+    this.mutedStep = null;
     this.emit?.({ type: 'step', step: null });
   }
 
@@ -60,8 +60,9 @@ export class StepSequence {
   }
 
   isTied(tick) {
-    const step = this.patch.seq.steps[this.stepIndexAt(tick)];
-    return step.tie && this.passesRoll(tick, step) && tick !== this.mutedTick;
+    const index = this.stepIndexAt(tick);
+    const step = this.patch.seq.steps[index];
+    return step.tie && this.passesRoll(tick, step) && index !== this.mutedStep;
   }
 
   fill(tick, hit) {
@@ -80,7 +81,9 @@ export class StepSequence {
     hit.tie = step.tie;
     // A lifted key's frozen bend would leave the pattern out of tune for good.
     hit.expression = key?.down ? key.expression : null;
-    return fired && tick !== this.mutedTick;
+    const isMuted = index === this.mutedStep;
+    this.mutedStep = null;
+    return fired && !isMuted;
   }
 
   passesRoll(tick, step) {
