@@ -11,11 +11,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AudioGate from './src/components/audio/AudioGate';
 import CrashGuard from './src/components/chassis/CrashGuard.js';
+import TurnNotice from './src/components/chassis/TurnNotice.js';
 import { palette } from './src/constants/theme.js';
 import Instrument from './src/screens/Instrument.js';
 import { i18n } from './src/services/translation.js';
 import { useInterfaceStore } from './src/store/interfaceStore.js';
 import { launch } from './src/store/launch.js';
+import { useSettingsStore } from './src/store/settingsStore.js';
 
 const FONT_FILES = {
   BarlowSemiCondensed_500Medium,
@@ -26,12 +28,18 @@ const FONT_FILES = {
 export default function App() {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const launched = useInterfaceStore((state) => state.launched);
+  const language = useSettingsStore((state) => state.language);
 
   useEffect(() => {
     launch();
     // A browser refuses the lock.
     if (Platform.OS !== 'web') lockAsync(OrientationLock.LANDSCAPE);
   }, []);
+
+  useEffect(() => {
+    // A browser's screen reader picks its voice by the page's language.
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
 
   // Without its fonts the instrument still plays.
   const isReady = launched && (hasFonts || fontError !== null);
@@ -42,6 +50,7 @@ export default function App() {
           <StatusBar hidden style="light" />
           <CrashGuard>{isReady ? <Instrument /> : null}</CrashGuard>
           {isReady ? <AudioGate /> : null}
+          {isReady && Platform.OS === 'web' ? <TurnNotice /> : null}
         </SafeAreaProvider>
       </I18nextProvider>
     </GestureHandlerRootView>

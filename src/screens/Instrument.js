@@ -7,13 +7,15 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import useAudioStatus from '../components/audio/useAudioStatus.js';
 import Shading from '../components/chassis/Shading.js';
 import Toast from '../components/chassis/Toast.js';
 import HeaderBar from '../components/header/HeaderBar.js';
 import KeyboardDeck from '../components/keyboard/KeyboardDeck.js';
 import UnsavedPrompt from '../components/library/UnsavedPrompt.js';
-import useTourOffer from '../components/tour/useTourOffer.js';
 import { palette, shading } from '../constants/theme.js';
+import { pluginHost } from '../services/pluginHost';
+import { useSettingsStore } from '../store/settingsStore.js';
 import { HOME_ROUTE, ROUTES } from './routes.js';
 import ScreenFrame, { ZOOM_MS } from './ScreenFrame.js';
 
@@ -48,7 +50,8 @@ const goBack = () => navigation.canGoBack() && navigation.goBack();
 export default function Instrument() {
   const [shownRoute, setShownRoute] = useState(HOME_ROUTE);
   const [canNavigate, setCanNavigate] = useState(false);
-  const isTourDue = useTourOffer();
+  const isPowered = useAudioStatus().state === 'running';
+  const isTourDue = useSettingsStore((state) => isPowered && !state.tourDone && !pluginHost);
 
   useEffect(() => {
     if (!canNavigate || !isTourDue) return;
@@ -60,7 +63,7 @@ export default function Instrument() {
     setShownRoute(routes.findLast((route) => !ROUTES[route.name].isOverlay).name);
 
   return (
-    <SafeAreaView style={styles.chassis}>
+    <SafeAreaView inert={!isPowered} style={styles.chassis}>
       <Shading colors={shading.chassis} />
       <HeaderBar
         section={shownRoute === HOME_ROUTE ? null : shownRoute}

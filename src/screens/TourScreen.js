@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
@@ -21,6 +22,7 @@ export default function TourScreen({ navigation }) {
   const [area, onAreaLayout] = useMeasuredSize();
   const [card, onCardLayout] = useMeasuredSize();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const width = CARD_POINTS * (1 + (usePanelScale() - 1) / 2);
 
   useEffect(() => {
@@ -40,6 +42,9 @@ export default function TourScreen({ navigation }) {
     updateSettings({ tourDone: true });
     navigation.goBack();
   };
+
+  // The stack keeps a closing screen for a moment, in which it would swallow the first note.
+  if (!isFocused) return null;
 
   const place = area && card ? placeCard({ area, insets, card, box }) : styles.unplaced;
   return (

@@ -92,9 +92,10 @@ function readAmount(field, text) {
   const decimal = (hasThousands ? digits.replace(/[., ]/, '') : digits).replace(',', '.');
   const number = Number(sign + decimal);
   if (Number.isNaN(number)) return { fault: 'notNumber' };
-  if (symbol || factors.get('%') !== 0.01) return { value: number * factor };
+  if (symbol || !factors.has('%')) return { value: number * factor };
   // On a percentage, a bare 70 is 70% and a bare 0.7 is too.
-  return { value: decimal.includes('.') && Math.abs(number) <= 1 ? number : number / 100 };
+  const isFraction = decimal.includes('.') && Math.abs(number) <= 1;
+  return { value: number * (isFraction ? 100 : 1) * factors.get('%') };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { palette } from '../../constants/theme.js';
 import { isCableLive } from '../../preset/polyphony.js';
+import SequencerPreview from '../previews/SequencerPreview.js';
 
 const isLayerOn = (patch, layer) => patch.layers[layer].enabled;
 const isLfoCable = (slot) => isCableLive(slot) && slot.source.endsWith('Lfo');
@@ -19,7 +20,12 @@ export const SECTIONS = [
   { route: 'Envelopes', isInUse: isLayerOn },
   { route: 'Lfos', isInUse: (patch) => patch.matrix.some(isLfoCable) },
   { route: 'Matrix', accent: palette.green, isInUse: (patch) => patch.matrix.some(isCableLive) },
-  { route: 'Sequencer', accent: palette.amber, isInUse: (patch) => patch.playMode !== 'off' },
+  {
+    route: 'Sequencer',
+    Preview: SequencerPreview,
+    accent: palette.amber,
+    isInUse: (patch) => patch.playMode !== 'off',
+  },
   {
     route: 'Effects',
     accent: palette.green,

@@ -5,11 +5,13 @@ import { palette, TOUCH_POINTS } from '../../constants/theme.js';
 import { formatValue } from '../../utils/valueText.js';
 import Legend from '../chassis/Legend.js';
 import TouchSurface from './TouchSurface.js';
+import useFieldAccess from './useFieldAccess.js';
 import ValueEntry from './ValueEntry.js';
 
 /**
  * A value with its unit; a tap lets it be typed. `caption` is a line above it, and `children`
  * replace its whole face. `format(value)` and `parse(text)` replace the field's own unit.
+ * One that has no knob beside it sets `isAdjustable`, for arrow keys and screen readers.
  */
 export default function Readout({
   label,
@@ -22,6 +24,9 @@ export default function Readout({
   accent = palette.violet,
   color,
   size,
+  isAdjustable = false,
+  onStep,
+  disabled,
   textTestID,
   children,
   style,
@@ -30,11 +35,24 @@ export default function Readout({
   const { t } = useTranslation();
   const [isTyping, setTyping] = useState(false);
   const text = format(value);
+  const startTyping = () => setTyping(true);
+  const access = useFieldAccess({
+    label,
+    field,
+    value,
+    onChange,
+    onStep,
+    format,
+    disabled,
+    onPress: startTyping,
+  });
   return (
     <>
       <TouchSurface
         label={t('common.control.type', { label, value: text })}
-        onPress={() => setTyping(true)}
+        onPress={startTyping}
+        disabled={disabled}
+        {...(isAdjustable && access)}
         style={[styles.readout, style]}
         {...surfaceProps}
       >

@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
     backgroundColor: palette.display,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

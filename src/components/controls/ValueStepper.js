@@ -18,7 +18,7 @@ export default function ValueStepper({
   field,
   value,
   onChange,
-  onStep = (direction) => onChange(stepValue(field, value, direction)),
+  onStep,
   onGestureStart,
   onGestureEnd,
   format,
@@ -33,7 +33,7 @@ export default function ValueStepper({
   const renderSide = (direction, action, icon, limit) => (
     <TouchSurface
       label={t(`common.control.${action}`, { label: accessibilityLabel })}
-      onPress={() => onStep(direction)}
+      onPress={() => (onStep ? onStep(direction) : onChange(stepValue(field, value, direction)))}
       onPressIn={onGestureStart}
       onPressOut={onGestureEnd}
       repeatMs={REPEAT_MS}
@@ -56,6 +56,8 @@ export default function ValueStepper({
       <Readout
         {...{ field, value, onChange, format, parse, accent, disabled }}
         label={accessibilityLabel}
+        isAdjustable
+        onStep={onStep && ((steps) => onStep(Math.sign(steps)))}
         caption={showLabel ? label : null}
         size={13}
         style={styles.value}

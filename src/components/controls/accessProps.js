@@ -15,16 +15,23 @@ export function pressAccess({ onPress, onLongPress, longPressLabel }) {
 }
 
 /** Props for a value that is adjusted. `onStep` is given a signed number of steps. */
-export function adjustAccess({ label, text, onStep, onReset, resetLabel }) {
-  const actions = { increment: () => onStep(1), decrement: () => onStep(-1), reset: onReset };
+export function adjustAccess({ label, text, onStep, onReset, resetLabel, onPress }) {
+  const actions = {
+    increment: () => onStep(1),
+    decrement: () => onStep(-1),
+    reset: onReset,
+    activate: onPress,
+  };
   return {
     accessible: true,
+    role: null,
     accessibilityRole: 'adjustable',
     accessibilityLabel: label,
     accessibilityValue: { text },
     accessibilityActions: [
       { name: 'increment' },
       { name: 'decrement' },
+      ...(onPress ? [{ name: 'activate' }] : []),
       ...(onReset ? [{ name: 'reset', label: resetLabel }] : []),
     ],
     onAccessibilityAction: ({ nativeEvent }) => actions[nativeEvent.actionName]?.(),

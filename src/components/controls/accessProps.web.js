@@ -39,7 +39,7 @@ export function pressAccess({ onPress, onLongPress }) {
 }
 
 /** Props for a value that is adjusted. `onStep` is given a signed number of steps. */
-export function adjustAccess({ label, text, min, max, value, onStep, onReset }) {
+export function adjustAccess({ label, text, min, max, value, onStep, onReset, onPress }) {
   return {
     role: 'slider',
     tabIndex: 0,
@@ -55,6 +55,9 @@ export function adjustAccess({ label, text, min, max, value, onStep, onReset }) 
       } else if (onReset && (event.key === 'Delete' || event.key === 'Backspace')) {
         consume(event);
         onReset();
+      } else if (onPress && event.key === 'Enter') {
+        consume(event);
+        onPress();
       }
     },
   };

@@ -9,11 +9,12 @@ export default function useFieldAccess({
   field,
   value,
   onChange,
+  onStep = (steps) => onChange(stepValue(field, value, steps)),
+  onPress,
   format,
   disabled = false,
 }) {
   const { t } = useTranslation();
-  const change = (next) => disabled || onChange(next);
   return {
     'aria-disabled': disabled,
     ...adjustAccess({
@@ -22,8 +23,9 @@ export default function useFieldAccess({
       min: field.min,
       max: field.max,
       value,
-      onStep: (steps) => change(stepValue(field, value, steps)),
-      onReset: () => change(field.initial),
+      onStep: (steps) => disabled || onStep(steps),
+      onReset: () => disabled || onChange(field.initial),
+      onPress: onPress && (() => disabled || onPress()),
       resetLabel: t('common.control.reset'),
     }),
   };

@@ -38,6 +38,7 @@ export default function TempoControl() {
         <Well />
         <Readout
           label={t('common.header.tempo')}
+          isAdjustable={!pluginHost}
           field={TEMPO}
           value={tempo}
           onChange={setTempo}

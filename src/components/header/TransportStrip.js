@@ -4,7 +4,8 @@ import { palette } from '../../constants/theme.js';
 import { tapHaptic } from '../../services/haptics.js';
 import { showToast } from '../../store/interfaceStore.js';
 import { getPatchValue } from '../../store/patchStore.js';
-import { setHold, setPlaying, stopAll, usePerformanceStore } from '../../store/performanceStore.js';
+import { setHold, stopAll, usePerformanceStore } from '../../store/performanceStore.js';
+import { togglePlay } from '../../store/sequencer/playMode.js';
 import LedToggle from '../controls/LedToggle.js';
 import PanelButton from '../controls/PanelButton.js';
 import { tourTarget } from '../tour/tourTargets.js';
@@ -21,10 +22,10 @@ export default function TransportStrip({ onOpen }) {
   const { t } = useTranslation();
   const hold = usePerformanceStore((state) => state.hold);
   const playing = usePerformanceStore((state) => state.playing);
-  const togglePlay = () => {
-    setPlaying(!playing);
+  const pressPlay = () => {
     // Play runs the sequencer, so a patch without one is taken to where it is switched on.
     if (!playing && getPatchValue('playMode') !== 'seq') onOpen('Sequencer');
+    togglePlay();
   };
   return (
     <View ref={tourTarget('transport')} collapsable={false} style={styles.row}>
@@ -42,7 +43,7 @@ export default function TransportStrip({ onOpen }) {
         active={playing}
         accent={palette.green}
         color={palette.green}
-        onPress={togglePlay}
+        onPress={pressPlay}
         onLongPress={panic}
         longPressLabel={t('common.header.stopAll')}
         testID="play"

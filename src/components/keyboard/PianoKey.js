@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     top: 0,
     paddingHorizontal: 0.75,
     cursor: 'pointer',
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   blackSlot: { zIndex: 1, paddingHorizontal: 0 },

@@ -1,0 +1,54 @@
+import { expect, test } from './support/fixtures.js';
+
+// For each step, a control that it must light.
+const LIT = [
+  'key-60',
+  'browse',
+  'layer-b',
+  'tile-filters',
+  'tile-lfos',
+  'tile-matrix',
+  'tile-sequencer',
+  'play',
+  'tile-tweaks',
+  'save',
+];
+
+const overlaps = (a, b) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+test('the tour lights each part, is offered once, and restarts from Settings', async ({
+  app,
+  page,
+}) => {
+  const boxOf = (testID) => page.getByTestId(testID).boundingBox();
+  await page.setViewportSize({ width: 667, height: 375 });
+  await app.launch({ skipTour: false });
+
+  for (const [index, part] of LIT.entries()) {
+    await app.tap('tour-next');
+    await expect(page.getByTestId('tour-progress')).toHaveText(`${index + 1}/10`);
+    await expect(async () => {
+      const [highlight, card, target] = await Promise.all(
+        ['tour-highlight', 'tour-card', part].map(boxOf)
+      );
+      expect([overlaps(highlight, target), overlaps(card, highlight)]).toEqual([true, false]);
+    }).toPass({ timeout: 10_000 });
+    await expect(page.getByTestId('tour-card')).toBeInViewport({ ratio: 1 });
+  }
+  await app.tap('tour-back');
+  await expect(page.getByTestId('tour-progress')).toHaveText('9/10');
+  await page.getByTestId('tour-next').press('Enter');
+  await page.getByTestId('tour-next').press('Enter');
+  await expect(page.getByTestId('tour-card')).toBeHidden();
+
+  await app.relaunch({ skipTour: false });
+  await app.tap('settings');
+  await expect(page.getByTestId('tour-card')).toBeHidden();
+  await app.tap('tour-restart');
+  await app.tap('tour-next');
+  await expect(page.getByTestId('tour-progress')).toHaveText('1/10');
+  await app.tap('tour-skip');
+  await app.tap('tile-layers');
+  await expect(page.getByTestId('screen-Layers')).toBeVisible();
+});

@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      /* A drag that runs off a control must not scroll, refresh or select the page. */
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        -webkit-user-select: none;
+        user-select: none;
+        background: #050508;
+        color: #f8fafc;
+        color-scheme: dark;
+      }
+      input {
+        -webkit-user-select: text;
+        user-select: text;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Twinlayer needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

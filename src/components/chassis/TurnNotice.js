@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { gaps, palette } from '../../constants/theme.js';
+import Glyph from './Glyph.js';
+import Legend from './Legend.js';
+
+const NARROWEST_POINTS = 560;
+
+/** A browser cannot be locked to landscape, so an upright phone is asked to turn. */
+export default function TurnNotice() {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  if (width >= NARROWEST_POINTS || width >= height) return null;
+  return (
+    <View role="alert" style={[StyleSheet.absoluteFill, styles.notice]} testID="turn-notice">
+      <Glyph name="turn" size={64} color={palette.violet} />
+      <Legend kind="body" size={18} numberOfLines={3} style={styles.text}>
+        {t('common.turn')}
+      </Legend>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    zIndex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: gaps.wide,
+    padding: gaps.section,
+    backgroundColor: palette.chassisDeep,
+  },
+  text: { textAlign: 'center' },
+});
