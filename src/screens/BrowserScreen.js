@@ -53,7 +53,7 @@ export default function BrowserScreen({ navigation }) {
     <Panel style={styles.panel} testID="browser">
       <BrowserToolbar filter={filter} count={presets.length} />
       <CategoryChips chosen={filter.category} />
-      <Display style={styles.list}>
+      <Display style={styles.list} testID="preset-display">
         {(size) =>
           presets.length > 0 ? (
             renderGrid(size)

@@ -6,6 +6,7 @@ import { keepDraft } from './draftKeeper.js';
 import { followHostSession } from './hostSession.js';
 import { showToast, useInterfaceStore } from './interfaceStore.js';
 import { refreshLibrary } from './libraryStore.js';
+import { startMidi } from './midiStore.js';
 import { loadPatch } from './patchStore.js';
 import { fetchPreset, showNotices } from './presetFlow.js';
 import { restoreSettings, useSettingsStore } from './settingsStore.js';
@@ -39,7 +40,10 @@ export function shutDown() {
 export async function launch() {
   shutDown();
   await restoreSettings();
-  if (!pluginHost) await restorePatch();
+  if (!pluginHost) {
+    await restorePatch();
+    startMidi();
+  }
   subscriptions.push(
     pluginHost ? followHostSession(pluginHost) : keepDraft(),
     subscribeToPresetRecords(refreshLibrary)

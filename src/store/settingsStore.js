@@ -6,8 +6,8 @@ import pickBy from 'lodash/pickBy.js';
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { LANGUAGES } from '../constants/translations/index.js';
-import { VELOCITY_CURVES } from '../preset/enumerations.js';
-import { choice, toggle, whole } from '../preset/fields.js';
+import { PLAYING_SETTINGS } from '../engine/playing/inputs.js';
+import { choice, toggle } from '../preset/fields.js';
 import { TEMPO } from '../preset/parameters.js';
 import { fieldSchema } from '../preset/schema.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
@@ -18,10 +18,7 @@ import { showToast } from './interfaceStore.js';
 
 /** The settings that a control can show, as rows like those of the parameter table. */
 export const SETTINGS_FIELDS = {
-  midiChannel: choice(['omni', ...Array.from({ length: 16 }, (_, index) => index + 1)]),
-  mpeEnabled: toggle(false),
-  mpeBendRange: whole(1, 96, 48, 'semitones'),
-  velocityCurve: choice(VELOCITY_CURVES),
+  ...PLAYING_SETTINGS.children,
   tourDone: toggle(false),
   language: choice(LANGUAGES, deviceLanguage),
   tempo: TEMPO,
@@ -33,7 +30,7 @@ const SCHEMAS = {
   lastPresetId: v.nullable(v.string()),
 };
 
-const ENGINE_SETTINGS = ['midiChannel', 'mpeEnabled', 'mpeBendRange', 'velocityCurve'];
+const ENGINE_SETTINGS = Object.keys(PLAYING_SETTINGS.children);
 
 // In a plug-in these belong to one instance and its host, not to the storage that all share.
 const HOSTED_SETTINGS = [...ENGINE_SETTINGS, 'tempo', 'lastPresetId'];

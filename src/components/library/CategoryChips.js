@@ -42,5 +42,5 @@ export default memo(CategoryChips);
 
 const styles = StyleSheet.create({
   chips: { flexGrow: 1 },
-  chip: { flexShrink: 0, paddingHorizontal: 2 },
+  chip: { flexShrink: 0, paddingHorizontal: 0 },
 });

@@ -30,8 +30,9 @@ export default function DeletePrompt({ preset, onClose }) {
       />
     </>
   );
+  // At the top, clear of the list: the second half of a double tap must not land on Delete.
   return (
-    <Dialog title={t('library.deleteTitle')} onClose={onClose} actions={actions}>
+    <Dialog atTop title={t('library.deleteTitle')} onClose={onClose} actions={actions}>
       <Legend kind="body" numberOfLines={4}>
         {t('library.deleteMessage', { name: preset.name })}
       </Legend>

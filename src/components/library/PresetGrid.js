@@ -75,6 +75,7 @@ function PresetGrid({ presets, columns, height, showsCategory, onDelete }) {
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="always"
       indicatorStyle="white"
+      persistentScrollbar
       style={styles.list}
       testID="preset-list"
     />

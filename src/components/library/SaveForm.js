@@ -145,6 +145,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: palette.display,
     outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   confirm: { minWidth: 96 },
   categories: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },

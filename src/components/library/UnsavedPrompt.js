@@ -58,8 +58,10 @@ export default function UnsavedPrompt() {
       />
     </>
   );
+  // At the top, clear of the list: the second half of a double tap must not land on Discard.
   return (
     <Dialog
+      atTop
       title={t('library.unsavedTitle')}
       onClose={cancelPrompt}
       actions={actions}

@@ -1,0 +1,127 @@
+import { FACTORY_INDEX } from '../src/preset/factory.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  launchWith,
+  openUserTab,
+  presetRow,
+  readStoredPresets,
+  relaunch,
+  saveAs,
+  submitSave,
+  userPreset,
+} from './support/library.js';
+import { AUDIBLE_LEVEL } from './support/listen.js';
+
+const DARK_PAD = { 'preset:dark': userPreset('dark', 'Dark Pad') };
+const CUTOFF_READOUT = 'layers.0.filters.0.cutoff-value';
+
+test('acceptance 1: Empty start', async ({ app, page }) => {
+  await app.launch();
+  await openUserTab(app);
+  await expect(page.getByTestId('library-empty')).toContainText('Save your first sound');
+  await app.tap('tab-factory');
+  await expect(page.getByTestId('preset-count')).toHaveText(`${FACTORY_INDEX.length} presets`);
+  await expect(presetRow(page, FACTORY_INDEX[0].name)).toHaveAttribute('aria-current', 'true');
+
+  // Stepping back from the first preset reaches the last, and the list follows.
+  await app.tap('preset-previous');
+  await expect(presetRow(page, FACTORY_INDEX.at(-1).name)).toBeInViewport();
+});
+
+test('acceptance 2: Save and reload', async ({ app, page }) => {
+  await app.launch();
+  await app.tap('browse');
+  await app.tap('new');
+  await app.tap('back');
+  await app.tap('tile-filters');
+  await app.tap(CUTOFF_READOUT);
+  await page.getByTestId('value-input').fill('800');
+  await app.tap('value-confirm');
+  await expect(page.getByTestId('dirty')).toBeVisible();
+  await saveAs(app, 'Dark Pad', 'pad');
+  await expect(page.getByTestId('dirty')).toBeHidden();
+
+  await app.relaunch();
+  await expect(page.getByTestId('preset-name')).toHaveText('Dark Pad');
+  await app.tap('browse');
+  await app.tap('new');
+  await expect(page.getByTestId('preset-name')).toHaveText('Init');
+  await app.tap('tab-user');
+  await app.tap('category-bass');
+  await expect(page.getByTestId('library-empty')).toContainText('No presets match');
+  await app.tap('category-pad');
+  await app.tap(presetRow(page, 'Dark Pad'));
+  await app.tap('back');
+  await app.tap('tile-filters');
+  await expect(page.getByTestId(CUTOFF_READOUT)).toHaveText('800 Hz');
+});
+
+test('acceptance 3: Duplicate name', async ({ app, page }) => {
+  await launchWith(app, DARK_PAD);
+  const before = await readStoredPresets(page);
+  await app.tap('save');
+  await submitSave(app, 'dark pad');
+  await expect(page.getByRole('button', { name: 'Overwrite' })).toBeVisible();
+  await app.tap(page.getByRole('button', { name: 'Rename' }));
+  await expect(page.getByTestId('save-name')).toBeFocused();
+  expect(await readStoredPresets(page)).toEqual(before);
+
+  // A stray tap outside closes the sheet, and keeps what was typed.
+  await app.tap({ x: 20, y: 300 });
+  await expect(page.getByTestId('save-sheet')).toBeHidden();
+  await app.tap('save');
+  await expect(page.getByTestId('save-name')).toHaveValue('dark pad');
+  await page.getByTestId('save-name').press('Enter');
+  await app.tap('save-overwrite');
+  await expect(page.getByTestId('preset-name')).toHaveText('dark pad');
+  const after = await readStoredPresets(page);
+  expect(Object.keys(after)).toEqual(['preset:dark']);
+  expect(JSON.parse(after['preset:dark']).name).toBe('dark pad');
+});
+
+test('acceptance 4: Delete', async ({ app, page }) => {
+  await launchWith(app, { ...DARK_PAD, 'preset:other': userPreset('other', 'Other') });
+  await app.tap('browse');
+  await app.dragBy(presetRow(page, FACTORY_INDEX[1].name), -110, 0);
+  await expect(page.getByRole('button', { name: /Delete/ })).toHaveCount(0);
+
+  await app.tap('tab-user');
+  await app.dragBy(presetRow(page, 'Dark Pad'), -110, 0);
+  await app.tap('delete');
+  await app.tap('delete-confirm');
+  await expect(presetRow(page, 'Dark Pad')).toBeHidden();
+  await expect(page.getByTestId('preset-name')).toHaveText(FACTORY_INDEX[0].name);
+
+  await relaunch(app);
+  await openUserTab(app);
+  await expect(page.getByTestId('preset-count')).toHaveText('1 preset');
+  await expect(presetRow(page, 'Dark Pad')).toBeHidden();
+
+  // The same without a swipe, from a computer keyboard.
+  await page.getByRole('button', { name: 'Delete Other' }).press('Enter');
+  await page.getByTestId('delete-confirm').press('Enter');
+  await expect.poll(() => readStoredPresets(page)).toEqual({});
+});
+
+test('a long list opens at the loaded preset, scrolls, searches and plays', async ({
+  app,
+  page,
+}) => {
+  const presets = Array.from({ length: 300 }, (_, n) => userPreset(`u${n}`, `Étude ${n}`));
+  await launchWith(app, {
+    ...Object.fromEntries(presets.map((preset) => [`preset:${preset.id}`, preset])),
+    settings: { tourDone: true, lastPresetId: 'u200' },
+  });
+  await app.tap('browse');
+  await expect(presetRow(page, 'Étude 200')).toBeInViewport();
+  await app.dragBy(presetRow(page, 'Étude 202'), 0, -120);
+  await expect(presetRow(page, 'Étude 200')).not.toBeInViewport();
+  await expect(page.getByTestId('preset-name')).toHaveText('Étude 200');
+
+  await page.getByTestId('search').fill('ETUDE 47');
+  await expect(page.getByTestId('preset-count')).toHaveText('3 presets');
+  await app.holdKeys([60]);
+  await app.tap(presetRow(page, 'Étude 147'));
+  await expect(presetRow(page, 'Étude 147')).toHaveAttribute('aria-current', 'true');
+  await expect.poll(app.audio.level).toBeGreaterThan(AUDIBLE_LEVEL);
+});

@@ -1,0 +1,61 @@
+import { createSignal } from '../../services/audio/signal.js';
+
+export const CUTOFF = 'layers.0.filters.0.cutoff';
+
+// These hold no state of a tab's own, and are slow to load again.
+const SHARED_MODULES = [
+  '../../preset/factory.js',
+  '../../preset/schema.js',
+  '../../services/translation.js',
+  'valibot',
+  'zustand',
+].map((path) => [path, jest.requireActual(path)]);
+
+const openTabs = [];
+
+/** Waits for every storage call that is under way. */
+export const settle = () => new Promise(jest.requireActual('timers').setImmediate);
+
+/** Launches a fresh copy of all the stores over `disk`, as a new tab or a relaunch does. */
+export async function openTab(disk, { pluginHost = null } = {}) {
+  const leaving = createSignal();
+
+  jest.resetModules();
+  for (const [path, exported] of SHARED_MODULES) jest.doMock(path, () => exported);
+  jest.doMock('@react-native-async-storage/async-storage', () => disk.asyncStorage);
+  jest.doMock('../../services/pluginHost', () => ({ pluginHost }));
+  jest.doMock('../../services/storage/storageLifecycle', () => ({
+    requestPersistentStorage: () => {},
+    subscribeToOtherWriters: () => () => {},
+    subscribeToLeaving: leaving.subscribe,
+  }));
+  const tab = {
+    ...require('../../services/audio/synthEngine.js'),
+    ...require('../interfaceStore.js'),
+    ...require('../launch.js'),
+    ...require('../libraryStore.js'),
+    ...require('../patchStore.js'),
+    ...require('../performanceStore.js'),
+    ...require('../presetFlow.js'),
+    ...require('../presetSaving.js'),
+    ...require('../settingsStore.js'),
+    patch: () => tab.usePatchStore.getState().patch,
+    isDirty: () => tab.usePatchStore.getState().dirty,
+    toast: () => tab.useInterfaceStore.getState().toast?.key,
+    prompt: () => tab.usePresetFlowStore.getState().prompt,
+    library: () => tab.useLibraryStore.getState(),
+    save: (name, options) => tab.savePreset({ name, category: 'pad', ...options }),
+    /** The app goes to the background. */
+    async leave() {
+      leaving.emit();
+      await settle();
+    },
+  };
+  openTabs.push(tab);
+  await tab.launch();
+  return tab;
+}
+
+afterEach(() => {
+  for (const tab of openTabs.splice(0)) tab.shutDown();
+});
