@@ -33,6 +33,9 @@ export const radii = { control: 8, panel: 12, sheet: 24 };
 
 export const TOUCH_POINTS = 44;
 
+/** The height between the header and the keyboard that every screen must fit. */
+export const SMALLEST_STAGE_POINTS = 259;
+
 export const typefaces = {
   label: 'BarlowSemiCondensed_800ExtraBold',
   body: 'BarlowSemiCondensed_500Medium',
@@ -64,8 +67,8 @@ export const shading = {
   bar: ['#1a2236', '#0d1220'],
   button: ['#3a4860', '#263247', '#1c2638'],
   buttonPressed: ['#121a2a', '#1a2436', '#202b3f'],
-  knobSkirt: ['#56657e', '#1c2536', '#080c14'],
-  knobCap: ['#222c3f', '#3a485f'],
+  knobSkirt: ['#7889a5', '#2a364b', '#0b101b'],
+  knobCap: ['#1f2839', '#46556f'],
   wheel: ['#0b101b', '#46546d', '#2a364b', '#0b101b'],
   ivory: ['#b9b6ae', '#f1eee4', '#fdfbf4'],
   ebony: ['#05060a', '#1d212b', '#3a404e'],

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import useAudioStatus from '../components/audio/useAudioStatus.js';
 import Shading from '../components/chassis/Shading.js';
@@ -13,7 +13,7 @@ import Toast from '../components/chassis/Toast.js';
 import HeaderBar from '../components/header/HeaderBar.js';
 import KeyboardDeck from '../components/keyboard/KeyboardDeck.js';
 import UnsavedPrompt from '../components/library/UnsavedPrompt.js';
-import { palette, shading } from '../constants/theme.js';
+import { palette, shading, SMALLEST_STAGE_POINTS } from '../constants/theme.js';
 import { pluginHost } from '../services/pluginHost';
 import { useSettingsStore } from '../store/settingsStore.js';
 import { HOME_ROUTE, ROUTES } from './routes.js';
@@ -71,24 +71,26 @@ export default function Instrument() {
         onOpen={open}
         onBack={goBack}
       />
-      <View role="main" style={styles.stage}>
-        <NavigationContainer
-          ref={navigation}
-          theme={NAVIGATION_THEME}
-          documentTitle={DOCUMENT_TITLE}
-          onReady={() => setCanNavigate(true)}
-          onStateChange={followStack}
-        >
-          <Stack.Navigator
-            initialRouteName={HOME_ROUTE}
-            screenOptions={SCREEN_OPTIONS}
-            screenLayout={frameScreen}
+      <View role="main" style={styles.window}>
+        <View style={styles.stage}>
+          <NavigationContainer
+            ref={navigation}
+            theme={NAVIGATION_THEME}
+            documentTitle={DOCUMENT_TITLE}
+            onReady={() => setCanNavigate(true)}
+            onStateChange={followStack}
           >
-            {Object.entries(ROUTES).map(([name, { component }]) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
+            <Stack.Navigator
+              initialRouteName={HOME_ROUTE}
+              screenOptions={SCREEN_OPTIONS}
+              screenLayout={frameScreen}
+            >
+              {Object.entries(ROUTES).map(([name, { component }]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </View>
         <Toast />
       </View>
       <KeyboardDeck />
@@ -99,5 +101,11 @@ export default function Instrument() {
 
 const styles = StyleSheet.create({
   chassis: { flex: 1, backgroundColor: palette.chassisDeep },
-  stage: { flex: 1, overflow: 'hidden' },
+  // A browser's toolbars can leave less height than the screens need, and then they scroll.
+  window: { flex: 1, ...Platform.select({ web: { overflowY: 'auto' } }) },
+  stage: {
+    flex: 1,
+    overflow: 'hidden',
+    ...Platform.select({ web: { minHeight: SMALLEST_STAGE_POINTS } }),
+  },
 });

@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
   plate: {
     width: '100%',
     maxHeight: '100%',
+    // Android lets a touch through a view that has no background, here to the scrim.
+    backgroundColor: palette.panelDeep,
     gap: gaps.normal,
     padding: gaps.wide,
     borderRadius: radii.panel + gaps.tight,

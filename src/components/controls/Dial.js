@@ -22,6 +22,15 @@ function arcBetween(from, to) {
 
 const TRACK = arcBetween(0, 1);
 
+const GROOVES = 20;
+const GROOVE_SPACING = (2 * Math.PI) / SWEEP_RADIANS / GROOVES;
+
+/** The grooves around the knob's edge, which turn with it. */
+const knurlAt = (position) =>
+  Array.from({ length: GROOVES }, (_, index) => position + (index + 0.5) * GROOVE_SPACING)
+    .map((groove) => `M${pointAt(groove, 12)}L${pointAt(groove, 14)}`)
+    .join('');
+
 /** A rotary's picture: a ring lit from `origin` to `position`, both 0–1, around the knob. */
 export default function Dial({ size, position, origin, accent, isTouched }) {
   const arc = arcBetween(origin, position);
@@ -32,11 +41,17 @@ export default function Dial({ size, position, origin, accent, isTouched }) {
       <KnobBody diameter={Math.round(size * 0.32) * 2} />
       <Svg width={size} height={size} viewBox="0 0 44 44" style={StyleSheet.absoluteFill}>
         <Path {...stroke} d={TRACK} stroke={palette.chassisDeep} strokeWidth={3.5} />
+        <Path
+          d={knurlAt(position)}
+          stroke={palette.chassisDeep}
+          strokeWidth={1.2}
+          strokeOpacity={0.55}
+        />
         <Path {...stroke} d={arc} stroke={accent} strokeWidth={6.5} strokeOpacity={glow} />
         <Path {...stroke} d={arc} stroke={accent} strokeWidth={2.5} />
         <Path
           {...stroke}
-          d={`M${pointAt(position, 5)}L${pointAt(position, 11.5)}`}
+          d={`M${pointAt(position, 4)}L${pointAt(position, 10.5)}`}
           stroke={isTouched ? accent : palette.text}
           strokeWidth={2.2}
         />

@@ -7,6 +7,7 @@ import { refusalHaptic } from '../../services/haptics.js';
 import { readValue } from '../../utils/valueText.js';
 import Dialog from '../chassis/Dialog.js';
 import Legend from '../chassis/Legend.js';
+import { TEXT_FIELD_PROPS } from '../library/textFieldProps.js';
 import PanelButton from './PanelButton.js';
 
 const MAX_TYPED_LENGTH = 24;
@@ -58,15 +59,11 @@ export default function ValueEntry({
       </View>
       <View style={styles.row}>
         <TextInput
+          {...TEXT_FIELD_PROPS}
           autoFocus
           selectTextOnFocus
-          disableFullscreenUI
           autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
           keyboardType="numbers-and-punctuation"
-          keyboardAppearance="dark"
           enterKeyHint="done"
           submitBehavior="submit"
           blurOnSubmit={false}

@@ -1,30 +1,28 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gaps, palette, shading } from '../../constants/theme.js';
 import { whole } from '../../preset/fields.js';
 import { clamp } from '../../preset/taper.js';
 import Shading from '../chassis/Shading.js';
 import useMeasuredSize from '../chassis/useMeasuredSize.js';
 import { tourTarget } from '../tour/tourTargets.js';
+import { deckHeight } from './deckHeight.js';
 import KeyBed from './KeyBed.js';
 import { layOutKeys, LOWEST_NOTE } from './keyLayout.js';
 import ModWheel from './ModWheel.js';
 import OctaveShift from './OctaveShift.js';
 import useComputerKeys from './useComputerKeys';
 
-const PHONE_POINTS = 72;
-const TALLEST_POINTS = 200;
 const STACKED_FROM_POINTS = 140;
-
-/** The keyboard takes a share of whatever height a screen has beyond a phone's. */
-const deckHeight = (windowHeight) =>
-  Math.round(clamp(PHONE_POINTS + (windowHeight - 390) * 0.27, PHONE_POINTS, TALLEST_POINTS));
+const READING_FROM_POINTS = 60;
 
 /** The mod wheel, the octave buttons and the keys. */
 export default function KeyboardDeck() {
   const { t } = useTranslation();
-  const height = deckHeight(useWindowDimensions().height);
+  const insets = useSafeAreaInsets();
+  const height = deckHeight(useWindowDimensions().height - insets.top - insets.bottom);
   const [bed, onLayout] = useMeasuredSize();
   const keys = useMemo(() => (bed ? layOutKeys(bed) : []), [bed]);
   const [wantedShift, setShift] = useState(0);
@@ -54,6 +52,7 @@ export default function KeyboardDeck() {
         field={shiftField}
         value={shift}
         onShift={shiftBy}
+        showValue={height >= READING_FROM_POINTS}
         isStacked={height >= STACKED_FROM_POINTS}
       />
       <View style={styles.cheek} />

@@ -6,7 +6,7 @@ import Legend from '../chassis/Legend.js';
 import PanelButton from '../controls/PanelButton.js';
 
 /** Two buttons under the shift that they set: side by side on a phone, stacked where they fit. */
-export default function OctaveShift({ field, value, onShift, isStacked }) {
+export default function OctaveShift({ field, value, onShift, isStacked, showValue }) {
   const { t } = useTranslation();
   const renderButton = (direction, name, icon, limit) => (
     <PanelButton
@@ -20,16 +20,18 @@ export default function OctaveShift({ field, value, onShift, isStacked }) {
     />
   );
   return (
-    <View>
-      <View style={styles.reading}>
-        <Legend
-          kind="readout"
-          color={value ? palette.violet : palette.textMuted}
-          testID="octave-value"
-        >
-          {formatValue(field, value)}
-        </Legend>
-      </View>
+    <View style={styles.column}>
+      {showValue ? (
+        <View style={[styles.reading, isStacked ? styles.heading : styles.tall]}>
+          <Legend
+            kind="readout"
+            color={value ? palette.violet : palette.textMuted}
+            testID="octave-value"
+          >
+            {formatValue(field, value)}
+          </Legend>
+        </View>
+      ) : null}
       <View style={isStacked ? styles.stack : styles.row}>
         {renderButton(-1, 'octaveDown', 'minus', field.min)}
         {renderButton(1, 'octaveUp', 'plus', field.max)}
@@ -39,7 +41,9 @@ export default function OctaveShift({ field, value, onShift, isStacked }) {
 }
 
 const styles = StyleSheet.create({
-  reading: { height: 26, paddingTop: 4, alignItems: 'center', justifyContent: 'center' },
+  column: { justifyContent: 'center' },
+  heading: { height: 26 },
+  reading: { paddingTop: 4, alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row' },
   stack: { flex: 1, flexDirection: 'column-reverse' },
   tall: { flex: 1 },

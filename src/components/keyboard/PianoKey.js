@@ -25,7 +25,7 @@ function PianoKey({ note, isBlack, frame }) {
     patch.layerMode === 'split' ? Number(note >= patch.splitNote) : null
   );
   const accent = layerAccents[splitLayer ?? 0];
-  const lip = Math.round(frame.height * (isBlack ? 0.14 : 0.07));
+  const lip = Math.min(Math.round(frame.height * (isBlack ? 0.14 : 0.07)), isBlack ? 12 : 8);
   return (
     <View
       role="button"
@@ -60,12 +60,12 @@ const styles = StyleSheet.create({
   slot: {
     position: 'absolute',
     top: 0,
-    paddingHorizontal: 0.75,
+    paddingRight: 1,
     cursor: 'pointer',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  blackSlot: { zIndex: 1, paddingHorizontal: 0 },
+  blackSlot: { zIndex: 1, paddingRight: 0 },
   body: { flex: 1, borderBottomLeftRadius: 5, borderBottomRightRadius: 5, pointerEvents: 'none' },
   ivory: { backgroundColor: palette.ivorySide },
   ebony: {

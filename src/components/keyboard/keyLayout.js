@@ -15,22 +15,17 @@ const SOFTEST_VELOCITY = 40;
 export function layOutKeys({ width, height }) {
   const octaves = width / 23 >= COMFORTABLE_WHITE_POINTS ? 3 : 2;
   const whiteWidth = width / (octaves * 7 + 2);
+  // Edges fall on whole points, or the gaps between keys would differ.
+  const span = (from, to, length) => {
+    const left = Math.round(from * whiteWidth);
+    return { left, width: Math.round(to * whiteWidth) - left, height: Math.round(length * height) };
+  };
   let whites = 0;
   return Array.from({ length: octaves * 12 + 2 }, (_, offset) => {
     const note = LOWEST_NOTE + offset;
-    if (!isBlackKey(note)) {
-      return {
-        offset,
-        isBlack: false,
-        frame: { left: whites++ * whiteWidth, width: whiteWidth, height },
-      };
-    }
-    const frame = {
-      left: (whites + BLACK_LEAN[note % 12] - BLACK_WIDTH / 2) * whiteWidth,
-      width: BLACK_WIDTH * whiteWidth,
-      height: BLACK_LENGTH * height,
-    };
-    return { offset, isBlack: true, frame };
+    if (!isBlackKey(note)) return { offset, isBlack: false, frame: span(whites, ++whites, 1) };
+    const from = whites + BLACK_LEAN[note % 12] - BLACK_WIDTH / 2;
+    return { offset, isBlack: true, frame: span(from, from + BLACK_WIDTH, BLACK_LENGTH) };
   });
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { deckHeight } from './deckHeight.js';
 import { findKey, layOutKeys, LOWEST_NOTE, velocityAt } from './keyLayout.js';
 
 const PHONE = { width: 700, height: 72 };
@@ -27,4 +28,8 @@ test('white and black keys both reach the softest and the loudest velocity', () 
   for (const key of layOutKeys(PHONE)) {
     assert.deepEqual([velocityAt(key, -5), velocityAt(key, key.frame.height)], [40, 127]);
   }
+});
+
+test('the keyboard gives way to a home bar, and grows on a tablet', () => {
+  assert.deepEqual([375 - 21, 390 - 21, 375, 390, 820].map(deckHeight), [51, 66, 72, 72, 188]);
 });
