@@ -11,6 +11,8 @@ const viewOf = (sequence) => ({
   selected: 0,
   /** Whether the page flips with the playhead. An edit turns it off. */
   following: true,
+  /** The pattern as the last gesture left it, and the notes that the lane spans for it. */
+  settled: sequence,
   noteWindow: noteWindowFor(sequence),
   /** The note that each step had before Rest silenced it. */
   restedNotes: {},
@@ -57,11 +59,11 @@ export function choosePage(page) {
   else selectStep(onPage(selected, page));
 }
 
-// The note lane never rescales under a finger.
-function fitNoteWindow() {
+// The note lane must not rescale under a finger, and the overview need not redraw at each move.
+function settle() {
   if (gestures.size > 0) return;
-  const noteWindow = noteWindowFor(getPatchValue('seq'), getState().noteWindow);
-  if (noteWindow !== getState().noteWindow) setState({ noteWindow });
+  const settled = getPatchValue('seq');
+  setState({ settled, noteWindow: noteWindowFor(settled, getState().noteWindow) });
 }
 
 /** Until `endGesture(name)`, the page stays and all edits are one undo. */
@@ -73,7 +75,7 @@ export function beginGesture(name) {
 export function endGesture(name) {
   gestures.delete(name);
   closeEntry(name);
-  fitNoteWindow();
+  settle();
 }
 
 function movePlayhead({ step, fired, transposition }) {
@@ -93,5 +95,5 @@ synthEngine.subscribe((event) => event.type === 'step' && movePlayhead(event));
 
 usePatchStore.subscribe(({ patch, loadCount }, before) => {
   if (loadCount !== before.loadCount) setState(viewOf(patch.seq));
-  else if (patch.seq !== before.patch.seq) fitNoteWindow();
+  else if (patch.seq !== before.patch.seq) settle();
 });

@@ -3,7 +3,7 @@ import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { TOUCH_POINTS } from '../../constants/theme.js';
+import { palette, TOUCH_POINTS } from '../../constants/theme.js';
 import { usePatchValue } from '../../store/patchStore.js';
 import { laneRows } from '../../store/sequencer/lanes.js';
 import { PAGE_STEPS, onPage } from '../../store/sequencer/pages.js';
@@ -38,7 +38,7 @@ export default function Lane({ lane }) {
 
   return (
     <View style={styles.fill}>
-      <Display style={styles.fill}>
+      <Display style={styles.display}>
         <GestureDetector gesture={gesture}>
           <View
             role="group"
@@ -72,5 +72,6 @@ export default function Lane({ lane }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  display: { flex: 1, borderWidth: 1, borderColor: palette.hairline },
   columns: { flex: 1, flexDirection: 'row' },
 });

@@ -4,11 +4,15 @@ import Legend from '../chassis/Legend.js';
 import { LANE_INSET, rowY } from './laneGeometry.js';
 import { stepColor } from './stepColors.js';
 
-/** A step's velocity, gate or probability, with its value at the foot. */
+const VALUE_POINTS = 16;
+
+/** A step's velocity, gate or probability. Its value is inside the bar, or on top of a low one. */
 export default function LaneBar({ lane, step, rows, height, text }) {
   const color = stepColor(step);
   const isHeard = color !== palette.textMuted;
   const top = Math.min(rowY(rows, step[lane], height), height - LANE_INSET - 3);
+  const barHeight = height - LANE_INSET - top;
+  const bottom = LANE_INSET + (barHeight < VALUE_POINTS + 3 ? barHeight : 0);
   return (
     <>
       <View
@@ -21,7 +25,11 @@ export default function LaneBar({ lane, step, rows, height, text }) {
           },
         ]}
       />
-      <Legend kind="readout" color={isHeard ? palette.text : color} style={styles.value}>
+      <Legend
+        kind="readout"
+        color={isHeard ? palette.text : color}
+        style={[styles.value, { bottom }]}
+      >
         {text}
       </Legend>
     </>
@@ -37,5 +45,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 3,
     borderRadius: 3,
   },
-  value: { position: 'absolute', left: 0, right: 0, bottom: LANE_INSET + 2, textAlign: 'center' },
+  value: { position: 'absolute', left: 0, right: 0, lineHeight: VALUE_POINTS, textAlign: 'center' },
 });

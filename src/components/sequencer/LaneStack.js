@@ -8,15 +8,13 @@ import Lane from './Lane.js';
 
 export const LANE_NAME_POINTS = 104;
 
-/** The lanes of a tall screen, named at their left. The chosen one has the most room. */
+/** The lanes of a tall screen, named at their left. Notes and the chosen one get most room. */
 export default function LaneStack({ showsAll }) {
   const { t } = useTranslation();
   const chosen = useSequencerStore((state) => state.lane);
-  return (showsAll ? LANES : [chosen]).map((lane) => (
-    <View
-      key={lane}
-      style={[styles.row, lane === 'note' && styles.roomy, lane === chosen && styles.roomy]}
-    >
+  const isRoomy = (lane) => lane === 'note' || (lane === chosen && lane !== 'tie');
+  return (showsAll ? LANES : ['note']).map((lane) => (
+    <View key={lane} style={[styles.row, isRoomy(lane) && styles.roomy]}>
       <Legend color={lane === chosen ? palette.violet : undefined} style={styles.name}>
         {t(`sequencer.lanes.${lane}`)}
       </Legend>

@@ -1,27 +1,13 @@
 import times from 'lodash/times.js';
 import { StyleSheet, View } from 'react-native';
-import { palette, radii, withAlpha } from '../../constants/theme.js';
+import { palette, radii } from '../../constants/theme.js';
 import { noteName } from '../../utils/noteNames.js';
 import Legend from '../chassis/Legend.js';
 import usePanelScale from '../chassis/usePanelScale.js';
-import { brightness, isJoined, stepColor } from './stepColors.js';
+import { padLight } from './padLight.js';
+import { isJoined, stepColor } from './stepColors.js';
 
-const INNER_LIGHT = { [palette.violet]: palette.violetDeep, [palette.teal]: palette.tealDeep };
-const ACCENT_BRIGHTNESS = 0.6;
-
-function lighting(step) {
-  const color = stepColor(step);
-  if (!INNER_LIGHT[color]) return step.isInLoop ? styles.unlit : styles.outside;
-  const level = brightness(step);
-  const halo = level > ACCENT_BRIGHTNESS ? `0 0 10px ${withAlpha(color, 0.75)}, ` : '';
-  return {
-    backgroundColor: withAlpha(INNER_LIGHT[color], 0.2 + 0.8 * level),
-    borderColor: withAlpha(color, 0.35 + 0.65 * level),
-    boxShadow: `${halo}inset 0 0 8px ${withAlpha(color, 0.2 + 0.4 * level)}`,
-  };
-}
-
-/** A pad lit from within by its step's velocity. `visit` is 'fired', 'passed' or null. */
+/** What a pad shows. `visit` is 'fired', 'passed' or null. */
 export default function PadFace({ step, visit, ringColor, isHeld }) {
   const scale = usePanelScale();
   const sounds = step.kind !== 'rest';
@@ -35,7 +21,7 @@ export default function PadFace({ step, visit, ringColor, isHeld }) {
       <View
         style={[
           styles.face,
-          lighting(step),
+          padLight(step),
           visit && (isFired ? styles.fired : styles.passed),
           isSkipped && styles.skipped,
           isHeld && styles.held,
@@ -67,7 +53,7 @@ export default function PadFace({ step, visit, ringColor, isHeld }) {
           style={[
             styles.bridge,
             { width: 14 * scale, [step.tiesToRight ? 'right' : 'left']: -7 * scale },
-            step.kind === 'slide' && styles.slide,
+            step.kind === 'slide' && (step.rises === step.tiesToRight ? styles.down : styles.up),
             !(isJoined(step) && step.isInLoop) && styles.loose,
           ]}
         />
@@ -78,19 +64,13 @@ export default function PadFace({ step, visit, ringColor, isHeld }) {
 
 const styles = StyleSheet.create({
   face: {
-    flex: 1,
-    margin: 2,
+    position: 'absolute',
+    inset: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  unlit: {
-    backgroundColor: palette.panelDeep,
-    borderColor: palette.panel,
-    borderTopColor: palette.panelLight,
-  },
-  outside: { borderColor: palette.hairline },
   fired: {
     backgroundColor: palette.amber,
     borderColor: palette.amber,
@@ -119,6 +99,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.teal,
     boxShadow: `0 0 5px ${palette.teal}`,
   },
-  slide: { transform: [{ rotate: '-40deg' }] },
+  up: { transform: [{ rotate: '-40deg' }] },
+  down: { transform: [{ rotate: '40deg' }] },
   loose: { backgroundColor: palette.textMuted, boxShadow: [] },
 });

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useShallow } from 'zustand/react/shallow';
 import { palette, withAlpha } from '../../constants/theme.js';
 import { clamp } from '../../preset/taper.js';
-import { usePatchStore } from '../../store/patchStore.js';
 import { stepOutcome } from '../../store/sequencer/stepOutcome.js';
 import { useSequencerStore } from '../../store/sequencerStore.js';
 import PlayheadBand from './PlayheadBand.js';
@@ -42,9 +40,8 @@ function picturePaths(sequence, { low, high }, { first, count, width, height }) 
 export default function PatternPicture(frame) {
   const { first, count, width, height } = frame;
   const noteWindow = useSequencerStore((state) => state.noteWindow);
-  const paths = usePatchStore(
-    useShallow((state) => picturePaths(state.patch.seq, noteWindow, frame))
-  );
+  const sequence = useSequencerStore((state) => state.settled);
+  const paths = picturePaths(sequence, noteWindow, frame);
   return (
     <View aria-hidden style={[styles.picture, { width, height }]}>
       <Svg width={width} height={height}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { palette } from '../../constants/theme.js';
+import { StyleSheet } from 'react-native';
+import { palette, withAlpha } from '../../constants/theme.js';
 import { setRecordingMode } from '../../store/sequencer/recording.js';
 import { useSequencerStore } from '../../store/sequencerStore.js';
 import Led from '../chassis/Led.js';
@@ -21,7 +22,7 @@ export default function RecordButton({ mode }) {
     >
       {({ pressed }) => (
         <ButtonCap pressed={pressed} lit={isArmed ? palette.red : null}>
-          <Led size={9} on={isArmed} color={palette.red} style={{ backgroundColor: palette.red }} />
+          <Led size={9} on={isArmed} color={palette.red} style={!isArmed && styles.unlit} />
           <Legend size={12} color={isArmed ? palette.red : palette.textSoft}>
             {t(`sequencer.recordShort.${mode}`)}
           </Legend>
@@ -30,3 +31,7 @@ export default function RecordButton({ mode }) {
     </TouchSurface>
   );
 }
+
+const styles = StyleSheet.create({
+  unlit: { backgroundColor: withAlpha(palette.red, 0.6) },
+});

@@ -24,7 +24,10 @@ export default function StepValue() {
     style: styles.control,
     testID: 'step-value',
   };
-  if (lane === 'tie') return <LedToggle {...control} value={step.tie} accent={palette.teal} />;
+  if (lane === 'tie') {
+    const label = t('sequencer.tieStep', { number });
+    return <LedToggle {...control} label={label} value={step.tie} accent={palette.teal} />;
+  }
   return (
     <ValueStepper
       {...control}

@@ -9,10 +9,11 @@ import { isJoined } from './stepColors.js';
 export default function TieCell({ step }) {
   const color = isJoined(step) && step.isInLoop ? palette.teal : palette.textMuted;
   const lit = { borderColor: withAlpha(color, 0.8), backgroundColor: withAlpha(color, 0.22) };
+  const slide = step.rises === step.tiesToRight ? STEP_GLYPHS.slideDown : STEP_GLYPHS.slideUp;
   return (
     <View style={[styles.cell, step.tie && lit]}>
       <Glyph
-        path={step.kind === 'slide' ? STEP_GLYPHS.slide : STEP_GLYPHS.tie}
+        path={step.kind === 'slide' ? slide : STEP_GLYPHS.tie}
         color={step.tie ? color : palette.panelLight}
         size={22}
       />

@@ -2,7 +2,8 @@
 
 export const STEP_GLYPHS = {
   tie: 'M3 10c4 6 14 6 18 0',
-  slide: 'M2 17h5l9-10h6',
+  slideUp: 'M2 17h5l9-10h6',
+  slideDown: 'M2 7h5l9 10h6',
 };
 
 export const DIRECTION_GLYPHS = {

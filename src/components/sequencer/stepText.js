@@ -12,13 +12,16 @@ export function laneText(t, lane, step) {
 
 /** All that a pad shows, for a screen reader. */
 export function describeStep(t, index, step) {
+  const [note, gate] = ['note', 'gate'].map((lane) => laneText(t, lane, step));
   const property = (lane) => `${t(`sequencer.lanes.${lane}`)} ${laneText(t, lane, step)}`;
   const sounds = step.kind !== 'rest';
   return [
-    t('sequencer.step', { number: index + 1 }),
-    t(`sequencer.outcomes.${step.kind}`, { note: laneText(t, 'note', step) }),
-    sounds && property('velocity'),
-    sounds && property('gate'),
+    t(`sequencer.outcomes.${step.kind}`, {
+      number: index + 1,
+      note,
+      velocity: step.velocity,
+      gate,
+    }),
     sounds && step.probability < 100 && property('probability'),
     sounds && step.ratchet > 1 && property('ratchet'),
     !step.isInLoop && t('sequencer.outsideLoop'),

@@ -45,8 +45,8 @@ export default function useLanePainting({ lane, page, rows, width, height, bubbl
     const isOnBar = hasBar && Math.abs(rowY(rows, before, height) - landing.y) <= GRAB_POINTS;
     let isMoving = false;
     tapHaptic();
-    if (isOnBar) selectStep(first);
-    else paintTo(landing);
+    selectStep(first);
+    if (!isOnBar) paintTo(landing);
     showValue(landing);
 
     return {
@@ -56,7 +56,10 @@ export default function useLanePainting({ lane, page, rows, width, height, bubbl
         paintTo(touch);
         showValue(touch);
       },
-      lift: () => bubble.current?.hide(),
+      lift() {
+        selectStep(onPage(last.column, page));
+        bubble.current?.hide();
+      },
     };
   });
 }

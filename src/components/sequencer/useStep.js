@@ -1,15 +1,18 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 import { usePatchStore } from '../../store/patchStore.js';
-import { stepOutcome } from '../../store/sequencer/stepOutcome.js';
+import { heldPitch, outcomeOf, ownPitch } from '../../store/sequencer/stepOutcome.js';
+
+const useSequence = (select) => usePatchStore((state) => select(state.patch.seq));
 
 /** A step's fields and its outcome. It re-renders only when one of these changes. */
 export default function useStep(index, transposition = 0) {
-  return usePatchStore(
-    useShallow(({ patch: { seq } }) => ({
-      ...seq.steps[index],
-      ...stepOutcome(seq, index, transposition),
-      isInLoop: index < seq.length,
-      tiesToRight: seq.steps[index].tie && seq.direction === 'reverse',
-    }))
+  const step = useSequence(({ steps }) => steps[index]);
+  const own = useSequence((sequence) => ownPitch(sequence, index, transposition));
+  const held = useSequence((sequence) => heldPitch(sequence, index, transposition));
+  const isInLoop = useSequence(({ length }) => index < length);
+  const tiesToRight = useSequence(({ direction }) => direction === 'reverse');
+  return useMemo(
+    () => ({ ...step, ...outcomeOf(own, held), isInLoop, tiesToRight }),
+    [step, own, held, isInLoop, tiesToRight]
   );
 }

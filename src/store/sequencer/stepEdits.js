@@ -8,15 +8,17 @@ import { INITIAL_STEP, cleared, isRest, rotated, withPageCopied } from './patter
 
 const { getState, setState } = useSequencerStore;
 
-/** Writes `[index, value]` pairs into one lane, and selects the last step written. */
+/** Writes `[index, value]` pairs into one lane. */
 export function setLaneValues(lane, pairs) {
   setPatchValues(
     Object.fromEntries(pairs.map(([index, value]) => [`seq.steps.${index}.${lane}`, value]))
   );
-  selectStep(pairs.at(-1)[0]);
 }
 
-export const setLaneValue = (lane, index, value) => setLaneValues(lane, [[index, value]]);
+export function setLaneValue(lane, index, value) {
+  setLaneValues(lane, [[index, value]]);
+  selectStep(index);
+}
 
 /** A step's note. For a rest it is the one that it had, else the last one before it. */
 function noteFor(index) {

@@ -26,17 +26,28 @@ function tiedNote(sequence, index) {
   return first ?? second;
 }
 
+/** The pitch of a step's own note, or null. */
+export function ownPitch(sequence, index, transposition) {
+  const { note } = sequence.steps[index];
+  return note === null ? null : soundingPitch(note, sequence, transposition);
+}
+
+/** The pitch that a step's tie takes over, or null if it has no tie or follows silence. */
+export function heldPitch(sequence, index, transposition) {
+  const note = sequence.steps[index].tie ? tiedNote(sequence, index) : null;
+  return note === null ? null : soundingPitch(note, sequence, transposition);
+}
+
 /**
- * What a step will do, as `{ kind, pitch }`. It is a 'rest' (with no pitch), a new 'note', a
- * 'hold' of the note before it, or a 'slide' from that note.
+ * What a step with those two pitches will do, as `{ kind, pitch }`. It is a 'rest' (with no
+ * pitch), a new 'note', a 'hold' of the note before it, or a 'slide' from it, which `rises` or not.
  */
-export function stepOutcome(sequence, index, transposition = 0) {
-  const { note, tie } = sequence.steps[index];
-  const pitchOf = (stored) =>
-    stored === null ? null : soundingPitch(stored, sequence, transposition);
-  const pitch = pitchOf(note);
-  const heldPitch = tie ? pitchOf(tiedNote(sequence, index)) : null;
-  if (heldPitch === null) return { kind: pitch === null ? 'rest' : 'note', pitch };
-  if (pitch === null || pitch === heldPitch) return { kind: 'hold', pitch: heldPitch };
-  return { kind: 'slide', pitch };
+export function outcomeOf(own, held) {
+  if (held === null) return { kind: own === null ? 'rest' : 'note', pitch: own };
+  if (own === null || own === held) return { kind: 'hold', pitch: held };
+  return { kind: 'slide', pitch: own, rises: own > held };
+}
+
+export function stepOutcome(sequence, index) {
+  return outcomeOf(ownPitch(sequence, index), heldPitch(sequence, index));
 }
