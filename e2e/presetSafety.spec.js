@@ -2,6 +2,7 @@ import { FACTORY_INDEX } from '../src/preset/factory.js';
 import { expect, test } from './support/fixtures.js';
 import {
   launchWith,
+  leaveBrowser,
   openUserTab,
   presetRow,
   readStoredPresets,
@@ -47,7 +48,7 @@ test('an unsaved patch survives a relaunch, and asks before it is replaced', asy
   await expect(page.getByTestId('preset-name')).toHaveText('Init');
   expect(cutoffOf((await readStoredPresets(page))['preset:dark'])).toBe(640);
 
-  await app.tap('back');
+  await leaveBrowser(app);
   await typeCutoff(app, 300);
   await app.tap('preset-next');
   await app.tap('prompt-discard');
@@ -141,11 +142,13 @@ test('a second tab sees saves, and cannot overwrite them unasked', async ({
   await expect(secondPage.getByTestId('audio-gate')).toBeHidden();
   await second.tap('browse');
 
+  await page.bringToFront();
   await typeCutoff(app, 640);
   await saveAs(app, 'Dark Pad');
   await saveAs(app, 'Copy');
-  await expect(presetRow(secondPage, 'Copy')).toBeVisible();
 
+  await secondPage.bringToFront();
+  await expect(presetRow(secondPage, 'Copy')).toBeVisible();
   await second.tap('save');
   await second.tap('save-confirm');
   await expect(secondPage.getByTestId('save-message')).toContainText('changed elsewhere');

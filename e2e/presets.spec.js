@@ -2,6 +2,7 @@ import { FACTORY_INDEX } from '../src/preset/factory.js';
 import { expect, test } from './support/fixtures.js';
 import {
   launchWith,
+  leaveBrowser,
   openUserTab,
   presetRow,
   readStoredPresets,
@@ -32,7 +33,7 @@ test('acceptance 2: Save and reload', async ({ app, page }) => {
   await app.launch();
   await app.tap('browse');
   await app.tap('new');
-  await app.tap('back');
+  await leaveBrowser(app);
   await app.tap('tile-filters');
   await app.tap(CUTOFF_READOUT);
   await page.getByTestId('value-input').fill('800');
@@ -51,7 +52,7 @@ test('acceptance 2: Save and reload', async ({ app, page }) => {
   await expect(page.getByTestId('library-empty')).toContainText('No presets match');
   await app.tap('category-pad');
   await app.tap(presetRow(page, 'Dark Pad'));
-  await app.tap('back');
+  await leaveBrowser(app);
   await app.tap('tile-filters');
   await expect(page.getByTestId(CUTOFF_READOUT)).toHaveText('800 Hz');
 });

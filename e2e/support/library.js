@@ -40,6 +40,11 @@ export async function openUserTab(app) {
   await app.tap('tab-user');
 }
 
+export async function leaveBrowser(app) {
+  await app.tap('back');
+  await expect(app.page.getByTestId('browser')).toHaveCount(0);
+}
+
 export async function submitSave(app, name) {
   await app.page.getByTestId('save-name').fill(name);
   await app.tap('save-confirm');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { palette } from '../../constants/theme.js';
+import { gaps, palette } from '../../constants/theme.js';
 import { deletePreset } from '../../store/presetSaving.js';
 import Dialog from '../chassis/Dialog.js';
 import Legend from '../chassis/Legend.js';
@@ -33,7 +33,7 @@ export default function DeletePrompt({ preset, onClose }) {
   // At the top, clear of the list: the second half of a double tap must not land on Delete.
   return (
     <Dialog atTop title={t('library.deleteTitle')} onClose={onClose} actions={actions}>
-      <Legend kind="body" numberOfLines={4}>
+      <Legend kind="body" numberOfLines={4} style={styles.message}>
         {t('library.deleteMessage', { name: preset.name })}
       </Legend>
     </Dialog>
@@ -41,5 +41,6 @@ export default function DeletePrompt({ preset, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  message: { marginBottom: gaps.tight },
   action: { minWidth: 96 },
 });

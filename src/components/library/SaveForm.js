@@ -11,7 +11,7 @@ import useTouchSize from '../controls/useTouchSize.js';
 import { TEXT_FIELD_PROPS } from './textFieldProps.js';
 import useSaveForm from './useSaveForm.js';
 
-export const SAVE_SHEET_POINTS = 680;
+export const SAVE_SHEET_POINTS = 720;
 
 // Room for a name that is too long to be seen and refused, but not for a whole pasted document.
 const MAX_TYPED_LENGTH = 400;
@@ -71,31 +71,21 @@ export default function SaveForm({ onSaved, onCancel }) {
         />
         <PanelButton label={t('library.cancel')} onPress={cancel} testID="save-cancel" />
         {collides ? (
-          <>
-            <PanelButton
-              label={t('library.overwrite')}
-              color={palette.red}
-              onPress={form.overwrite}
-              testID="save-overwrite"
-            />
-            {/* In Save's place, so that a second tap cannot land on Overwrite. */}
-            <PanelButton
-              active
-              label={t('library.rename')}
-              onPress={rename}
-              style={styles.confirm}
-              testID="save-rename"
-            />
-          </>
-        ) : (
           <PanelButton
-            active
-            label={t('library.save')}
-            onPress={form.save}
-            style={styles.confirm}
-            testID="save-confirm"
+            label={t('library.overwrite')}
+            color={palette.red}
+            onPress={form.overwrite}
+            testID="save-overwrite"
           />
-        )}
+        ) : null}
+        {/* Rename takes Save's place, so that a second tap cannot land on Overwrite. */}
+        <PanelButton
+          active
+          label={t(collides ? 'library.rename' : 'library.save')}
+          onPress={collides ? rename : form.save}
+          style={styles.confirm}
+          testID={collides ? 'save-rename' : 'save-confirm'}
+        />
       </View>
       <Legend
         kind="body"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { palette } from '../../constants/theme.js';
+import { gaps, palette } from '../../constants/theme.js';
 import { usePatchValue } from '../../store/patchStore.js';
 import {
   cancelPrompt,
@@ -34,20 +34,21 @@ export default function UnsavedPrompt() {
     );
   }
 
+  // Cancel comes first, because a browser gives the first button the focus.
   const actions = (
     <>
+      <PanelButton
+        label={t('library.cancel')}
+        onPress={cancelPrompt}
+        style={styles.action}
+        testID="prompt-cancel"
+      />
       <PanelButton
         label={t('library.discard')}
         color={palette.red}
         onPress={() => finishPrompt({ discardEdits: true })}
         style={styles.discard}
         testID="prompt-discard"
-      />
-      <PanelButton
-        label={t('library.cancel')}
-        onPress={cancelPrompt}
-        style={styles.action}
-        testID="prompt-cancel"
       />
       <PanelButton
         active
@@ -67,7 +68,7 @@ export default function UnsavedPrompt() {
       actions={actions}
       testID="unsaved-prompt"
     >
-      <Legend kind="body" numberOfLines={4}>
+      <Legend kind="body" numberOfLines={4} style={styles.message}>
         {t('library.unsavedMessage', { name })}
       </Legend>
     </Dialog>
@@ -75,6 +76,7 @@ export default function UnsavedPrompt() {
 }
 
 const styles = StyleSheet.create({
+  message: { marginBottom: gaps.tight },
   action: { minWidth: 96 },
   discard: { minWidth: 96, marginRight: 'auto' },
 });
