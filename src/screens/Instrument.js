@@ -30,13 +30,15 @@ const DOCUMENT_TITLE = { formatter: () => 'Twinlayer' };
 
 // ScreenFrame moves and hides the screens. The stack only keeps a closing one for that long.
 const WAIT = { animation: 'timing', config: { duration: ZOOM_MS } };
+// In a browser a closing card swallows the next tap, unless only the frame in it is visible.
+const CARD_STYLES = { containerStyle: Platform.select({ web: { visibility: 'hidden' } }) };
 const SCREEN_OPTIONS = {
   headerShown: false,
   presentation: 'transparentModal',
   animation: 'fade',
   gestureEnabled: false,
   cardOverlayEnabled: false,
-  cardStyleInterpolator: () => ({}),
+  cardStyleInterpolator: () => CARD_STYLES,
   transitionSpec: { open: WAIT, close: WAIT },
 };
 

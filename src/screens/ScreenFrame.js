@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { Activity, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -64,7 +64,7 @@ export default function ScreenFrame({ route, navigation, children }) {
   }, [from, progress]);
 
   return (
-    <Animated.View style={[styles.fill, zoom, !isFocused && styles.untouchable]}>
+    <Animated.View style={[styles.frame, zoom, !isFocused && styles.untouchable]}>
       <Activity mode={isCovered && hasSettled ? 'hidden' : 'visible'}>
         <View style={styles.fill} inert={!isFocused} testID={`screen-${route.name}`}>
           {ROUTES[route.name].isOverlay ? null : <Shading colors={shading.chassis} />}
@@ -76,6 +76,7 @@ export default function ScreenFrame({ route, navigation, children }) {
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, ...Platform.select({ web: { visibility: 'visible' } }) },
   fill: { flex: 1 },
   untouchable: { pointerEvents: 'none' },
 });

@@ -7,7 +7,6 @@ import { usePatchStore } from '../../store/patchStore.js';
 import TouchSurface from '../controls/TouchSurface.js';
 import { tourTarget } from '../tour/tourTargets.js';
 import Display from './Display.js';
-import Glyph from './Glyph.js';
 import Led from './Led.js';
 import Legend from './Legend.js';
 import Shading from './Shading.js';
@@ -46,7 +45,6 @@ export default function SectionTile({ section, frame, onPress }) {
               <Legend size={13} color={palette.text} style={styles.title}>
                 {title}
               </Legend>
-              <Glyph name="right" size={10 * scale} color={palette.textMuted} />
             </View>
             <Display aria-hidden style={styles.display}>
               {(size) => Preview && <Preview {...size} />}
@@ -76,7 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     boxShadow: `inset 0 1px 0 ${palette.litEdge}, inset 0 0 0 1px ${palette.hairline}`,
   },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: gaps.tight },
-  title: { flex: 1, letterSpacing: 1.2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: gaps.tight },
+  title: { flex: 1, letterSpacing: 1 },
   display: { flex: 1 },
 });

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { gaps, palette } from '../../constants/theme.js';
+import { gaps, palette, radii, withAlpha } from '../../constants/theme.js';
 import { dismissToast, useInterfaceStore } from '../../store/interfaceStore.js';
 import Led from './Led.js';
 import Legend from './Legend.js';
-import Panel from './Panel.js';
 
 const SHORTEST_MS = 3000;
 const MS_PER_CHARACTER = 50;
@@ -26,12 +25,12 @@ export default function Toast() {
   return (
     <View role="status" style={styles.place}>
       {toast ? (
-        <Panel style={styles.toast} testID="toast">
+        <View style={styles.toast} testID="toast">
           <Led color={palette.amber} />
           <Legend kind="body" color={palette.text} numberOfLines={3} style={styles.message}>
             {message}
           </Legend>
-        </Panel>
+        </View>
       ) : null}
     </View>
   );
@@ -53,7 +52,10 @@ const styles = StyleSheet.create({
     gap: gaps.normal,
     paddingVertical: 10,
     paddingHorizontal: gaps.wide,
-    borderColor: palette.litEdge,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: withAlpha(palette.amber, 0.7),
+    backgroundColor: palette.chassisDeep,
     boxShadow: '0 4px 20px 4px rgba(0, 0, 0, 0.85)',
   },
   message: { flexShrink: 1 },

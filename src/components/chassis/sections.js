@@ -1,5 +1,6 @@
 import { palette } from '../../constants/theme.js';
 import { isCableLive } from '../../preset/polyphony.js';
+import EffectsPreview from '../previews/EffectsPreview.js';
 import SequencerPreview from '../previews/SequencerPreview.js';
 
 const isLayerOn = (patch, layer) => patch.layers[layer].enabled;
@@ -28,6 +29,7 @@ export const SECTIONS = [
   },
   {
     route: 'Effects',
+    Preview: EffectsPreview,
     accent: palette.green,
     isInUse: (patch) => patch.effects.some((slot) => slot.algorithm !== 'empty' && !slot.bypass),
   },
