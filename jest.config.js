@@ -13,6 +13,10 @@ const project = (platform) => ({
   transform: {
     [SCRIPTS]: [transformer, { ...babelOptions, caller: { ...babelOptions.caller, platform } }],
   },
+  // The iOS MIDI library ships ES modules.
+  transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@motiz88|')
+  ),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
 });
