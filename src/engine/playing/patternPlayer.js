@@ -128,12 +128,11 @@ export class PatternPlayer {
     }
   }
 
-  /** The next tick moves to its new place, unless that is past or would cut off a ratchet hit. */
+  /** The next tick moves to its new place, unless that is past or would crowd the last hit. */
   followSwing() {
     const beat = this.grid.startOf(this.nextTick);
-    const lastHitBeat = this.hitCount > 0 ? this.beatOfHit(this.hitCount - 1) : -Infinity;
-    const isAhead = beat >= this.clock.earliestDueBeat();
-    if (isAhead && beat > lastHitBeat + BEAT_TOLERANCE) this.nextTickBeat = beat;
+    const isClear = this.hitCount === 0 || beat >= this.beatOfHit(this.hitCount - 0.5);
+    if (isClear && beat >= this.clock.earliestDueBeat()) this.nextTickBeat = beat;
   }
 
   /** Written so that the end of the last hit is exactly the end of the tick. */

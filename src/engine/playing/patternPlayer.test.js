@@ -119,9 +119,14 @@ describe('a change while it runs', () => {
     assert.deepEqual(change(7000, 'seq.swing', 0, { settings }).onsets(), [0, 9000, 12000, 18000]);
   });
 
-  test('of swing cuts off no ratchet hit', () => {
+  test('of swing neither cuts off nor crowds a ratchet hit', () => {
     const options = { steps: [{ ratchet: 4 }, 50], settings: { swing: 0.5 }, until: 2 * TICK };
-    assert.deepEqual(change(100, 'seq.swing', 0, options).onsets(), [0, 2250, 4500, 6750, 9000]);
+    for (const swing of [0, 0.13]) {
+      assert.deepEqual(
+        change(100, 'seq.swing', swing, options).onsets(),
+        [0, 2250, 4500, 6750, 9000]
+      );
+    }
   });
 
   test('of preset keeps its place', () => {

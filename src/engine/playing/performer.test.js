@@ -1,7 +1,7 @@
 // Properties that hold for any pattern, any calls and any block size.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import set from 'lodash/set.js';
 import { ARP_MODES, DIRECTIONS, PATTERN_DIVISIONS, SCALES } from '../../preset/enumerations.js';
 import { PERFORMER_CALLS } from '../calls.js';
