@@ -13,10 +13,12 @@ export default function ControllerPanel() {
   const midiChannel = useSettingsStore((settings) => settings.midiChannel);
   const mpeEnabled = useSettingsStore((settings) => settings.mpeEnabled);
   const mpeBendRange = useSettingsStore((settings) => settings.mpeBendRange);
-  const channels = SETTINGS_FIELDS.midiChannel.options.map((value) => ({
-    value,
-    label: value === 'omni' ? t('settings.omni') : String(value),
-  }));
+  // Omni goes last, which leaves the sixteen channels a square.
+  const [omni, ...numbers] = SETTINGS_FIELDS.midiChannel.options;
+  const channels = [
+    ...numbers.map((value) => ({ value, label: String(value) })),
+    { value: omni, label: t('settings.omni') },
+  ];
   return (
     <SettingsPanel title={t('settings.controller')} share={5}>
       <View style={styles.row}>

@@ -13,7 +13,7 @@ export default function MidiInputRow({ id, name, connected }) {
   return (
     <View style={styles.row} testID={`midi-input-${id}`}>
       <View style={styles.lines}>
-        <Legend kind="body" color={connected ? palette.text : palette.textMuted}>
+        <Legend kind="body" numberOfLines={2} color={connected ? palette.text : palette.textMuted}>
           {name}
         </Legend>
         <Legend color={connected ? palette.green : palette.textMuted}>
@@ -35,6 +35,6 @@ export default function MidiInputRow({ id, name, connected }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: gaps.tight, paddingLeft: gaps.normal },
-  lines: { flex: 1 },
+  lines: { flex: 1, paddingVertical: gaps.tight },
   toggle: { width: 60 },
 });

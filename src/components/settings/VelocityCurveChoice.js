@@ -1,20 +1,32 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SETTINGS_FIELDS, updateSettings, useSettingsStore } from '../../store/settingsStore.js';
+import Display from '../chassis/Display.js';
 import CaptionedChoice from './CaptionedChoice.js';
+import VelocityCurvePicture from './VelocityCurvePicture.js';
 
 export default function VelocityCurveChoice() {
   const { t } = useTranslation();
   const velocityCurve = useSettingsStore((settings) => settings.velocityCurve);
   return (
-    <CaptionedChoice
-      label={t('settings.velocityCurve')}
-      options={SETTINGS_FIELDS.velocityCurve.options.map((value) => ({
-        value,
-        label: t(`settings.curves.${value}`),
-      }))}
-      value={velocityCurve}
-      onChange={(value) => updateSettings({ velocityCurve: value })}
-      testID="velocityCurve"
-    />
+    <>
+      <CaptionedChoice
+        label={t('settings.velocityCurve')}
+        options={SETTINGS_FIELDS.velocityCurve.options.map((value) => ({
+          value,
+          label: t(`settings.curves.${value}`),
+        }))}
+        value={velocityCurve}
+        onChange={(value) => updateSettings({ velocityCurve: value })}
+        testID="velocityCurve"
+      />
+      <Display aria-hidden style={styles.display}>
+        {(size) => <VelocityCurvePicture curve={velocityCurve} {...size} />}
+      </Display>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  display: { flex: 1, margin: 2 },
+});

@@ -1,0 +1,22 @@
+import { createScriptedMidi } from '../../src/services/midi/testing/scriptedMidi.js';
+
+/** Gives every page a scripted Web MIDI provider. Returns the calls that drive it. */
+export async function attachMidi(page) {
+  await page.addInitScript(`
+    window.scriptedMidi = (${createScriptedMidi})();
+    navigator.requestMIDIAccess = window.scriptedMidi.requestMIDIAccess;
+  `);
+  const drive =
+    (name) =>
+    (...args) =>
+      page.evaluate(([call, values]) => window.scriptedMidi[call](...values), [name, args]);
+  return {
+    plug: drive('plug'),
+    unplug: drive('unplug'),
+    send: drive('send'),
+    refuseWith: (name) => page.evaluate((refusal) => (window.scriptedMidi.refusal = refusal), name),
+    requests: () => page.evaluate(() => window.scriptedMidi.requests),
+    /** As if the user had said yes on an earlier visit. Chromium files both under one prompt. */
+    allow: () => page.context().grantPermissions(['midi', 'midi-sysex']),
+  };
+}
