@@ -135,7 +135,7 @@ export const EFFECT_CATALOG = {
     age: fraction(0.3),
   }),
   bitcrusher: effect(1, {
-    bits: whole(2, 12, 6, 'count'),
+    bits: whole(2, 12, 6, 'bits'),
     rate: hertz(500, 22000, 8000),
     tone: tone(14000),
     jitter: fraction(0),

@@ -49,9 +49,9 @@ export class Cassette {
     this.tape.rightFrames.target = this.tape.leftFrames.target;
 
     // Where the tape lifts off the head, it loses treble along with level.
-    const lift = Math.max(0, this.contact.value);
+    const lift = 0.5 + 0.5 * this.contact.value;
     const dropout = age * lift * lift;
-    this.contactGain.target = 1 - 0.6 * dropout;
+    this.contactGain.target = 1 + 0.2 * age - 0.7 * dropout;
     this.tone.hz = settings[2] * (1 - 0.6 * dropout);
     this.hissGain.target = age * Math.sqrt(age);
   }

@@ -12,6 +12,10 @@ const LEGS = [
   { delayMs: 106.7, allPassMs: 66.1, gain: 0.55, swayHz: 0.93 },
   { delayMs: 80.3, allPassMs: 17.1, gain: -0.68, swayHz: 0.59 },
 ];
+const DIFFUSERS_MS = [
+  [1.1, 4.7, 3.1, 13.7, 8.9],
+  [1.3, 5.3, 2.9, 12.1, 7.7],
+];
 const SWAY_MS = 0.55;
 const LEG_MS = LEGS.reduce((sum, leg) => sum + leg.delayMs + leg.allPassMs, 0) / LEGS.length;
 
@@ -29,7 +33,7 @@ const PICKUPS = [
 export class Plate {
   constructor(context) {
     this.input = new ReverbInput(context);
-    this.diffuser = new Diffuser(context, [4.7, 3.5, 12.7, 9.3], [5.3, 2.9, 11.3, 8.3], 0.7);
+    this.diffuser = new Diffuser(context, ...DIFFUSERS_MS, 0.66);
     this.legs = LEGS.map(({ delayMs, allPassMs, gain, swayHz }) => {
       const leg = new ReverbBranch(context, delayMs + 2 * SWAY_MS, allPassMs, gain, swayHz);
       leg.frames = delayMs * context.framesPerMs;

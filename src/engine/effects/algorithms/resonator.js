@@ -13,7 +13,7 @@ const RIGHT_GAINS = [0.65, 0.8, 0.7, 0.2];
 
 /** At the Tone frequency, a string dies away this many times faster again than its Decay. */
 const TREBLE_LOSS = 3;
-const MAX_POWER_RATIO = 1.2;
+const MAX_POWER_RATIO = 0.9;
 
 /** Four tuned strings that ring in sympathy with whatever is played. */
 export class Resonator {
@@ -43,7 +43,7 @@ export class Resonator {
   tune(settings) {
     const { damping, sampleRate } = this;
     const decayFrames = 0.001 * settings[1] * sampleRate;
-    this.governor.decayMs = 2 * settings[1];
+    this.governor.decayMs = settings[1];
     this.tone.hz = 1.5 * settings[2];
     damping.hz = settings[2];
     for (let index = 0; index < OCTAVES.length; index++) {

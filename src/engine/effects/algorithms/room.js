@@ -1,12 +1,12 @@
-import { amplify, copy, mixInto } from '../parts/buffers.js';
+import { amplify, mixInto } from '../parts/buffers.js';
 import { Diffuser } from '../parts/diffuser.js';
 import { FeedbackNetwork } from '../parts/feedbackNetwork.js';
 import { StereoDelay } from '../parts/stereoDelay.js';
 import { createLowPass } from '../parts/stereoFilter.js';
 import { sumTaps, Tap } from '../parts/tap.js';
 
-const LONGEST_PATH_MS = 71;
-const SWAY_MS = 0.2;
+const LONGEST_PATH_MS = 97;
+const SWAY_MS = 0.35;
 const SMALLEST_SCALE = 0.3;
 
 // When each wall's reflection reaches each ear in the largest room, and how strongly.
@@ -19,7 +19,7 @@ const REFLECTION_GAINS = [
   [0.55, 0.46, -0.41, 0.35, -0.3, -0.25, 0.2],
 ];
 
-/** A small space: distinct reflections from its walls, which then feed a short, close tail. */
+/** A small space: distinct reflections from its walls, ahead of a short, close tail. */
 export class Room {
   constructor(context) {
     this.framesPerMs = context.framesPerMs;
@@ -67,8 +67,6 @@ export class Room {
     this.walls.write(left, right, from, to);
     sumTaps(this.reflections[0], earlyLeft, from, to);
     sumTaps(this.reflections[1], earlyRight, from, to);
-    copy(earlyLeft, left, from, to);
-    copy(earlyRight, right, from, to);
     this.diffuser.process(left, right, from, to);
     this.network.process(left, right, from, to);
     amplify(left, this.tailGain, from, to);

@@ -6,6 +6,8 @@ const LINE_SHARES = [0.331, 0.409, 0.467, 0.563, 0.641, 0.757, 0.863, 1];
 const ALL_PASS_SHARES = [0.173, 0.097, 0.151, 0.071, 0.131, 0.083, 0.113, 0.059];
 const SWAY_HZ = [0.53, 0.71, 0.37, 0.89, 0.61, 0.43, 0.97, 0.79];
 const ALL_PASS_GAIN = 0.6;
+/** Longer paths would make a short decay fall in steps. */
+const LONGEST_PATH_PER_DECAY = 0.18;
 const HADAMARD_SCALE = Math.sqrt(1 / 8);
 
 /**
@@ -28,6 +30,7 @@ export class FeedbackNetwork {
     );
     this.outputs = this.branches.map((branch) => branch.output);
     this.inputGain = context.createRamp();
+    this.outputGain = context.createRamp();
 
     this.decayMs = 0;
     this.dampingHz = 0;
@@ -57,15 +60,20 @@ export class FeedbackNetwork {
     this.tunedDampingHz = this.dampingHz;
     this.tunedScale = this.scale;
     const exponentPerFrame = DECAY_EXPONENT / (this.decayMs * this.framesPerMs);
+    const longestFrames = Math.min(
+      this.longestFrames,
+      LONGEST_PATH_PER_DECAY * this.decayMs * this.framesPerMs
+    );
     let keptPower = 0;
     for (let index = 0; index < branches.length; index++) {
       const branch = branches[index];
-      branch.frames = LINE_SHARES[index] * this.longestFrames * this.scale;
+      branch.frames = LINE_SHARES[index] * longestFrames * this.scale;
       branch.tune(this);
       keptPower += Math.exp(2 * exponentPerFrame * (branch.frames + branch.allPass.frames)) / 8;
     }
     // A held sound builds up to its own loudness, whatever the decay.
-    this.inputGain.target = Math.sqrt((1 - keptPower) / keptPower);
+    this.inputGain.target = Math.sqrt(1 - keptPower);
+    this.outputGain.target = 1 / Math.sqrt(keptPower);
   }
 
   /** Replaces the input with the tail. */
@@ -82,6 +90,7 @@ export class FeedbackNetwork {
     const b6 = outputs[6];
     const b7 = outputs[7];
     const { start: gainStart, step: gainStep } = this.inputGain;
+    const { start: levelStart, step: levelStep } = this.outputGain;
     for (let i = from; i < to; i++) {
       const sum01 = b0[i] + b1[i];
       const gap01 = b0[i] - b1[i];
@@ -104,8 +113,9 @@ export class FeedbackNetwork {
       const inLeft = gain * left[i];
       const inRight = gain * right[i];
       // Two rows of the matrix are uncorrelated, and each hears every branch.
-      left[i] = low1 - high1;
-      right[i] = low2 + high2;
+      const level = levelStart + levelStep * i;
+      left[i] = level * (low1 - high1);
+      right[i] = level * (low2 + high2);
       // The rows are rotated by three, so that no branch's own echo keeps its sign and place.
       b3[i] = low0 + high0 + inLeft;
       b4[i] = low1 + high1 - inLeft;
