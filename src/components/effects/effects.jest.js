@@ -1,0 +1,33 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createEffectSlot, createInitPreset } from '../../preset/index.js';
+import { getPatchValue, loadPatch } from '../../store/patchStore.js';
+import EffectChain from './EffectChain.js';
+
+const act = (testID, actionName) =>
+  fireEvent(screen.getByTestId(testID), 'accessibilityAction', { nativeEvent: { actionName } });
+
+beforeEach(() => {
+  const patch = createInitPreset();
+  patch.effects[0] = createEffectSlot('tapeDelay', { time: 250 });
+  Object.assign(patch.matrix[0], { source: 'modWheel', destination: 'effects.0.mix', amount: 0.5 });
+  loadPatch(patch);
+  render(<EffectChain width={800} />);
+});
+
+test('a parameter is shown by name in its unit, and resets to the effect’s default', () => {
+  expect(screen.getByLabelText('Tape delay Time')).toHaveAccessibilityValue({ text: '250 ms' });
+  act('effects.0.params.0', 'reset');
+  act('effects.0.mix', 'increment');
+  act('effects.0.mix', 'reset');
+  expect(getPatchValue('effects.0')).toEqual(createEffectSlot('tapeDelay'));
+});
+
+test('a screen reader moves an effect, and its cable comes along', () => {
+  act('effects.0-handle', 'increment');
+  expect(getPatchValue('effects.1.algorithm')).toBe('tapeDelay');
+  expect(getPatchValue('matrix.0.destination')).toBe('effects.1.mix');
+  expect(screen.getByLabelText('Position of Tape delay')).toHaveAccessibilityValue({
+    text: 'Slot 2',
+  });
+});

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+
+import useMeasuredSize from '../components/chassis/useMeasuredSize.js';
+import EffectChain from '../components/effects/EffectChain.js';
+import SectionFrame from '../components/sections/SectionFrame.js';
+
+export default function EffectsScreen() {
+  const [size, onLayout] = useMeasuredSize();
+  return (
+    <SectionFrame>
+      <View onLayout={onLayout} style={styles.fill}>
+        {size && <EffectChain width={size.width} />}
+      </View>
+    </SectionFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
