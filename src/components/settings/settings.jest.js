@@ -22,17 +22,13 @@ function installCoreMidi(device) {
   const native = Object.assign(new globalThis.expo.EventEmitter(), {
     requestMIDIAccess: () => true,
     getDevices: () => [device],
+    getMilliTime: () => 0,
     openDevice() {},
     openOutputPort: jest.fn(),
   });
   globalThis.expo.modules.ReactNativeMidi = native;
-  // On a phone, the native EventEmitter returns the module that it is given.
-  jest.doMock('expo-modules-core', () => ({
-    ...jest.requireActual('expo-modules-core'),
-    EventEmitter: function passModuleThrough(module) {
-      return module;
-    },
-  }));
+  // On a phone, `new EventEmitter(module)` is that module's own emitter.
+  jest.spyOn(jest.requireMock('expo-modules-core'), 'EventEmitter').mockReturnValue(native);
   return native;
 }
 
