@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, withAlpha } from '../../constants/theme.js';
@@ -21,12 +21,16 @@ function LaneColumn({ lane, index, rows, width, height }) {
   const step = useStep(index);
   const isSelected = useSequencerStore((state) => state.selected === index);
   const { min = 0, max = 1 } = laneField(lane);
+  const label = useMemo(
+    () => t('sequencer.laneOfStep', { lane: t(`sequencer.lanes.${lane}`), number: index + 1 }),
+    [t, lane, index]
+  );
   const text = laneText(t, lane, step);
   const Picture = PICTURES[lane] ?? LaneBar;
   return (
     <View
       {...adjustAccess({
-        label: t('sequencer.laneOfStep', { lane: t(`sequencer.lanes.${lane}`), number: index + 1 }),
+        label,
         text,
         min,
         max,

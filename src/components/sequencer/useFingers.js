@@ -1,5 +1,5 @@
 import { useEffect, useId, useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { beginGesture, endGesture } from '../../store/sequencerStore.js';
 import useLatest from '../controls/useLatest.js';
 
@@ -25,7 +25,10 @@ export default function useFingers(onFinger) {
   useEffect(() => liftAll, [liftAll]);
 
   return useMemo(() => {
-    const forEachTouch = (handle) => (event) => event.changedTouches.forEach(handle);
+    // On the web, Enter and Space arrive as a touch in the middle of the focused step.
+    const forEachTouch = (handle) => (event) => {
+      if (event.pointerType !== PointerType.KEY) event.changedTouches.forEach(handle);
+    };
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(0)
