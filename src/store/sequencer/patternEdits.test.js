@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createInitPreset } from '../../preset/index.js';
 import { laneRows, nudgedValue, rowAt } from './lanes.js';
 import { noteWindowFor } from './noteWindow.js';

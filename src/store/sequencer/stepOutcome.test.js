@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createEngine } from '../../engine/index.js';
 import { SCALES } from '../../preset/enumerations.js';
 import { createInitPreset } from '../../preset/index.js';
