@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { gaps, palette, radii } from '../../constants/theme.js';
+import { TAP_GUARD } from '../controls/accessProps';
 import Legend from './Legend.js';
 import Panel from './Panel.js';
 import WindowOverlay from './WindowOverlay.js';
@@ -28,7 +29,7 @@ export default function Dialog({
   return (
     <WindowOverlay label={label} onClose={onClose}>
       <GestureDetector gesture={scrimTap}>
-        <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+        <View {...TAP_GUARD} style={[StyleSheet.absoluteFill, styles.scrim]} />
       </GestureDetector>
       <KeyboardAvoidingView behavior="padding" enabled={!atTop} style={styles.clear}>
         <SafeAreaView style={styles.clear}>

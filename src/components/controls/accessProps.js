@@ -1,5 +1,8 @@
 // What VoiceOver and TalkBack need to work a control. The web has its own version.
 
+/** Only a browser follows a tap with mouse events. */
+export const TAP_GUARD = {};
+
 /** Props for something that is pressed. `longPressLabel` names the long press's action. */
 export function pressAccess({ onPress, onLongPress, longPressLabel }) {
   return {

@@ -16,6 +16,18 @@ function consume(event) {
   event.stopPropagation();
 }
 
+/**
+ * The mouse events that follow a touch would land on whatever it has uncovered, and move the focus.
+ * The listener is the DOM's own, since React tells nothing to a button that its press has removed.
+ */
+export const TAP_GUARD = {
+  onTouchStart({ target }) {
+    target.addEventListener('touchend', (end) => end.cancelable && end.preventDefault(), {
+      once: true,
+    });
+  },
+};
+
 /** Props for something that is pressed. Shift with Enter is its long press. */
 export function pressAccess({ onPress, onLongPress }) {
   return {
@@ -31,10 +43,7 @@ export function pressAccess({ onPress, onLongPress }) {
       consume(event);
       onPress();
     },
-    // The mouse events that follow a touch would take the focus from a field that it has opened.
-    onTouchEnd(event) {
-      if (event.cancelable) event.preventDefault();
-    },
+    ...TAP_GUARD,
   };
 }
 
