@@ -1,0 +1,74 @@
+import sumBy from 'lodash/sumBy.js';
+import { decibels, SAMPLE_RATE } from '../../../src/engine/testing/measure.js';
+import { audibleSettings } from './audibleSettings.js';
+import { highestMomentaryLoudness } from './loudness.js';
+import {
+  AUDITION_SECONDS,
+  AUDITION_VELOCITY,
+  pressKeys,
+  stereoPeak,
+  timeTail,
+  toMono,
+} from './perform.js';
+import { bandDistance, levelMatchedBands, powerBetween, spectraOf } from './spectrogram.js';
+
+const PHONE_SPEAKER_HZ = 250;
+const SOFT_VELOCITY = 40;
+const COMPARED_SECONDS = 1;
+
+function describeSound(take) {
+  const mono = toMono(take);
+  const spectra = spectraOf(mono);
+  return { mono, spectra, bands: levelMatchedBands(spectra) };
+}
+
+function opening({ left, right }) {
+  const frames = COMPARED_SECONDS * SAMPLE_RATE;
+  return { left: left.subarray(0, frames), right: right.subarray(0, frames) };
+}
+
+/** A key only transposes a sequence, so it is the steps that have to play softly. */
+function softenSteps(engine, { seq }) {
+  seq.steps.forEach(({ velocity }, index) =>
+    engine.setParam(`seq.steps.${index}.velocity`, (velocity * SOFT_VELOCITY) / AUDITION_VELOCITY)
+  );
+}
+
+/** How playing differently changes the first second: its level, and apart from that its timbre. */
+function measureResponses(preset, take) {
+  const usual = opening(take);
+  const usualBands = describeSound(usual).bands;
+  const usualLoudness = highestMomentaryLoudness(usual);
+  function respond(manner) {
+    const changed = pressKeys(preset, manner).play(COMPARED_SECONDS);
+    return {
+      levelDb: highestMomentaryLoudness(changed) - usualLoudness,
+      timbreDb: bandDistance(describeSound(changed).bands, usualBands),
+    };
+  }
+  return {
+    soft: respond({ velocity: SOFT_VELOCITY, prepare: (engine) => softenSteps(engine, preset) }),
+    wheel: respond({ prepare: (engine) => engine.setModWheel(1) }),
+  };
+}
+
+/** Plays a preset once, and measures all that the rules ask about. */
+export function audition(preset) {
+  const rig = pressKeys(preset);
+  const take = rig.play(AUDITION_SECONDS);
+  rig.liftKeys();
+  const { mono, spectra, bands } = describeSound(take);
+  const loudness = highestMomentaryLoudness(take);
+  const powerAbove = (hz) => sumBy(spectra, (measured) => powerBetween(measured, hz, Infinity));
+  return {
+    preset,
+    loudness,
+    peakDb: decibels(stereoPeak(take)),
+    tailSeconds: timeTail(rig),
+    monoLossDb: loudness - highestMomentaryLoudness({ left: mono, right: mono }),
+    phoneShareDb: 10 * Math.log10(powerAbove(PHONE_SPEAKER_HZ) / powerAbove(0)),
+    ...measureResponses(preset, take),
+    bands,
+    settings: audibleSettings(preset),
+  };
+}

@@ -1,0 +1,47 @@
+import { rms, spectrum } from '../../../src/engine/testing/measure.js';
+
+const BANDS = 24;
+const LOWEST_HZ = 40;
+const HIGHEST_HZ = 16000;
+const FLOOR_DB = -50;
+const WINDOW_FRAMES = 4096;
+const HOP_FRAMES = 2048;
+
+const BAND_EDGES_HZ = Array.from(
+  { length: BANDS + 1 },
+  (_, edge) => LOWEST_HZ * (HIGHEST_HZ / LOWEST_HZ) ** (edge / BANDS)
+);
+
+export function powerBetween({ amplitudes, binHz }, lowHz, highHz) {
+  const end = Math.min(amplitudes.length, Math.ceil(highHz / binHz));
+  let power = 0;
+  for (let bin = Math.ceil(lowHz / binHz); bin < end; bin++) power += amplitudes[bin] ** 2;
+  return power;
+}
+
+/** Spectra through a recording, the first centred on its start so that the attack counts. */
+export function spectraOf(samples) {
+  const padded = new Float32Array(samples.length + WINDOW_FRAMES / 2);
+  padded.set(samples, WINDOW_FRAMES / 2);
+  const spectra = [];
+  for (let start = 0; start + WINDOW_FRAMES <= padded.length; start += HOP_FRAMES) {
+    spectra.push(spectrum(padded.subarray(start, start + WINDOW_FRAMES)));
+  }
+  return spectra;
+}
+
+/** 24 bands for each spectrum, in dB under the loudest cell, down to −50. */
+export function levelMatchedBands(spectra) {
+  const powers = spectra.flatMap((measured) =>
+    BAND_EDGES_HZ.slice(1).map((highHz, band) =>
+      powerBetween(measured, BAND_EDGES_HZ[band], highHz)
+    )
+  );
+  const loudest = Math.max(...powers);
+  return Float32Array.from(powers, (power) => Math.max(FLOOR_DB, 10 * Math.log10(power / loudest)));
+}
+
+/** The RMS difference in dB, over the time that both cover. */
+export function bandDistance(first, second) {
+  return rms(first.subarray(0, second.length).map((level, cell) => level - second[cell]));
+}

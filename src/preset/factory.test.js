@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { FACTORY_INDEX, loadFactoryPreset, loadFactoryPresets } from './factory.js';
+import { parsePreset } from './index.js';
+
+const presets = loadFactoryPresets();
+
+test('acceptance 1: there are 287 factory presets, and each passes the schema unchanged', () => {
+  assert.equal(presets.length, 287);
+  for (const preset of presets) {
+    assert.deepEqual(parsePreset(preset), { preset, notices: [] });
+    assert.equal(preset.origin, 'factory');
+  }
+});
+
+test('each has an id and a name of its own, and no name is numbered', () => {
+  assert.equal(new Set(presets.map(({ id }) => id)).size, presets.length);
+  assert.equal(new Set(presets.map(({ name }) => name.toLowerCase())).size, presets.length);
+  for (const { name } of presets) assert.doesNotMatch(name, /\d|\b[IVX]+$/);
+});
+
+test('the index lists them in order, and each loads by its id', () => {
+  assert.deepEqual(
+    FACTORY_INDEX.map(({ id }) => loadFactoryPreset(id)),
+    presets
+  );
+  assert.equal(loadFactoryPreset('no-such-preset'), null);
+});
+
+test('editing a loaded preset leaves the bundled one as it was', () => {
+  const { id } = presets.find(({ layers }) => layers[0].voiceLfo.shape === 'stepped');
+  const untouched = structuredClone(loadFactoryPreset(id));
+  const edited = loadFactoryPreset(id);
+  edited.layers[0].voiceLfo.steps.fill(0);
+  edited.layers[0].filters[0].cutoff = 20;
+  assert.deepEqual(loadFactoryPreset(id), untouched);
+});
