@@ -7,7 +7,7 @@ import { refusalHaptic } from '../../services/haptics.js';
 import { readValue } from '../../utils/valueText.js';
 import Dialog from '../chassis/Dialog.js';
 import Legend from '../chassis/Legend.js';
-import { TEXT_FIELD_PROPS } from '../library/textFieldProps.js';
+import { TEXT_FIELD_PROPS } from './textFieldProps.js';
 import PanelButton from './PanelButton.js';
 
 const MAX_TYPED_LENGTH = 24;

@@ -8,7 +8,7 @@ import { resetSaveForm } from '../../store/saveFormStore.js';
 import Legend from '../chassis/Legend.js';
 import PanelButton from '../controls/PanelButton.js';
 import useTouchSize from '../controls/useTouchSize.js';
-import { TEXT_FIELD_PROPS } from './textFieldProps.js';
+import { TEXT_FIELD_PROPS } from '../controls/textFieldProps.js';
 import useSaveForm from './useSaveForm.js';
 
 export const SAVE_SHEET_POINTS = 720;

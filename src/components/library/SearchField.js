@@ -6,7 +6,7 @@ import Display from '../chassis/Display.js';
 import Glyph from '../chassis/Glyph.js';
 import TouchSurface from '../controls/TouchSurface.js';
 import useTouchSize from '../controls/useTouchSize.js';
-import { TEXT_FIELD_PROPS } from './textFieldProps.js';
+import { TEXT_FIELD_PROPS } from '../controls/textFieldProps.js';
 
 const MAX_QUERY_LENGTH = 100;
 

@@ -1,6 +1,6 @@
 import { palette } from '../../constants/theme.js';
 
-/** What the library's text fields share. Preset names are not words for a spelling checker. */
+/** What all text fields share. Preset names and values are not words for a spelling checker. */
 export const TEXT_FIELD_PROPS = {
   autoComplete: 'off',
   autoCorrect: false,
