@@ -8,7 +8,7 @@ import { buildPlugin } from './buildPlugin.js';
 import { exportApp } from './exportApp.js';
 import { generateAudioScripts } from './generate.js';
 
-const SOURCE_FILES = ['App.js', 'index.js', 'app.json', 'package-lock.json'];
+const SOURCE_FILES = ['App.js', 'index.js', 'app.json', 'app.config.js', 'package-lock.json'];
 const SOURCE_FOLDERS = ['src', 'assets', 'scripts/steps'];
 
 // Only these are cleared, so that a mistyped `--out` costs nobody their files.

@@ -28,6 +28,6 @@ export function runTool(script, args, options) {
 }
 
 export function runExpo(args, options) {
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options?.env };
   return runTool('expo/bin/cli', args, { ...options, env });
 }
