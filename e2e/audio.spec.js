@@ -18,11 +18,11 @@ test('a copy of the build plays from a subpath of a static server', async ({ app
   server.close();
 });
 
-test('an interruption is shown, and the button resumes', async ({ app, page }) => {
+test('an interruption is shown, and Enter resumes', async ({ app, page }) => {
   await app.launch();
   await page.evaluate(() => window.audioTap.context.suspend());
   await expect(page.getByText('Sound paused')).toBeVisible();
-  await app.tap('power');
+  await page.keyboard.press('Enter');
   await expect(page.getByTestId('audio-gate')).toBeHidden();
   await expectAKeyToSound(app);
 });

@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { synthEngine } from '../../services/audio/synthEngine.js';
-import '../../services/translation.js';
 import AudioGate from './AudioGate';
 
 /** For each WebView ever mounted, the messages that it was sent. */
 const mockPages = [];
+
+jest.unmock('../../services/audio/synthEngine.js');
 
 jest.mock('react-native-webview', () => {
   const { createElement, useImperativeHandle } = require('react');
@@ -30,8 +31,8 @@ const appBecomes = (state) => act(() => AppState.addEventListener.mock.lastCall[
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
-  mockPages.length = 0;
   render(<AudioGate />);
+  mockPages.splice(0, mockPages.length - 1);
 });
 
 test('the page is given a secure origin, may play unasked, and shows no power button', () => {
@@ -76,6 +77,14 @@ test('the background silences the engine, and a glance at the notifications does
   expect(sentTo(mockPages[0], 'silence')).toBeUndefined();
   appBecomes('background');
   expect(sentTo(mockPages[0], 'silence')).toEqual([]);
+
+  raise('onRenderProcessGone');
+  pageEnters('running');
+  expect(sentTo(mockPages[1], 'silence')).toEqual([]);
+
+  appBecomes('active');
+  pageEnters('running');
+  expect(sentTo(mockPages[2], 'silence')).toBeUndefined();
 });
 
 test('a failure says why, and trying again mounts a new page', () => {

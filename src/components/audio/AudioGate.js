@@ -16,6 +16,7 @@ function followAppState() {
       // After the background, a WebView's audio can claim to run while silent: only a new one is sure.
       wasInBackground = false;
       synthEngine.start();
+      synthEngine.resume();
     }
   });
   return () => subscription.remove();

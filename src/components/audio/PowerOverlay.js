@@ -14,17 +14,27 @@ const LAMP_COLORS = {
   failed: palette.red,
 };
 
+// So that Enter works at once, rather than after tabbing through the covered instrument.
+const takeFocus = (button) => button?.focus({ focusVisible: false });
+
 /** Covers the instrument while it can make no sound, says why, and offers to start it. */
 export default function PowerOverlay({ status: { state, reason } }) {
   const { t } = useTranslation();
   const lamp = LAMP_COLORS[state];
   return (
-    <View testID="audio-gate" style={styles.cover}>
+    <View
+      testID="audio-gate"
+      role="dialog"
+      aria-modal
+      aria-label={t(`audio.${state}.title`)}
+      style={styles.cover}
+    >
       <Text role="heading" style={styles.title}>
         {t(`audio.${state}.title`)}
       </Text>
       {/* A plain Pressable fires on `click`, the one event that unlocks audio in every browser. */}
       <Pressable
+        ref={takeFocus}
         testID="power"
         role="button"
         aria-label={t(`audio.${state}.action`)}

@@ -86,6 +86,20 @@ test('a key that was down is not replayed, and neither is a latch that was ended
   assert.equal(rms(play(0.1)), 0);
 });
 
+test('an engine that replaces a silenced one waits for resume', () => {
+  const { synth, replaceEngine, play } = createHostedEngine();
+  replaceEngine();
+  synth.setHold(true);
+  synth.noteOn(null, 60, 100, 1);
+  synth.noteOff(null, 60, 64, 1);
+  synth.silence();
+  play(0.1);
+  replaceEngine();
+  assert.equal(rms(play(0.1)), 0);
+  synth.resume();
+  assert.ok(rms(play(0.1)) > 0.005);
+});
+
 test('a recorded step survives the engine that recorded it', () => {
   const { synth, replaceEngine, play } = createHostedEngine();
   const notes = [];

@@ -17,6 +17,7 @@ export function createEngineMemory() {
     learning: false,
     recording: 'off',
     recordCursor: 0,
+    isSilenced: false,
     performance: { hold: false, playing: false, latched: [] },
   };
 
@@ -38,6 +39,8 @@ export function createEngineMemory() {
     setRecording: keep('recording'),
     setRecordCursor: keep('recordCursor'),
     restorePerformance: keep('performance'),
+    silence: () => (state.isSilenced = true),
+    resume: () => (state.isSilenced = false),
     setHold: (hold) => changePerformance(hold ? { hold } : { hold, latched: [] }),
     setPlaying: (playing) => changePerformance({ playing }),
     stopAll: () => changePerformance({ playing: false, latched: [] }),
@@ -54,21 +57,21 @@ export function createEngineMemory() {
   };
 
   return {
-    state,
     rememberCall: ({ call, args }) => calls[call]?.(...args),
     rememberEvent: (event) => events[event.type]?.(event),
 
     /** The messages that bring a new engine to this state. */
     replay: () =>
-      Object.entries({
-        loadPreset: state.patch,
-        configure: state.settings,
-        setTempo: state.bpm,
-        setModWheel: state.modWheel,
-        setLearning: state.learning,
-        restorePerformance: state.performance,
-        setRecording: state.recording,
-        setRecordCursor: state.recordCursor,
-      }).map(([call, value]) => ({ call, args: [value] })),
+      [
+        ['loadPreset', state.patch],
+        ['configure', state.settings],
+        ['setTempo', state.bpm],
+        ['setModWheel', state.modWheel],
+        ['setLearning', state.learning],
+        ...(state.isSilenced ? [['silence']] : []),
+        ['restorePerformance', state.performance],
+        ['setRecording', state.recording],
+        ['setRecordCursor', state.recordCursor],
+      ].map(([call, ...args]) => ({ call, args })),
   };
 }

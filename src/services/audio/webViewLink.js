@@ -52,6 +52,8 @@ export function createWebViewLink() {
     },
 
     receive(text) {
+      // A page that is being replaced may still be talking.
+      if (!postText) return;
       const report = JSON.parse(text);
       if (report.status && report.status.state !== 'starting') {
         clearTimeout(startTimer);

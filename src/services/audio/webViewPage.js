@@ -18,5 +18,10 @@ function receive({ data }) {
 window.addEventListener('message', receive);
 document.addEventListener('message', receive);
 
+// A paused app may not get its own `silence` through to this page.
+document.addEventListener('visibilitychange', () =>
+  host.send({ call: document.hidden ? 'silence' : 'resume', args: [] })
+);
+
 host.subscribe(report);
 window.addEventListener('load', host.start);
