@@ -16,12 +16,6 @@ const PHONE_SPEAKER_HZ = 250;
 const SOFT_VELOCITY = 40;
 const COMPARED_SECONDS = 1;
 
-function describeSound(take) {
-  const mono = toMono(take);
-  const spectra = spectraOf(mono);
-  return { mono, spectra, bands: levelMatchedBands(spectra) };
-}
-
 function opening({ left, right }) {
   const frames = COMPARED_SECONDS * SAMPLE_RATE;
   return { left: left.subarray(0, frames), right: right.subarray(0, frames) };
@@ -35,15 +29,15 @@ function softenSteps(engine, { seq }) {
 }
 
 /** How playing differently changes the first second: its level, and apart from that its timbre. */
-function measureResponses(preset, take) {
-  const usual = opening(take);
-  const usualBands = describeSound(usual).bands;
-  const usualLoudness = highestMomentaryLoudness(usual);
+function measureResponses(preset, take, spectra) {
+  const usualLoudness = highestMomentaryLoudness(opening(take));
   function respond(manner) {
     const changed = pressKeys(preset, manner).play(COMPARED_SECONDS);
+    const changedSpectra = spectraOf(toMono(changed));
+    const usualSpectra = spectra.slice(0, changedSpectra.length);
     return {
       levelDb: highestMomentaryLoudness(changed) - usualLoudness,
-      timbreDb: bandDistance(describeSound(changed).bands, usualBands),
+      timbreDb: bandDistance(levelMatchedBands(changedSpectra), levelMatchedBands(usualSpectra)),
     };
   }
   return {
@@ -57,7 +51,8 @@ export function audition(preset) {
   const rig = pressKeys(preset);
   const take = rig.play(AUDITION_SECONDS);
   rig.liftKeys();
-  const { mono, spectra, bands } = describeSound(take);
+  const mono = toMono(take);
+  const spectra = spectraOf(mono);
   const loudness = highestMomentaryLoudness(take);
   const powerAbove = (hz) => sumBy(spectra, (measured) => powerBetween(measured, hz, Infinity));
   return {
@@ -67,8 +62,8 @@ export function audition(preset) {
     tailSeconds: timeTail(rig),
     monoLossDb: loudness - highestMomentaryLoudness({ left: mono, right: mono }),
     phoneShareDb: 10 * Math.log10(powerAbove(PHONE_SPEAKER_HZ) / powerAbove(0)),
-    ...measureResponses(preset, take),
-    bands,
+    ...measureResponses(preset, take, spectra),
+    bands: levelMatchedBands(spectra),
     settings: audibleSettings(preset),
   };
 }

@@ -13,13 +13,15 @@ const SILENCE = 10 ** (-70 / 20);
 const QUIET_SECONDS = 1;
 const LISTENING_SECONDS = 0.25;
 
-export const auditionNotes = (preset) => SINGLE_NOTES[preset.category] ?? CHORD;
+const auditionNotes = (preset) => SINGLE_NOTES[preset.category] ?? CHORD;
 
 /** A rig with the audition's keys just pressed. `prepare` gets the engine before they are. */
-export function pressKeys(preset, { velocity = AUDITION_VELOCITY, prepare } = {}) {
+export function pressKeys(
+  preset,
+  { notes = auditionNotes(preset), velocity = AUDITION_VELOCITY, prepare } = {}
+) {
   const rig = createRig({}, { preset });
   prepare?.(rig.engine);
-  const notes = auditionNotes(preset);
   for (const note of notes) rig.engine.noteOn(null, note, velocity, 1);
 
   function liftKeys(releaseVelocity = 64) {

@@ -7,7 +7,7 @@ import { bandDistance } from './spectrogram.js';
 export const TARGET_LUFS = -18;
 const TOLERANCE_LU = 3;
 const QUIETEST_PERCUSSION_LUFS = -27;
-export const CEILING_DBFS = -1;
+const CEILING_DBFS = -1;
 
 const shown = (value) => value.toFixed(1);
 

@@ -41,7 +41,7 @@ export function levelMatchedBands(spectra) {
   return Float32Array.from(powers, (power) => Math.max(FLOOR_DB, 10 * Math.log10(power / loudest)));
 }
 
-/** The RMS difference in dB, over the time that both cover. */
+/** The RMS difference in dB. */
 export function bandDistance(first, second) {
-  return rms(first.subarray(0, second.length).map((level, cell) => level - second[cell]));
+  return rms(first.map((level, cell) => level - second[cell]));
 }

@@ -80,7 +80,7 @@ export default [
   recipe(
     'Acid Rain',
     analog('saw'),
-    diode(380, { resonance: 0.8, drive: 0.3, sweep: 3, track: 0.3 }),
+    diode(720, { resonance: 0.8, drive: 0.3, sweep: 3, track: 0.65 }),
     amp(2, 3000, 0.6, 30),
     filterEnv(1, 900, 0, 80),
     legato(70),
@@ -123,7 +123,7 @@ export default [
     ),
     chorus(0.2, { rate: 0.3 })
   ),
-  // The hard, woody two-stack FM bass of the late eighties.
+  // The hard, woody FM bass of the late eighties. Osc 2 puts back the fundamental that FM thins.
   recipe(
     'Solid Ground',
     fm(
@@ -136,6 +136,7 @@ export default [
       ],
       { feedback: 0.2 }
     ),
+    second('sine', { level: 0.35 }),
     amp(1, 3500, 0.3, 50),
     mono(),
     velocity({ op2: 0.14, op4: 0.14 }),
@@ -317,7 +318,7 @@ export default [
     'Boogie Squelch',
     analog('saw'),
     second('pulse', { shape: 0.3, level: 0.5 }),
-    ladder(230, { resonance: 0.68, drive: 0.25, sweep: 3.8, track: 0.3 }),
+    ladder(520, { resonance: 0.68, drive: 0.25, sweep: 3.8, track: 0.8 }),
     amp(2, 600, 0.85, 50),
     filterEnv(38, 620, 0.22, 70),
     legato(45),
@@ -391,7 +392,7 @@ export default [
   recipe(
     'Dub Plate',
     additive('full', { shape: 0.3 }),
-    ladder(470, { resonance: 0.5, drive: 0.25, track: 0.3 }),
+    ladder(800, { resonance: 0.5, drive: 0.25, track: 0.65 }),
     amp(9, 1500, 0.75, 110),
     mono(30),
     velocity({ cutoff: 0.9 }),
@@ -404,7 +405,7 @@ export default [
     analog('saw'),
     second('saw', { octave: 1, level: 0.5 }),
     unison(),
-    highPass(150),
+    highPass(400, { track: 0.7 }),
     into(lowPass(4200, { sweep: 1 })),
     amp(4, 500, 0.9, 130),
     mono(50),
@@ -473,14 +474,14 @@ export default [
     'Phase Driver',
     phaseDistortion('saw', { shape: 0.78 }),
     detuned(9),
-    highPass(110),
+    highPass(330, { track: 0.8 }),
     into(lowPass(2600, { resonance: 0.25 })),
     amp(1, 1800, 0.5, 70),
     modEnv([1, 600, 0, 100], { shape: 0.2, shape2: 0.2 }),
     mono(),
     velocity({ shape: 0.3, shape2: 0.3 }),
     wheel({ cutoff2: 1.5, shape: 0.2, 'phaser.feedback': 0.35 }),
-    layerB(phaseDistortion('square', { shape: 0.1 }), amp(1, 1800, 0.5, 70), mono(), balance(-7)),
+    layerB(phaseDistortion('square', { shape: 0.1 }), amp(1, 1800, 0.5, 70), mono(), balance(-4)),
     phaser(0.45, { rate: 0.9, center: 700 })
   ),
   // A comb and a notch chase each other through an FM growl.
@@ -528,7 +529,7 @@ export default [
   recipe(
     'Laser Floor',
     analog('pulse', { shape: 0.1 }),
-    lowPass(400, { resonance: 0.68, sweep: 5.2 }),
+    lowPass(1150, { resonance: 0.55, sweep: 4.8, track: 0.75 }),
     amp(1, 1400, 0.45, 60),
     filterEnv(1, 260, 0, 60),
     modEnv(struck(50), { pitch: 12 }),
@@ -541,7 +542,7 @@ export default [
     'Stepping Stones',
     analog('saw'),
     second('pulse', { shape: 0.6, level: 0.4 }),
-    ladder(620, { resonance: 0.55, drive: 0.3 }),
+    ladder(1240, { resonance: 0.55, drive: 0.3, track: 0.5 }),
     amp(2, 300, 1, 60),
     voiceLfo([1, -0.7, 0.2, -0.7, 0.7, -0.3, -1, 0.4], '1/2', { cutoff: 1.7 }),
     mono(),

@@ -71,15 +71,15 @@ export default [
     'Orchestra Tubes',
     fm(3, [
       op(1, 1),
-      op(3.5, 0.2, struck(8000)),
+      op(3.5, 0.135, struck(8000)),
       op(1.003, 0.8),
-      op(3.51, 0.15, struck(6000)),
+      op(3.51, 0.1, struck(6000)),
       fixedOp(340, 0.5, struck(160)),
       op(2, 0.25, struck(100)),
     ]),
     lowPass(6500),
     amp(1, 8500, 0, 5500),
-    velocity({ op2: 0.14, op4: 0.12 }),
+    velocity({ op2: 0.12, op4: 0.1 }),
     wheel({ cutoff: -2.4, decay: -1.5 }),
     hall(0.28, { decay: 3200 })
   ),
@@ -264,7 +264,7 @@ export default [
   // One key sets a handful of small rods swinging.
   recipe(
     'Porch Chimes',
-    fm(7, [op(1, 1), op(2.76, 0.07), op(2.25, 0.5), op(3, 0.4), op(3.37, 0.35)], { octave: 2 }),
+    fm(7, [op(1, 1), op(2.76, 0.07), op(2.25, 0.5), op(3, 0.4), op(3.37, 0.35)], { octave: 1 }),
     amp(1, 4200, 0, 3800),
     voiceLfo('saw', 4.7, { volume: -6 }),
     globalLfo('sampleHold', 4.7, { op3: 0.5, op4: -0.4, pan: 0.6 }),
@@ -359,11 +359,11 @@ export default [
     'Sunken Belfry',
     fm(6, [
       op(1, 1),
-      op(1.4, 0.16, struck(6000)),
+      op(3.4, 0.1, struck(6000)),
       op(2, 0.5, struck(6000)),
       op(2.99, 0.3, struck(4000)),
       op(0.5, 0.5),
-      op(2.82, 0.07, struck(3000)),
+      op(4.82, 0.05, struck(3000)),
     ]),
     lowPass(1100, { resonance: 0.3 }),
     amp(5, 7500, 0, 4800),

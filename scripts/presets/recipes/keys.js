@@ -302,7 +302,7 @@ export default [
     wavetable('basic', { shape: 0.4 }),
     noise(0.1, 0.5),
     lowPass(1700, { resonance: 0.3, track: 0.7 }),
-    into(highPass(260)),
+    into(highPass(130)),
     amp(45, 600, 0.85, 130),
     modEnv(struck(260), { pitch: -0.35, noise: 0.25 }),
     voiceLfo('sine', 5.1, { volume: 1.4, pitch: 0.06 }),
@@ -503,7 +503,7 @@ export default [
   recipe(
     'Saloon Tacks',
     additive('full', { shape: 0.65 }),
-    detuned(15),
+    detuned(12),
     chiff(0.6, 0.9, 25),
     lowPass(1900, { sweep: 2, track: 0.6 }),
     into(highPass(260, { resonance: 0.25 })),
@@ -513,6 +513,6 @@ export default [
     key({ decay: -1 }),
     wheel({ fine2: 25, cutoff: 1.2 }),
     room(0.22, { decay: 600, early: 0.8 }),
-    aged({ tolerance: 0.6 })
+    aged({ tolerance: 0.35 })
   ),
 ];

@@ -380,7 +380,7 @@ export default [
     'Angel Breath',
     analog('sine', { level: 0.07 }),
     noise(1, 0.65),
-    bandPass(523.25, { resonance: 0.92, track: 1 }),
+    bandPass(523.25, { resonance: 1, track: 1 }),
     beside(bandPass(2093, { resonance: 0.75, track: 1 })),
     amp(450, 1000, 1, 1800),
     velocity({ resonance2: -0.3 }),
@@ -390,7 +390,7 @@ export default [
       analog('triangle'),
       amp(650, 1000, 1, 1800),
       voiceLfo('sine', 4.6, { pitch: 0.07 }),
-      balance(-12)
+      balance(-8)
     ),
     hall(0.4, { decay: 4200, tone: 9000 })
   ),

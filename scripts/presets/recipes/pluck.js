@@ -192,7 +192,7 @@ export default [
     'Island Hop',
     analog('pulse'),
     second('sine', { octave: 1, level: 0.5 }),
-    ladder(700, { sweep: 2.3, track: 0.9 }),
+    ladder(700, { sweep: 2.3, drive: 0.45, track: 0.9 }),
     amp(4, 1500, 0, 420),
     filterEnv(1, 230, 0, 200),
     velocity({ cutoff: 1.3 }),

@@ -16,6 +16,7 @@ import {
   diode,
   dreamCloud,
   filterEnv,
+  fixedOp,
   flanger,
   fm,
   formant,
@@ -67,11 +68,12 @@ import {
 
 // Every line is in C, and a key transposes it: C3 plays it as written.
 
-/** For a split: layer A as a kick drum, played by C2. */
+/** Layer A as a kick drum for steps on C0: fixed in pitch, and far under the split. */
 const kickDrum = [
-  analog('sine', { semi: -3, level: 1 }),
-  amp(...struck(380)),
-  modEnv(struck(120), { pitch: 24 }),
+  splitAt(45),
+  fm(8, [fixedOp(54, 1), fixedOp(240, 0.5, struck(60))]),
+  amp(...struck(420)),
+  modEnv(struck(120), { hertz1: 2 }),
   lowPass(3000, { drive: 0.4 }),
   mono(),
 ];
@@ -316,14 +318,14 @@ export default [
   // Splits turn one line into two players: low steps go to layer A and high ones to layer B.
   recipe(
     'Four on the Floor',
-    sequence('minor', 'C2! . C3 C3, C2! . C3 Eb3, | C2! . C3 C3, C2! G3?60 Bb3 C3*2?50', {
+    sequence('minor', 'C0! . C4 C4, C0! . C4 Eb4, | C0! . C4 C4, C0! G4?60 Bb4 C4*2?50', {
       gate: 0.6,
     }),
-    splitAt(44),
+
     kickDrum,
     balance(2),
     layerB(
-      fm(1, [op(1, 1), op(2, 0.24, struck(450))], { octave: -1 }),
+      fm(1, [op(1, 1), op(2, 0.24, struck(450))], { octave: -2 }),
       amp(1, 500, 0.2, 60),
       velocity({ op2: 0.24 }),
       wheel({ op2: 0.3, feedback: 0.4 })
@@ -334,10 +336,10 @@ export default [
     'Kitchen Drummer',
     sequence(
       'chromatic',
-      "C2! C7, C7' C7,?60 C4! C7, C7' C2 | C7, C7,*2?50 C2! C7, C4! C7,?70 C7*3?60 C4,?50",
+      "C0! C7, C7' C7,?60 C4! C7, C7' C0 | C7, C7,*2?50 C0! C7, C4! C7,?70 C7*3?60 C4,?50",
       { swing: 0.14 }
     ),
-    splitAt(48),
+
     kickDrum,
     layerB(
       onlyNoise(0.9),

@@ -273,7 +273,7 @@ export default [
   recipe(
     'Whale Road',
     phaseDistortion('saw', { shape: 0.45 }),
-    formant(330, { resonance: 0.5, sweep: 1.5 }),
+    formant(330, { resonance: 0.3, sweep: 1.5 }),
     amp(700, 1000, 1, 2200),
     filterEnv(1500, 4000, 0.2, 2000),
     voiceLfo('smoothRandom', 0.55, { pitch: 3.5, pan: 0.5 }),
@@ -313,7 +313,7 @@ export default [
       amp(1200, 1000, 1, 3000),
       voiceLfo('sine', 4.3, { pitch: 0.1 }),
       wheel({ shape: 0.25 }),
-      balance(-19)
+      balance(-13)
     ),
     hall(0.45, { decay: 6000, tone: 3000, size: 1 })
   ),

@@ -25,6 +25,7 @@ const LAYER_TARGETS = {
   op4: 'fm.operators.3.level',
   op5: 'fm.operators.4.level',
   op6: 'fm.operators.5.level',
+  hertz1: 'fm.operators.0.fixedHz',
   ratio2: 'fm.operators.1.ratio',
   cutoff: 'filters.0.cutoff',
   cutoff2: 'filters.1.cutoff',

@@ -1,5 +1,6 @@
 // What a layer's sound starts from. Oscillator options: `shape` (the table position, 0–1),
 // `octave`, `semi`, `fine` (cents) and `level`.
+import round from 'lodash/round.js';
 import { WAVES } from '../../../src/preset/enumerations.js';
 import { modEnv } from './modulation.js';
 import { comb, envelopeOf, IN_TUNE_HZ } from './shaping.js';
@@ -37,13 +38,14 @@ export function second(wave, options) {
   };
 }
 
-/** Both oscillators on Osc 1's wave, `cents` either side of the note so that it stays in tune. */
+/** Both oscillators on Osc 1's wave, twice `cents` apart. */
 export function detuned(cents) {
   return ({ layer }) => {
     const [first, other] = layer.osc;
-    // Unequal levels keep the beating from cancelling the note.
-    Object.assign(other, first, { fine: cents, level: 0.55 });
-    first.fine = -cents;
+    // Unequal levels keep the beating from cancelling the note. Osc 1 has twice the power, so it
+    // goes half as far out, and the pair is centred on the note.
+    Object.assign(other, first, { fine: round((cents * 4) / 3, 1), level: 0.55 });
+    first.fine = round((-cents * 2) / 3, 1);
   };
 }
 
