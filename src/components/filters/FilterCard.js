@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePatchValue } from '../../store/patchStore.js';
+import Panel from '../chassis/Panel.js';
+import PatchPicker from '../controls/PatchPicker.js';
+import PatchToggle from '../controls/PatchToggle.js';
+import ParameterRotary from '../sections/ParameterRotary.js';
+import { useSectionGap } from '../sections/SectionFrame.js';
+
+const KNOBS = ['cutoff', 'resonance', 'drive', 'keyTrack', 'envAmount'];
+
+export default function FilterCard({ layerPath, index, accent }) {
+  const { t } = useTranslation();
+  const gap = useSectionGap();
+  const path = `${layerPath}.filters.${index}`;
+  const owner = t('sound.filters.name', { number: index + 1 });
+  const dimmed = !usePatchValue(`${path}.enabled`);
+  const hasModes = usePatchValue(`${path}.type`) === 'svf';
+
+  return (
+    <Panel role="group" aria-label={owner} style={[styles.fill, { gap, padding: gap }]}>
+      <View style={styles.row}>
+        <PatchToggle path={`${path}.enabled`} label={owner} accent={accent} style={styles.power} />
+        <PatchPicker
+          path={`${path}.type`}
+          label={t('parameters.names.type')}
+          labelOf={(type) => t(`parameters.filterType.${type}`)}
+          accent={accent}
+          style={styles.fill}
+        />
+        {hasModes && (
+          <PatchPicker
+            path={`${path}.mode`}
+            label={t('parameters.names.mode')}
+            labelOf={(mode) => t(`parameters.filterMode.${mode}`)}
+            columns={2}
+            accent={accent}
+            style={styles.fill}
+          />
+        )}
+      </View>
+      <View style={styles.row}>
+        {KNOBS.map((name) => (
+          <ParameterRotary key={name} {...{ path, name, owner, accent, dimmed }} />
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  power: { width: '25%' },
+});

@@ -1,0 +1,66 @@
+import range from 'lodash/range.js';
+
+import { filterResponse } from '../../engine/voice/filters/index.js';
+import { PARAMETERS } from '../../preset/parameters.js';
+import { clamp, fromNormalized, toNormalized } from '../../preset/taper.js';
+
+const CUTOFF = PARAMETERS.get('layers.0.filters.0.cutoff');
+
+const TOP_DECIBELS = 30;
+const BOTTOM_DECIBELS = -42;
+// A handle rests this far down the graph at no resonance, and rises to the top at full.
+const RESTING_SHARE = 0.7;
+
+export function hertzToX(hz, { width }, inset) {
+  return inset + toNormalized(CUTOFF, hz) * (width - 2 * inset);
+}
+
+export function decibelsToY(decibels, { height }) {
+  return (height * (TOP_DECIBELS - decibels)) / (TOP_DECIBELS - BOTTOM_DECIBELS);
+}
+
+/** The gain of the enabled filters together. In parallel their phases matter, and can cancel. */
+export function combinedGain(filters, routing, hz) {
+  const responses = filters
+    .filter((filter) => filter.enabled)
+    .map((filter) => filterResponse(filter, hz));
+  if (routing === 'serial' || responses.length < 2) {
+    return responses.reduce((gain, { real, imaginary }) => gain * Math.hypot(real, imaginary), 1);
+  }
+  const [first, second] = responses;
+  return Math.hypot(first.real + second.real, first.imaginary + second.imaginary) / 2;
+}
+
+/** The response as points. Each cutoff is among them, so that a narrow peak doesn't flicker. */
+export function responsePoints(filters, routing, size, inset) {
+  const count = Math.min(240, Math.ceil(size.width / 2));
+  const points = range(count + 1)
+    .map((index) => fromNormalized(CUTOFF, index / count))
+    .concat(filters.map((filter) => filter.cutoff))
+    .sort((lower, higher) => lower - higher)
+    .map((hz) => {
+      const decibels = 20 * Math.log10(combinedGain(filters, routing, hz));
+      // The line leaves through the floor instead of running along it.
+      const y = clamp(decibelsToY(decibels, size), 1, size.height + 4);
+      return { x: hertzToX(hz, size, inset), y };
+    });
+  return [{ ...points[0], x: 0 }, ...points, { ...points.at(-1), x: size.width }];
+}
+
+const resonanceTravel = ({ height }, inset) => height * RESTING_SHARE - inset;
+
+export function handlePoint(filter, size, inset) {
+  return {
+    x: hertzToX(filter.cutoff, size, inset),
+    y: inset + (1 - filter.resonance) * resonanceTravel(size, inset),
+  };
+}
+
+/** The cutoff and resonance after a filter's handle is moved. */
+export function dragFilter(filter, movement, size, inset) {
+  const position = toNormalized(CUTOFF, filter.cutoff) + movement.x / (size.width - 2 * inset);
+  return {
+    cutoff: fromNormalized(CUTOFF, position),
+    resonance: clamp(filter.resonance - movement.y / resonanceTravel(size, inset), 0, 1),
+  };
+}

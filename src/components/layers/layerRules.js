@@ -1,0 +1,29 @@
+import { countPlayableVoices, isCableLive } from '../../preset/polyphony.js';
+
+/** The edits that choosing Stack or Split makes. A split is of no use with one layer silent. */
+export function layerModeEdits(patch, layerMode) {
+  if (layerMode === 'stack') return { layerMode };
+  const isAtEnd = patch.morphAmount === 0 || patch.morphAmount === 1;
+  return { layerMode, 'layers.1.enabled': true, morphAmount: isAtEnd ? 0.5 : patch.morphAmount };
+}
+
+/** The morph's share for a layer: A = 1 − m, B = m. */
+export function morphShare(morphAmount, layerIndex) {
+  return layerIndex === 0 ? 1 - morphAmount : morphAmount;
+}
+
+/** 'off', 'silenced' (by the morph), 'capped' (by the oscillator limit) or 'voices'. */
+export function layerStatus(patch, layerIndex) {
+  const layer = patch.layers[layerIndex];
+  if (!layer.enabled) return 'off';
+  const isMorphMoved =
+    patch.morphSource !== null ||
+    patch.matrix.some((slot) => isCableLive(slot) && slot.destination === 'morphAmount');
+  if (morphShare(patch.morphAmount, layerIndex) === 0 && !isMorphMoved) return 'silenced';
+  const isCapped = countPlayableVoices(patch, layerIndex) < layer.voices;
+  return layer.voiceMode === 'poly' && isCapped ? 'capped' : 'voices';
+}
+
+export function countSoundingVoices(patch, layerIndex) {
+  return patch.layers[layerIndex].voiceMode === 'poly' ? countPlayableVoices(patch, layerIndex) : 1;
+}

@@ -1,0 +1,45 @@
+import minBy from 'lodash/minBy.js';
+import range from 'lodash/range.js';
+
+import { distanceBetween } from '../graphs/plot.js';
+import { hasBothEnds } from './cableRules.js';
+
+const SEGMENTS = 48;
+const REACH_POINTS = 20;
+
+/** A cable hanging between two points. Each slot sags differently, so none hides another. */
+export function hangCable(from, to, slotIndex, floorY) {
+  const sag = distanceBetween(from, to) * (0.07 + 0.02 * (slotIndex % 5)) + slotIndex;
+  const room = Math.max(0, floorY - (from.y + to.y) / 2 - 4);
+  // It eases toward the floor instead of passing through it.
+  const depth = room * Math.tanh(sag / Math.max(room, 1));
+  return range(SEGMENTS + 1).map((index) => {
+    const along = index / SEGMENTS;
+    return {
+      x: from.x + (to.x - from.x) * along,
+      y: from.y + (to.y - from.y) * along + depth * 4 * along * (1 - along),
+    };
+  });
+}
+
+/** The cables in a bay. One whose destination has no jack there leaves by the right edge. */
+export function layOutCables(matrix, bay) {
+  const findJack = (id) => bay.jacks.find((jack) => jack.id === id);
+  return matrix.filter(hasBothEnds).map((slot) => {
+    const from = findJack(slot.source);
+    const exit = {
+      x: bay.width + 2 * bay.socketRadius,
+      y: (bay.height * (((slot.index * 7) % matrix.length) + 0.5)) / matrix.length,
+    };
+    const to = findJack(slot.destination) ?? exit;
+    return { slot, points: hangCable(from, to, slot.index, bay.height) };
+  });
+}
+
+/** The cable that a finger at `point` is on, if any. */
+export function cableAt(cables, point) {
+  const distanceTo = ({ points }) =>
+    Math.min(...points.map((each) => distanceBetween(each, point)));
+  const nearest = minBy(cables, distanceTo);
+  return nearest && distanceTo(nearest) <= REACH_POINTS ? nearest : null;
+}

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { palette } from '../../constants/theme.js';
+import { setPatchValue, usePatchValue } from '../../store/patchStore.js';
+import Display from '../chassis/Display.js';
+import Legend from '../chassis/Legend.js';
+import usePanelScale from '../chassis/usePanelScale.js';
+import PatchToggle from '../controls/PatchToggle.js';
+import TouchSurface from '../controls/TouchSurface.js';
+import EnvelopePicture from '../envelopes/EnvelopePicture.js';
+import ParameterRotary from '../sections/ParameterRotary.js';
+import { useOperatorRole } from './useOperatorRole.js';
+
+const INACTIVE_OPACITY = 0.35;
+
+/** One operator. A tap on its envelope's picture opens that envelope. */
+export default function OperatorCell({ layerPath, index, accent, onOpenEnvelope, style }) {
+  const { t } = useTranslation();
+  const isRoomy = usePanelScale() > 1;
+  const number = index + 1;
+  const path = `${layerPath}.fm.operators.${index}`;
+  const owner = t('sound.oscillators.operator', { number });
+  const role = useOperatorRole(layerPath, number);
+  const isFixed = usePatchValue(`${path}.mode`) === 'fixed';
+  const disabled = role === 'inactive';
+  const color = role === 'carrier' ? accent : palette.textSoft;
+  const knob = { path, owner, accent, disabled, dimmed: false, style: styles.knob };
+
+  const envelope = (
+    <TouchSurface
+      label={t('sound.oscillators.openEnvelope', { number })}
+      onPress={() => onOpenEnvelope(index)}
+      disabled={disabled}
+      style={styles.envelope}
+      testID={`operator-${number}-envelope`}
+    >
+      <Display style={styles.screen}>
+        {(size) => <EnvelopePicture path={`${path}.env`} color={color} {...size} />}
+      </Display>
+      <Legend color={palette.textOnLight} style={[styles.badge, { backgroundColor: color }]}>
+        {number}
+      </Legend>
+    </TouchSurface>
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={`${owner}, ${t(`sound.oscillators.${role}`)}`}
+      testID={`operator-${number}`}
+      style={[styles.cell, disabled && styles.inactive, style]}
+    >
+      {isRoomy && envelope}
+      <View style={[styles.row, !isRoomy && styles.fill]}>
+        <View style={styles.buttons}>
+          {!isRoomy && envelope}
+          <PatchToggle
+            path={`${path}.mode`}
+            label={t('parameters.operatorMode.fixed')}
+            accessibilityLabel={t('sound.oscillators.fixedFrequency', { number })}
+            value={isFixed}
+            onChange={(on) => setPatchValue(`${path}.mode`, on ? 'fixed' : 'ratio')}
+            {...{ accent, disabled }}
+          />
+        </View>
+        <ParameterRotary {...knob} name={isFixed ? 'fixedHz' : 'ratio'} />
+        <ParameterRotary {...knob} name="level" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  cell: { flex: 1, paddingHorizontal: 1 },
+  inactive: { opacity: INACTIVE_OPACITY },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  buttons: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  knob: { flex: 1, minWidth: 0 },
+  envelope: { flex: 1, padding: 2 },
+  screen: { flex: 1 },
+  badge: {
+    position: 'absolute',
+    left: 2,
+    bottom: 2,
+    width: 16,
+    overflow: 'hidden',
+    textAlign: 'center',
+    letterSpacing: 0,
+    borderBottomLeftRadius: 6,
+    borderTopRightRadius: 6,
+  },
+});

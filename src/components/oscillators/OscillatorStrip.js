@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { gaps, palette } from '../../constants/theme.js';
+import { effectiveWave, WAVES } from '../../preset/enumerations.js';
+import { getPatchValue, usePatchStore, usePatchValue } from '../../store/patchStore.js';
+import Display from '../chassis/Display.js';
+import Led from '../chassis/Led.js';
+import Legend from '../chassis/Legend.js';
+import Panel from '../chassis/Panel.js';
+import PatchPicker from '../controls/PatchPicker.js';
+import ParameterRotary from '../sections/ParameterRotary.js';
+import OscillatorPicture from './OscillatorPicture.js';
+
+const KNOBS = ['octave', 'semi', 'fine', 'level'];
+
+/** One oscillator. Under FM the first has no wave of its own, and tunes the operators. */
+export default function OscillatorStrip({ layerPath, index, accent }) {
+  const { t } = useTranslation();
+  const path = `${layerPath}.osc.${index}`;
+  const owner = t('sound.oscillators.name', { number: index + 1 });
+  const method = usePatchValue(`${layerPath}.engine`);
+  const wave = effectiveWave(method, usePatchValue(`${path}.wave`));
+  const isSounding = usePatchStore(() => getPatchValue(`${path}.level`) > 0);
+  const hasWave = method !== 'fm' || index === 1;
+  // What the position does depends on the method, and among the analog waves on the wave.
+  const positionKind = WAVES[method] === WAVES.va ? wave : method;
+  const color = isSounding ? accent : palette.textMuted;
+
+  return (
+    <Panel role="group" aria-label={owner} style={styles.strip}>
+      <View style={styles.choice}>
+        <View style={styles.heading}>
+          <Led on={isSounding} color={accent} />
+          <Legend kind="title">{owner}</Legend>
+        </View>
+        {hasWave ? (
+          <PatchPicker
+            path={`${path}.wave`}
+            label={t('parameters.names.wave')}
+            value={wave}
+            options={WAVES[method].map((value) => ({
+              value,
+              label: t(`parameters.wave.${value}`),
+            }))}
+            columns={WAVES[method].length === 4 ? 2 : 3}
+            accent={accent}
+          />
+        ) : (
+          <Legend kind="body" size={13} numberOfLines={2} style={styles.note}>
+            {t('sound.oscillators.fmVoice')}
+          </Legend>
+        )}
+      </View>
+      <Display style={styles.picture}>
+        {(size) => <OscillatorPicture {...{ layerPath, index, color }} {...size} />}
+      </Display>
+      <View style={styles.knobs}>
+        <ParameterRotary
+          {...{ path, owner, accent }}
+          name="tablePos"
+          label={hasWave ? t(`sound.oscillators.position.${positionKind}`) : undefined}
+          disabled={!hasWave}
+          dimmed={!hasWave || positionKind === 'sine'}
+        />
+        {KNOBS.map((name) => (
+          <ParameterRotary key={name} {...{ path, name, owner, accent }} />
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flex: 1, flexDirection: 'row', gap: gaps.tight },
+  choice: { width: '18%', justifyContent: 'center', gap: gaps.normal },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gaps.normal,
+    marginLeft: gaps.normal,
+  },
+  note: { marginLeft: gaps.normal },
+  picture: { flex: 1 },
+  knobs: { width: '58%', flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,5 @@
+import KeyZones from '../layers/KeyZones.js';
+
+export default function LayersPreview(size) {
+  return <KeyZones {...size} />;
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Display from '../components/chassis/Display.js';
+import Legend from '../components/chassis/Legend.js';
+import Panel from '../components/chassis/Panel.js';
+import SegmentedChoice from '../components/controls/SegmentedChoice.js';
+import { isSlotFree, SLOT_COUNT } from '../components/matrix/cableRules.js';
+import PatchBay from '../components/matrix/PatchBay.js';
+import SlotList from '../components/matrix/SlotList.js';
+import SectionFrame from '../components/sections/SectionFrame.js';
+import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
+import { gaps, palette, radii } from '../constants/theme.js';
+import { usePatchStore } from '../store/patchStore.js';
+
+const PAGES = ['bay', 'slots'];
+
+export default function MatrixScreen() {
+  const { t } = useTranslation();
+  const { accent } = useSelectedLayer();
+  const [page, setPage] = useState('bay');
+  const [armed, setArmed] = useState(null);
+  const free = usePatchStore(({ patch }) => patch.matrix.filter(isSlotFree).length);
+  const counts = { used: SLOT_COUNT - free, total: SLOT_COUNT };
+  const hint = armed ? (armed.isSource ? 'needsDestination' : 'needsSource') : page;
+
+  const showPage = (next) => {
+    setPage(next);
+    setArmed(null);
+  };
+
+  return (
+    <SectionFrame>
+      <View style={styles.toolbar}>
+        <SegmentedChoice
+          label={t('modulation.matrix.page')}
+          options={PAGES.map((value) => ({
+            value,
+            label: t(`modulation.matrix.${value}`, counts),
+          }))}
+          value={page}
+          onChange={showPage}
+          accent={accent}
+          style={styles.pages}
+          testID="matrix-page"
+        />
+        <Legend
+          kind="body"
+          size={13}
+          color={armed ? palette.amber : palette.textMuted}
+          numberOfLines={2}
+          aria-live="polite"
+          style={styles.fill}
+        >
+          {t(`modulation.hints.${hint}`)}
+        </Legend>
+      </View>
+      {page === 'slots' ? (
+        <SlotList />
+      ) : (
+        <Panel style={[styles.fill, styles.plate]}>
+          <Display style={[styles.fill, styles.bay]}>
+            {(size) => <PatchBay armedId={armed?.id} onArm={setArmed} {...size} />}
+          </Display>
+        </Panel>
+      )}
+    </SectionFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: gaps.normal },
+  pages: { width: '36%' },
+  plate: { padding: 0 },
+  bay: { borderRadius: radii.panel - 1, backgroundColor: 'transparent', boxShadow: 'none' },
+});
