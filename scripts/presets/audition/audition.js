@@ -14,7 +14,7 @@ import { bandDistance, levelMatchedBands, powerBetween, spectraOf } from './spec
 
 const PHONE_SPEAKER_HZ = 250;
 const SOFT_VELOCITY = 40;
-const COMPARED_SECONDS = 1;
+const COMPARED_SECONDS = 0.625;
 
 function opening({ left, right }) {
   const frames = COMPARED_SECONDS * SAMPLE_RATE;
@@ -28,7 +28,7 @@ function softenSteps(engine, { seq }) {
   );
 }
 
-/** How playing differently changes the first second: its level, and apart from that its timbre. */
+/** How playing differently changes the opening: its level, and apart from that its timbre. */
 function measureResponses(preset, take, spectra) {
   const usualLoudness = highestMomentaryLoudness(opening(take));
   function respond(manner) {

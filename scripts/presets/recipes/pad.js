@@ -87,7 +87,7 @@ export default [
   recipe(
     'Cloister Choir',
     analog('saw'),
-    unison(),
+    detuned(10),
     noise(0.08, 0.8),
     formant(720, { resonance: 0.45 }),
     amp(380, 1500, 1, 1500),
@@ -97,11 +97,11 @@ export default [
     velocity({ cutoff: 0.9 }),
     wheel({ cutoff: -1.8 }),
     layerB(
-      analog('pulse', { octave: -1, shape: 0.6 }),
-      formant(330, { resonance: 0.3 }),
+      wavetable('vocal', { octave: -1, shape: 0.22 }),
+      lowPass(2500),
       amp(520, 1500, 1, 1500),
       voiceLfo('sine', 4.6, { pitch: 0.09 }),
-      balance(-7)
+      balance(-13)
     ),
     ensemble(0.4, { vibrato: 0.2 }),
     hall(0.42, { decay: 5000, size: 0.95 })

@@ -47,6 +47,7 @@ import {
   unison,
   velocity,
   voiceLfo,
+  voices,
   wavetable,
   wheel,
   wheelVibrato,
@@ -183,6 +184,7 @@ export default [
       fm(1, [op(1, 1), op(3, 0.14, struck(160))]),
       amp(1, 600, 0, 400),
       velocity({ op2: 0.14 }),
+      voices(4),
       balance(-6)
     ),
     tapeDelay(0.3, { wow: 0.05, tone: 7500 }),
