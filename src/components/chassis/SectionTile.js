@@ -47,7 +47,7 @@ export default function SectionTile({ section, frame, onPress }) {
               </Legend>
             </View>
             <Display aria-hidden style={styles.display}>
-              {(size) => Preview && <Preview {...size} />}
+              {(size) => <Preview {...size} />}
             </Display>
           </View>
         </>

@@ -12,7 +12,7 @@ import EnvelopePicture from '../envelopes/EnvelopePicture.js';
 import ParameterRotary from '../sections/ParameterRotary.js';
 import { useOperatorRole } from './useOperatorRole.js';
 
-const INACTIVE_OPACITY = 0.35;
+const INACTIVE_OPACITY = 0.5;
 
 /** One operator. A tap on its envelope's picture opens that envelope. */
 export default function OperatorCell({ layerPath, index, accent, onOpenEnvelope, style }) {

@@ -21,7 +21,7 @@ export default function TweakControl({ name }) {
         <Legend kind="title" size={13}>
           {label}
         </Legend>
-        <Legend kind="body" size={13} numberOfLines={2}>
+        <Legend kind="body" size={13} numberOfLines={2} style={styles.effect}>
           {t(`sound.tweaks.${name}`)}
         </Legend>
         <PatchSlider
@@ -37,6 +37,8 @@ export default function TweakControl({ name }) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: gaps.tight },
+  // Room for two lines keeps the three plates level.
+  effect: { minHeight: 36, lineHeight: 18 },
   picture: { flex: 1 },
   plate: { paddingTop: gaps.normal, paddingLeft: gaps.normal, paddingRight: 0, paddingBottom: 0 },
 });
