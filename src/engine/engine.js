@@ -4,6 +4,10 @@ import { writePath, writePreset } from './patchWriter.js';
 import { Performer } from './playing/performer.js';
 import { Sound } from './sound/sound.js';
 import { ALL_WAVES, bankOf } from './voice/methods/tableBank.js';
+import { MIX_LEFT, MIX_RIGHT } from './voice/scratch.js';
+
+const mixLeft = MIX_LEFT;
+const mixRight = MIX_RIGHT;
 
 class Engine {
   constructor(sampleRate, seed, onEvent) {
@@ -22,15 +26,15 @@ class Engine {
 
   render(left, right) {
     const { sound, performer } = this;
-    const { left: soundLeft, right: soundRight } = sound;
+
     for (let start = 0; start < left.length;) {
       const frames = performer.fireDueEvents(
         Math.min(left.length - start, sound.timing.framesLeft)
       );
       const isAudible = sound.render(frames, performer.clock);
       for (let frame = 0; frame < frames; frame++) {
-        left[start + frame] = isAudible ? soundLeft[frame] : 0;
-        right[start + frame] = isAudible ? soundRight[frame] : 0;
+        left[start + frame] = isAudible ? mixLeft[frame] : 0;
+        right[start + frame] = isAudible ? mixRight[frame] : 0;
       }
       performer.advance(frames);
       this.frame += frames;

@@ -73,7 +73,7 @@ export class Layer {
     if (this.activeCount === 0) globalLfo.shape(settings.globalLfo, settings.values, true);
   }
 
-  render(left, right, frames) {
+  render(frames) {
     const { voices, timing } = this;
     let load = 0;
     let anyFinished = false;
@@ -84,7 +84,7 @@ export class Layer {
         anyFinished = true;
         continue;
       }
-      voice.path.render(voice.structure, left, right, frames);
+      voice.path.render(voice.structure, frames);
       load += voice.ampEnvelope.level * voice.fade;
     }
     this.load = load;

@@ -1,12 +1,16 @@
 import { Limiter } from '../dsp/limiter.js';
 import { CONTROL_FRAMES, smoothingPerControl } from '../dsp/rates.js';
 import { EffectRack } from '../effects/effectRack.js';
+import { MIX_LEFT, MIX_RIGHT } from '../voice/scratch.js';
 import { GlobalModulation } from './globalModulation.js';
 import { Layer } from './layer.js';
 import { Metronome } from './metronome.js';
 import { Mute } from './mute.js';
 import { NoteRouter } from './noteRouter.js';
 import { createCards, Tweaks } from './tweaks.js';
+
+const left = MIX_LEFT;
+const right = MIX_RIGHT;
 
 const KNOB_SMOOTHING_MS = 6;
 
@@ -23,6 +27,7 @@ export class Sound {
       knobSmoothing: smoothingPerControl(KNOB_SMOOTHING_MS, sampleRate),
       // The frames until the next control point, and the clock's position there.
       framesLeft: CONTROL_FRAMES,
+      perFrame: 1 / CONTROL_FRAMES,
       onGrid: true,
       beat: 0,
       beatsPerFrame: 0,
@@ -45,8 +50,7 @@ export class Sound {
     this.metronome = new Metronome(sampleRate);
     this.limiter = new Limiter(sampleRate);
     this.mute = new Mute(sampleRate);
-    this.left = new Float64Array(CONTROL_FRAMES);
-    this.right = new Float64Array(CONTROL_FRAMES);
+
     // While nothing sounds there is nothing to smooth, so changes apply at once.
     this.isSilent = true;
     this.isEdited = true;
@@ -117,10 +121,11 @@ export class Sound {
     }
   }
 
-  /** Renders at most `timing.framesLeft` frames into `left` and `right`. False if it is silent. */
+  /** Renders at most `timing.framesLeft` frames into the mix buffers. False if it is silent. */
   render(frames, clock) {
     const { timing, layers } = this;
     this.readPatch();
+    timing.perFrame = 1 / timing.framesLeft;
     timing.beatsPerFrame = clock.bpm / (60 * timing.sampleRate);
     timing.beat = clock.beat + timing.framesLeft * timing.beatsPerFrame;
     if (timing.onGrid) {
@@ -156,7 +161,7 @@ export class Sound {
     const { cables } = this.modulation;
     if (cables.isMoving) cables.glide(this.timing);
     this.shared.hasGlobalCables = cables.count > 0;
-    this.tweaks.update(this.timing.framesLeft, jump);
+    this.tweaks.update(this.timing, jump);
     this.mixLayers(jump);
     this.rack.control();
   }
@@ -169,13 +174,12 @@ export class Sound {
   }
 
   renderAudio(frames) {
-    const { left, right } = this;
     for (let frame = 0; frame < frames; frame++) {
       left[frame] = 0;
       right[frame] = 0;
     }
-    this.layers[0].render(left, right, frames);
-    this.layers[1].render(left, right, frames);
+    this.layers[0].render(frames);
+    this.layers[1].render(frames);
     if (this.tweaks.wear.isActive) this.tweaks.wear.process(left, right, frames);
     this.rack.process(left, right, frames);
     this.metronome.addTo(left, right, frames);

@@ -42,7 +42,7 @@ export class Tweaks {
     }
   }
 
-  update(frames, jump) {
+  update(timing, jump) {
     const { settings, shared, wear } = this;
     const load = this.layers[0].load + this.layers[1].load;
     const smoothing = jump ? 1 : this.smoothing;
@@ -52,7 +52,7 @@ export class Tweaks {
     this.sagGain = 1 - MOST_SAG_GAIN * this.sag;
     wear.amount = approach(wear.amount, settings.wear, smoothing);
     wear.hissGate = Math.min(1, 4 * load);
-    wear.update(frames, jump);
+    wear.update(timing, jump);
   }
 }
 

@@ -1,8 +1,6 @@
-import { Ramps } from '../dsp/ramps.js';
+import { Ramp } from '../dsp/ramp.js';
 import { nextNoiseState, NOISE_SCALE } from '../dsp/random.js';
 
-const KEEP = 0;
-const HISS = 1;
 const DULLEST_HZ = 2200;
 const LOUDEST_HISS = 0.006;
 
@@ -12,7 +10,8 @@ export class Wear {
     this.dullestKeep = Math.exp((-2 * Math.PI * DULLEST_HZ) / sampleRate);
     this.amount = 0;
     this.hissGate = 0;
-    this.coefficients = new Ramps(2);
+    this.keep = new Ramp();
+    this.hiss = new Ramp();
     this.noise = Int32Array.of(Math.imul(seed, 0x9e3779b1) | 1);
     this.leftState = 0;
     this.rightState = 0;
@@ -24,20 +23,19 @@ export class Wear {
     this.rightState = 0;
   }
 
-  update(frames, jump) {
-    const { target, value } = this.coefficients;
-    this.isActive = this.amount > 0 || value[KEEP] > 1e-9;
+  update(timing, jump) {
+    this.isActive = this.amount > 0 || this.keep.value > 1e-9;
     if (!this.isActive) return;
-    target[KEEP] = this.dullestKeep * this.amount * (1.5 - 0.5 * this.amount);
-    target[HISS] = LOUDEST_HISS * this.amount * this.hissGate;
-    this.coefficients.aim(frames, jump);
+    this.keep.target = this.dullestKeep * this.amount * (1.5 - 0.5 * this.amount);
+    this.hiss.target = LOUDEST_HISS * this.amount * this.hissGate;
+    this.keep.aim(timing, jump);
+    this.hiss.aim(timing, jump);
     if (Math.abs(this.leftState) + Math.abs(this.rightState) < 1e-12) this.reset();
   }
 
   process(left, right, frames) {
-    const { value, step } = this.coefficients;
-    let keep = value[KEEP];
-    let hiss = value[HISS];
+    let keep = this.keep.value;
+    let hiss = this.hiss.value;
     let noise = this.noise[0];
     let { leftState, rightState } = this;
     for (let frame = 0; frame < frames; frame++) {
@@ -47,11 +45,11 @@ export class Wear {
       left[frame] = leftState + hiss * noise * NOISE_SCALE;
       noise = nextNoiseState(noise);
       right[frame] = rightState + hiss * noise * NOISE_SCALE;
-      keep += step[KEEP];
-      hiss += step[HISS];
+      keep += this.keep.step;
+      hiss += this.hiss.step;
     }
-    value[KEEP] = keep;
-    value[HISS] = hiss;
+    this.keep.value = keep;
+    this.hiss.value = hiss;
     this.noise[0] = noise;
     this.leftState = leftState;
     this.rightState = rightState;

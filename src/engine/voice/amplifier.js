@@ -1,13 +1,15 @@
-import { Ramps } from '../dsp/ramps.js';
+import { Ramp } from '../dsp/ramp.js';
 import { slotOf } from './slots.js';
+import { MIX_LEFT, MIX_RIGHT, NEAR_SILENCE, SIGNALS } from './scratch.js';
+
+const signals = SIGNALS;
+const mixLeft = MIX_LEFT;
+const mixRight = MIX_RIGHT;
 
 const VOLUME_SLOT = slotOf('volume');
 const PAN_SLOT = slotOf('pan');
 // Leaves room for a chord below the limiter: one note of the initial patch peaks near −15 dBFS.
 const VOICE_GAIN = 0.5;
-
-/** Far below hearing, but it keeps filters that have no input out of slow denormal numbers. */
-export const NEAR_SILENCE = 1e-20;
 
 /** Applies volume, pan and `level` (which the voice sets), and adds the voice to the mix. */
 export class Amplifier {
@@ -17,16 +19,18 @@ export class Amplifier {
     this.pan = NaN;
     this.leftGain = 0;
     this.rightGain = 0;
-    this.gains = new Ramps(2);
+    this.left = new Ramp();
+    this.right = new Ramp();
     this.isClosed = true;
   }
 
   reset() {
-    this.gains.value.fill(0);
+    this.left.value = 0;
+    this.right.value = 0;
     this.isClosed = true;
   }
 
-  update(values, frames) {
+  update(values, timing) {
     if (values[VOLUME_SLOT] !== this.volume || values[PAN_SLOT] !== this.pan) {
       this.volume = values[VOLUME_SLOT];
       this.pan = values[PAN_SLOT];
@@ -34,30 +38,30 @@ export class Amplifier {
       this.leftGain = gain * Math.sqrt(1 - this.pan);
       this.rightGain = gain * Math.sqrt(1 + this.pan);
     }
-    const { gains } = this;
-    gains.target[0] = this.level * this.leftGain;
-    gains.target[1] = this.level * this.rightGain;
-    gains.aim(frames, false);
-    this.isClosed = this.level === 0 && gains.value[0] === 0 && gains.value[1] === 0;
+    const { left, right } = this;
+    left.target = this.level * this.leftGain;
+    right.target = this.level * this.rightGain;
+    left.aim(timing, false);
+    right.aim(timing, false);
+    this.isClosed = this.level === 0 && left.value === 0 && right.value === 0;
   }
 
-  /** Also empties `buffer` for the next voice. */
-  mix(buffer, left, right, frames) {
-    const { value, step } = this.gains;
+  /** Also empties the voice's lane for the next one. */
+  mix(frames) {
     const nearSilence = NEAR_SILENCE;
-    const leftStep = step[0];
-    const rightStep = step[1];
-    let leftGain = value[0];
-    let rightGain = value[1];
+    const leftStep = this.left.step;
+    const rightStep = this.right.step;
+    let leftGain = this.left.value;
+    let rightGain = this.right.value;
     for (let frame = 0; frame < frames; frame++) {
-      const sample = buffer[frame];
-      buffer[frame] = nearSilence;
+      const sample = signals[frame];
+      signals[frame] = nearSilence;
       leftGain += leftStep;
       rightGain += rightStep;
-      left[frame] += leftGain * sample;
-      right[frame] += rightGain * sample;
+      mixLeft[frame] += leftGain * sample;
+      mixRight[frame] += rightGain * sample;
     }
-    value[0] = leftGain;
-    value[1] = rightGain;
+    this.left.value = leftGain;
+    this.right.value = rightGain;
   }
 }

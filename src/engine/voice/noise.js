@@ -1,6 +1,9 @@
-import { Ramps } from '../dsp/ramps.js';
+import { Ramp } from '../dsp/ramp.js';
 import { nextNoiseState, NOISE_SCALE } from '../dsp/random.js';
 import { slotOf } from './slots.js';
+import { SIGNALS } from './scratch.js';
+
+const signals = SIGNALS;
 
 const LEVEL_SLOT = slotOf('noiseLevel');
 const COLOR_SLOT = slotOf('noiseColor');
@@ -11,7 +14,7 @@ export class Noise {
   constructor(sampleRate) {
     this.darkestExponent = Math.log((2 * Math.PI * DARKEST_HZ) / sampleRate);
     this.state = new Int32Array(1);
-    this.gain = new Ramps(1);
+    this.gain = new Ramp();
     this.color = -1;
     this.following = 1;
     this.filtered = 0;
@@ -21,34 +24,34 @@ export class Noise {
   reset(random) {
     this.state[0] = (random.bipolar() * 2 ** 31) | 1;
     this.filtered = 0;
-    this.gain.value[0] = 0;
+    this.gain.value = 0;
   }
 
   update(values, timing, jump) {
-    this.isAudible = values[LEVEL_SLOT] > 0 || this.gain.value[0] > 1e-9;
+    this.isAudible = values[LEVEL_SLOT] > 0 || this.gain.value > 1e-9;
     if (!this.isAudible) return;
     if (values[COLOR_SLOT] !== this.color) {
       this.color = values[COLOR_SLOT];
       this.following = Math.exp(this.darkestExponent * (1 - this.color));
     }
-    this.gain.target[0] = values[LEVEL_SLOT];
-    this.gain.aim(timing.framesLeft, jump);
+    this.gain.target = values[LEVEL_SLOT];
+    this.gain.aim(timing, jump);
   }
 
-  addTo(buffer, frames) {
+  render(frames) {
     const keeping = 1 - this.following;
     const inputGain = 0.8 * NOISE_SCALE * Math.sqrt(1 - keeping * keeping);
-    const gainStep = this.gain.step[0];
-    let gain = this.gain.value[0];
+    const gainStep = this.gain.step;
+    let gain = this.gain.value;
     let state = this.state[0];
     let { filtered } = this;
     for (let frame = 0; frame < frames; frame++) {
       state = nextNoiseState(state);
       filtered = filtered * keeping + state * inputGain;
-      buffer[frame] += gain * filtered;
+      signals[frame] += gain * filtered;
       gain += gainStep;
     }
-    this.gain.value[0] = gain;
+    this.gain.value = gain;
     this.state[0] = state;
     this.filtered = filtered;
   }

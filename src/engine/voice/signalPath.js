@@ -1,11 +1,10 @@
-import { CONTROL_FRAMES } from '../dsp/rates.js';
-import { Amplifier, NEAR_SILENCE } from './amplifier.js';
+import { Amplifier } from './amplifier.js';
 import { FilterStage } from './filters/filterStage.js';
+import { LANES, SIGNALS } from './scratch.js';
 import { Sources } from './sources.js';
 
-// Scratch space, which every voice uses in its turn.
-const BUFFER = new Float64Array(CONTROL_FRAMES).fill(NEAR_SILENCE);
-const BRANCH = new Float64Array(CONTROL_FRAMES);
+const signals = SIGNALS;
+const PARALLEL_LANE = LANES.parallel;
 
 /** The audio-rate half of a voice: sources, then filters, then the amplifier. */
 export class SignalPath {
@@ -24,31 +23,36 @@ export class SignalPath {
 
   update(voice, timing, jump) {
     const { filters } = voice.structure;
-    this.amplifier.update(voice.values, timing.framesLeft);
+    this.amplifier.update(voice.values, timing);
     this.sources.update(voice, timing, jump);
     for (let order = 0; order < filters.length; order++) {
-      this.stages[filters[order].index].update(voice, timing.framesLeft, jump);
+      this.stages[filters[order].index].update(voice, timing, jump);
     }
   }
 
-  render(structure, left, right, frames) {
+  render(structure, frames) {
     if (this.amplifier.isClosed) return;
     const { filters } = structure;
-    this.sources.addTo(BUFFER, frames, structure);
+    this.sources.render(frames, structure);
     if (structure.isParallel) {
-      this.filterInParallel(BUFFER, BRANCH, frames);
+      this.filterInParallel(frames);
     } else {
       for (let order = 0; order < filters.length; order++)
-        this.stages[filters[order].index].process(BUFFER, frames);
+        this.stages[filters[order].index].process(frames);
     }
-    this.amplifier.mix(BUFFER, left, right, frames);
+    this.amplifier.mix(frames);
   }
 
-  filterInParallel(buffer, branch, frames) {
-    for (let frame = 0; frame < frames; frame++) branch[frame] = buffer[frame];
-    this.stages[0].process(buffer, frames);
-    this.stages[1].process(branch, frames);
+  filterInParallel(frames) {
+    for (let frame = 0; frame < frames; frame++) signals[PARALLEL_LANE + frame] = signals[frame];
+    this.stages[0].process(frames);
+    for (let frame = 0; frame < frames; frame++) {
+      const filtered = signals[frame];
+      signals[frame] = signals[PARALLEL_LANE + frame];
+      signals[PARALLEL_LANE + frame] = filtered;
+    }
+    this.stages[1].process(frames);
     for (let frame = 0; frame < frames; frame++)
-      buffer[frame] = 0.5 * (buffer[frame] + branch[frame]);
+      signals[frame] = 0.5 * (signals[frame] + signals[PARALLEL_LANE + frame]);
   }
 }

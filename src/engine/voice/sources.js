@@ -58,12 +58,12 @@ export class Sources {
     this.noise.update(values, timing, jump);
   }
 
-  addTo(buffer, frames, structure) {
-    if (structure.routes !== null) this.fm.addTo(buffer, frames, structure);
+  render(frames, structure) {
+    if (structure.routes !== null) this.fm.render(frames, structure);
     for (let index = 0; index <= SUB; index++) {
       const oscillator = this.oscillators[index];
-      if (oscillator.isAudible) oscillator.addTo(buffer, frames);
+      if (oscillator.isAudible) oscillator.render(frames);
     }
-    if (this.noise.isAudible) this.noise.addTo(buffer, frames);
+    if (this.noise.isAudible) this.noise.render(frames);
   }
 }

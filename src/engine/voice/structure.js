@@ -19,7 +19,7 @@ export function structureKey({ engine, osc, fm, filters, filterRouting, unison }
 export function describeStructure(layer) {
   const copies = layer.unison === 'three' ? 3 : 1;
   const routes = layer.engine === 'fm' ? routeOperators(layer.fm) : null;
-  const carriers = routes?.filter((route) => route.output === null).length ?? 1;
+  const carriers = routes?.filter((route) => route.isCarrier).length ?? 1;
   const filters = layer.filters.flatMap(({ enabled, type, mode }, index) =>
     enabled ? [{ index, type, mode }] : []
   );

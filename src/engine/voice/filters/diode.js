@@ -1,10 +1,9 @@
 import { complex, divide, polynomial } from '../../dsp/complex.js';
-import { Ramps } from '../../dsp/ramps.js';
 import { FeedbackLoop } from './feedbackLoop.js';
+import { SIGNALS } from '../scratch.js';
 
-const FEEDBACK = 4;
-const INPUT = 5;
-const HALF_WARPED = 6;
+const signals = SIGNALS;
+
 const BASS_MAKE_UP = 0.55;
 
 /**
@@ -16,8 +15,10 @@ export class DiodeFilter {
     this.radiansPerHz = Math.PI / sampleRate;
     this.warped = 1;
     this.loop = new FeedbackLoop(17);
-    // First come the shares of their own states that the four stages keep.
-    this.coefficients = new Ramps(7);
+    // The share of its own state that each stage keeps.
+    this.keeps = new Float64Array(4);
+    this.feedback = 0;
+    this.inputGain = 0;
     this.states = new Float64Array(4);
   }
 
@@ -26,41 +27,37 @@ export class DiodeFilter {
     this.loop.reset();
   }
 
-  update(settings, frames) {
-    const { loop } = this;
-    const { target } = this.coefficients;
+  /** The coefficients only describe a stable ladder as a set, so they step and are not ramped. */
+  update(settings) {
+    const { loop, keeps } = this;
     // This ladder rings half an octave below its stages' corner, so they are tuned that far up.
     const warped = Math.SQRT2 * Math.tan(settings.cutoffHz * this.radiansPerHz);
     const half = warped / 2;
     this.warped = warped;
     loop.update(this, settings);
     this.states[0] += 4 * loop.kick;
-    target[3] = 1 / (1 + warped);
-    target[2] = 1 / (1 + warped - half * half * target[3]);
-    target[1] = 1 / (1 + warped - half * half * target[2]);
-    target[0] = 1 / (1 + warped - warped * half * target[1]);
-    const through = warped * half * half * half * target[0] * target[1] * target[2] * target[3];
+    keeps[3] = 1 / (1 + warped);
+    keeps[2] = 1 / (1 + warped - half * half * keeps[3]);
+    keeps[1] = 1 / (1 + warped - half * half * keeps[2]);
+    keeps[0] = 1 / (1 + warped - warped * half * keeps[1]);
+    const through = warped * half * half * half * keeps[0] * keeps[1] * keeps[2] * keeps[3];
     const solved = 1 / (1 + loop.gain * through);
-    target[FEEDBACK] = loop.gain * solved;
-    target[INPUT] = (1 + BASS_MAKE_UP * loop.gain) * solved;
-    target[HALF_WARPED] = half;
-    // These only describe a stable ladder as a set, so they step together and are not ramped.
-    this.coefficients.aim(frames, true);
+    this.feedback = loop.gain * solved;
+    this.inputGain = (1 + BASS_MAKE_UP * loop.gain) * solved;
   }
 
-  process(buffer, frames) {
-    const { states } = this;
-    const { value } = this.coefficients;
-    const keep1 = value[0];
-    const keep2 = value[1];
-    const keep3 = value[2];
-    const keep4 = value[3];
-    const follow1 = 2 * value[HALF_WARPED] * keep1;
-    const follow2 = value[HALF_WARPED] * keep2;
-    const follow3 = value[HALF_WARPED] * keep3;
-    const follow4 = value[HALF_WARPED] * keep4;
-    const feedback = value[FEEDBACK];
-    const inputGain = value[INPUT];
+  process(frames) {
+    const { states, keeps, feedback, inputGain } = this;
+    const half = this.warped / 2;
+    const keep1 = keeps[0];
+    const keep2 = keeps[1];
+    const keep3 = keeps[2];
+    const keep4 = keeps[3];
+    const follow1 = 2 * half * keep1;
+    const follow2 = half * keep2;
+    const follow3 = half * keep3;
+    const follow4 = half * keep4;
+
     const through2 = follow2 * follow1;
     const through3 = follow3 * through2;
     const through4 = follow4 * through3;
@@ -78,13 +75,13 @@ export class DiodeFilter {
       const free2 = follow2 * free1 + load2;
       const free3 = follow3 * free2 + load3;
       const free4 = follow4 * free3 + load4;
-      const input = inputGain * buffer[frame] - feedback * free4;
+      const input = inputGain * signals[frame] - feedback * free4;
       const output = through4 * input + free4;
       state1 = 2 * follow1 * input + (free1 + free1 - state1);
       state2 = 2 * through2 * input + (free2 + free2 - state2);
       state3 = 2 * through3 * input + (free3 + free3 - state3);
       state4 = 2 * through4 * input + (free4 + free4 - state4);
-      buffer[frame] = output;
+      signals[frame] = output;
       energy += output * output;
     }
     states[0] = state1;

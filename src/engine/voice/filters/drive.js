@@ -1,8 +1,8 @@
-import { Ramps } from '../../dsp/ramps.js';
+import { Ramp } from '../../dsp/ramp.js';
+import { SIGNALS } from '../scratch.js';
 
-const GAIN = 0;
-const WET = 1;
-const DRY = 2;
+const signals = SIGNALS;
+
 const MOST_GAIN = 14;
 // The saturated signal takes over during the first part of the knob's travel.
 const FULLY_WET_DRIVE = 0.2;
@@ -13,7 +13,9 @@ const FULLY_WET_DRIVE = 0.2;
  */
 export class Drive {
   constructor() {
-    this.coefficients = new Ramps(3);
+    this.gain = new Ramp();
+    this.wet = new Ramp();
+    this.dry = new Ramp();
     this.previous = 0;
     this.isActive = false;
   }
@@ -23,46 +25,46 @@ export class Drive {
     this.isActive = false;
   }
 
-  update({ drive }, frames, jump) {
-    const { value, target } = this.coefficients;
+  update({ drive }, timing, jump) {
     if (!this.isActive) {
-      value[GAIN] = 1;
-      value[WET] = 0;
-      value[DRY] = 1;
+      this.gain.value = 1;
+      this.wet.value = 0;
+      this.dry.value = 1;
     }
-    this.isActive = drive > 0 || value[WET] > 1e-9;
+    this.isActive = drive > 0 || this.wet.value > 1e-9;
     const gain = 1 + (MOST_GAIN - 1) * drive * drive;
     const wet = Math.min(1, drive / FULLY_WET_DRIVE);
-    target[GAIN] = gain;
+    this.gain.target = gain;
     // A signal of about one oscillator's size keeps its loudness.
-    target[WET] = wet * Math.sqrt(1 / (gain * gain) + 0.45);
-    target[DRY] = 1 - wet;
-    this.coefficients.aim(frames, jump);
+    this.wet.target = wet * Math.sqrt(1 / (gain * gain) + 0.45);
+    this.dry.target = 1 - wet;
+    this.gain.aim(timing, jump);
+    this.wet.aim(timing, jump);
+    this.dry.aim(timing, jump);
   }
 
-  process(buffer, frames) {
-    const { value, step } = this.coefficients;
-    const gainStep = step[GAIN];
-    const wetStep = step[WET];
-    const dryStep = step[DRY];
-    let gain = value[GAIN];
-    let wet = value[WET];
-    let dry = value[DRY];
+  process(frames) {
+    const gainStep = this.gain.step;
+    const wetStep = this.wet.step;
+    const dryStep = this.dry.step;
+    let gain = this.gain.value;
+    let wet = this.wet.value;
+    let dry = this.dry.value;
     let { previous } = this;
     let previousRoot = Math.sqrt(1 + previous * previous);
     for (let frame = 0; frame < frames; frame++) {
-      const driven = gain * buffer[frame];
+      const driven = gain * signals[frame];
       const root = Math.sqrt(1 + driven * driven);
-      buffer[frame] = dry * buffer[frame] + (wet * (driven + previous)) / (root + previousRoot);
+      signals[frame] = dry * signals[frame] + (wet * (driven + previous)) / (root + previousRoot);
       previous = driven;
       previousRoot = root;
       gain += gainStep;
       wet += wetStep;
       dry += dryStep;
     }
-    value[GAIN] = gain;
-    value[WET] = wet;
-    value[DRY] = dry;
+    this.gain.value = gain;
+    this.wet.value = wet;
+    this.dry.value = dry;
     this.previous = previous;
   }
 }

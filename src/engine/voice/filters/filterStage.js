@@ -32,7 +32,7 @@ export class FilterStage {
     this.saturator.reset();
   }
 
-  update(voice, frames, jump) {
+  update(voice, timing, jump) {
     const { values } = voice;
     const octaves =
       (values[this.keyTrackSlot] * (voice.pitch - PIVOT_NOTE)) / 12 +
@@ -44,12 +44,12 @@ export class FilterStage {
       cutoffHz < LOWEST_HZ ? LOWEST_HZ : cutoffHz > this.highestHz ? this.highestHz : cutoffHz;
     this.resonance = values[this.resonanceSlot];
     this.drive = values[this.driveSlot];
-    this.filter.update(this, frames, jump);
-    if (this.drive > 0 || this.saturator.isActive) this.saturator.update(this, frames, jump);
+    this.filter.update(this, timing, jump);
+    if (this.drive > 0 || this.saturator.isActive) this.saturator.update(this, timing, jump);
   }
 
-  process(buffer, frames) {
-    if (this.saturator.isActive) this.saturator.process(buffer, frames);
-    this.filter.process(buffer, frames);
+  process(frames) {
+    if (this.saturator.isActive) this.saturator.process(frames);
+    this.filter.process(frames);
   }
 }

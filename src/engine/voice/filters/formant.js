@@ -1,7 +1,11 @@
 import { add } from '../../dsp/complex.js';
-import { CONTROL_FRAMES } from '../../dsp/rates.js';
+
 import { VOWELS } from '../vowels.js';
 import { TwoPole } from './twoPole.js';
+import { LANES, SIGNALS } from '../scratch.js';
+
+const signals = SIGNALS;
+const [SECOND_LANE, THIRD_LANE] = LANES.formants;
 
 const FIRST_VOWEL_HZ = 150;
 const LAST_VOWEL_HZ = 5000;
@@ -9,9 +13,6 @@ const LAST_VOWEL = VOWELS.length - 1;
 const VOWELS_PER_NEPER = LAST_VOWEL / Math.log(LAST_VOWEL_HZ / FIRST_VOWEL_HZ);
 // Past either end the vowel stays, and the throat that sings it grows or shrinks.
 const SIZE_NEPERS_PER_VOWEL = 0.2;
-
-const SECOND = new Float64Array(CONTROL_FRAMES);
-const THIRD = new Float64Array(CONTROL_FRAMES);
 
 /** Three band-passes side by side. Cutoff moves through u, o, a, e, i; resonance narrows them. */
 export class FormantFilter {
@@ -24,7 +25,7 @@ export class FormantFilter {
     for (let index = 0; index < this.bands.length; index++) this.bands[index].reset();
   }
 
-  update({ cutoffHz, resonance }, frames, jump) {
+  update({ cutoffHz, resonance }, timing, jump) {
     const position = Math.log(cutoffHz / FIRST_VOWEL_HZ) * VOWELS_PER_NEPER;
     const vowel = Math.max(0, Math.min(LAST_VOWEL, position));
     const size = vowel === position ? 1 : Math.exp((position - vowel) * SIZE_NEPERS_PER_VOWEL);
@@ -44,15 +45,16 @@ export class FormantFilter {
         (index === 1 ? -1.4 : 1 + 0.3 * index) *
         makeUp *
         (from.gain + share * (to.gain - from.gain));
-      band.aim(frames, jump);
+      band.aim(timing, jump);
     }
   }
 
-  process(buffer, frames) {
-    this.bands[2].process(buffer, THIRD, frames);
-    this.bands[1].process(buffer, SECOND, frames);
-    this.bands[0].process(buffer, buffer, frames);
-    for (let frame = 0; frame < frames; frame++) buffer[frame] += SECOND[frame] + THIRD[frame];
+  process(frames) {
+    this.bands[2].process(frames, THIRD_LANE);
+    this.bands[1].process(frames, SECOND_LANE);
+    this.bands[0].process(frames, 0);
+    for (let frame = 0; frame < frames; frame++)
+      signals[frame] += signals[SECOND_LANE + frame] + signals[THIRD_LANE + frame];
   }
 
   response(hz) {

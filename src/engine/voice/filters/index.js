@@ -5,8 +5,8 @@ import { LadderFilter } from './ladder.js';
 import { StateVariableFilter } from './stateVariable.js';
 
 /**
- * Each filter has `reset()`, `update({ cutoffHz, resonance, mode }, frames, jump)`,
- * `process(buffer, frames)` and `response(hz)`.
+ * Each filter has `reset()`, `update({ cutoffHz, resonance, mode }, timing, jump)`,
+ * `process(frames)`, which filters the voice's lane in place, and `response(hz)`.
  */
 export const FILTERS = {
   svf: StateVariableFilter,
@@ -27,6 +27,6 @@ const probes = createFilters(48000);
 export function filterResponse({ type, mode, cutoff, resonance }, hz) {
   // Past the point of oscillation there is no steady response, so the sharpest one stands for it.
   const shown = type === 'ladder' || type === 'diode' ? Math.min(resonance, 0.92) : resonance;
-  probes[type].update({ cutoffHz: cutoff, resonance: shown, mode }, 1, true);
+  probes[type].update({ cutoffHz: cutoff, resonance: shown, mode }, null, true);
   return probes[type].response(hz);
 }

@@ -1,10 +1,10 @@
 import { complex, divide, polynomial } from '../../dsp/complex.js';
-import { Ramps } from '../../dsp/ramps.js';
+import { Ramp } from '../../dsp/ramp.js';
 import { FeedbackLoop } from './feedbackLoop.js';
+import { SIGNALS } from '../scratch.js';
 
-const FOLLOW = 0;
-const FEEDBACK = 1;
-const INPUT = 2;
+const signals = SIGNALS;
+
 // Resonance thins a ladder's bass. This much of the loss is given back.
 const BASS_MAKE_UP = 0.5;
 
@@ -14,7 +14,9 @@ export class LadderFilter {
     this.radiansPerHz = Math.PI / sampleRate;
     this.warped = 1;
     this.loop = new FeedbackLoop(4);
-    this.coefficients = new Ramps(3);
+    this.follow = new Ramp();
+    this.feedback = new Ramp();
+    this.inputGain = new Ramp();
     this.states = new Float64Array(4);
   }
 
@@ -23,29 +25,29 @@ export class LadderFilter {
     this.loop.reset();
   }
 
-  update(settings, frames, jump) {
+  update(settings, timing, jump) {
     const { loop } = this;
-    const { target } = this.coefficients;
     this.warped = Math.tan(settings.cutoffHz * this.radiansPerHz);
     loop.update(this, settings);
     this.states[0] += loop.kick;
     const follow = this.warped / (1 + this.warped);
     const solved = 1 / (1 + loop.gain * follow * follow * follow * follow);
-    target[FOLLOW] = follow;
-    target[FEEDBACK] = loop.gain * solved;
-    target[INPUT] = (1 + BASS_MAKE_UP * loop.gain) * solved;
-    this.coefficients.aim(frames, jump);
+    this.follow.target = follow;
+    this.feedback.target = loop.gain * solved;
+    this.inputGain.target = (1 + BASS_MAKE_UP * loop.gain) * solved;
+    this.follow.aim(timing, jump);
+    this.feedback.aim(timing, jump);
+    this.inputGain.aim(timing, jump);
   }
 
-  process(buffer, frames) {
+  process(frames) {
     const { states } = this;
-    const { value, step } = this.coefficients;
-    const followStep = step[FOLLOW];
-    const feedbackStep = step[FEEDBACK];
-    const inputStep = step[INPUT];
-    let follow = value[FOLLOW];
-    let feedback = value[FEEDBACK];
-    let inputGain = value[INPUT];
+    const followStep = this.follow.step;
+    const feedbackStep = this.feedback.step;
+    const inputStep = this.inputGain.step;
+    let follow = this.follow.value;
+    let feedback = this.feedback.value;
+    let inputGain = this.inputGain.value;
     let state1 = states[0];
     let state2 = states[1];
     let state3 = states[2];
@@ -60,22 +62,22 @@ export class LadderFilter {
       const own3 = keep * state3;
       const free3 = follow * free2 + own3;
       const free4 = follow2 * free2 + (follow * own3 + keep * state4);
-      const input = inputGain * buffer[frame] - feedback * free4;
+      const input = inputGain * signals[frame] - feedback * free4;
       const output = follow2 * follow2 * input + free4;
       const twice = input + input;
       state1 = follow * twice + (free1 + free1 - state1);
       state2 = follow2 * twice + (free2 + free2 - state2);
       state3 = follow2 * follow * twice + (free3 + free3 - state3);
       state4 = output + output - state4;
-      buffer[frame] = output;
+      signals[frame] = output;
       energy += output * output;
       follow += followStep;
       feedback += feedbackStep;
       inputGain += inputStep;
     }
-    value[FOLLOW] = follow;
-    value[FEEDBACK] = feedback;
-    value[INPUT] = inputGain;
+    this.follow.value = follow;
+    this.feedback.value = feedback;
+    this.inputGain.value = inputGain;
     states[0] = state1;
     states[1] = state2;
     states[2] = state3;

@@ -15,7 +15,7 @@ export class StateVariableFilter {
     this.poles.reset();
   }
 
-  update({ cutoffHz, resonance, mode }, frames, jump) {
+  update({ cutoffHz, resonance, mode }, timing, jump) {
     const { poles } = this;
     if (resonance !== this.resonance) {
       this.resonance = resonance;
@@ -27,11 +27,11 @@ export class StateVariableFilter {
     poles.inputGain = subtracts ? 1 : 0;
     poles.bandGain = subtracts ? -poles.damping : mode === 'bp' ? 1 : 0;
     poles.lowGain = mode === 'lp' ? 1 : mode === 'hp' ? -1 : 0;
-    poles.aim(frames, jump);
+    poles.aim(timing, jump);
   }
 
-  process(buffer, frames) {
-    this.poles.process(buffer, buffer, frames);
+  process(frames) {
+    this.poles.process(frames, 0);
   }
 
   response(hz) {

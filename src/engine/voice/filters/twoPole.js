@@ -1,10 +1,8 @@
 import { complex, divide, polynomial } from '../../dsp/complex.js';
-import { Ramps } from '../../dsp/ramps.js';
+import { Ramp } from '../../dsp/ramp.js';
+import { SIGNALS } from '../scratch.js';
 
-const BAND_KEEP = 0;
-const COUPLING = 1;
-const LOW_FOLLOW = 2;
-const BAND_GAIN = 3;
+const signals = SIGNALS;
 
 /**
  * Two trapezoidal integrators in a loop: the bilinear state-variable filter. Set `warped`
@@ -17,7 +15,10 @@ export class TwoPole {
     this.inputGain = 0;
     this.bandGain = 0;
     this.lowGain = 0;
-    this.coefficients = new Ramps(4);
+    this.bandKeep = new Ramp();
+    this.coupling = new Ramp();
+    this.lowFollow = new Ramp();
+    this.bandMix = new Ramp();
     this.band = 0;
     this.low = 0;
   }
@@ -27,37 +28,39 @@ export class TwoPole {
     this.low = 0;
   }
 
-  aim(frames, jump) {
+  aim(timing, jump) {
     const { warped } = this;
-    const { target } = this.coefficients;
     const scale = 2 / (1 + warped * (warped + this.damping));
-    target[BAND_KEEP] = scale - 1;
-    target[COUPLING] = scale * warped;
-    target[LOW_FOLLOW] = scale * warped * warped;
-    target[BAND_GAIN] = 0.5 * this.bandGain;
-    this.coefficients.aim(frames, jump);
+    this.bandKeep.target = scale - 1;
+    this.coupling.target = scale * warped;
+    this.lowFollow.target = scale * warped * warped;
+    this.bandMix.target = 0.5 * this.bandGain;
+    this.bandKeep.aim(timing, jump);
+    this.coupling.aim(timing, jump);
+    this.lowFollow.aim(timing, jump);
+    this.bandMix.aim(timing, jump);
   }
 
   /** The states are solved for directly, which keeps each sample three operations from the next. */
-  process(input, output, frames) {
-    const { value, step } = this.coefficients;
+  process(frames, outputLane) {
     const { inputGain } = this;
     const lowGain = 0.5 * this.lowGain;
-    const bandKeepStep = step[BAND_KEEP];
-    const couplingStep = step[COUPLING];
-    const lowFollowStep = step[LOW_FOLLOW];
-    const bandGainStep = step[BAND_GAIN];
-    let bandKeep = value[BAND_KEEP];
-    let coupling = value[COUPLING];
-    let lowFollow = value[LOW_FOLLOW];
-    let bandGain = value[BAND_GAIN];
+    const bandKeepStep = this.bandKeep.step;
+    const couplingStep = this.coupling.step;
+    const lowFollowStep = this.lowFollow.step;
+    const bandGainStep = this.bandMix.step;
+    let bandKeep = this.bandKeep.value;
+    let coupling = this.coupling.value;
+    let lowFollow = this.lowFollow.value;
+    let bandGain = this.bandMix.value;
     let { band, low } = this;
     for (let frame = 0; frame < frames; frame++) {
-      const sample = input[frame];
+      const sample = signals[frame];
       const error = sample - low;
       const nextBand = bandKeep * band + coupling * error;
       const nextLow = low + coupling * band + lowFollow * error;
-      output[frame] = inputGain * sample + bandGain * (band + nextBand) + lowGain * (low + nextLow);
+      signals[(outputLane + frame) | 0] =
+        inputGain * sample + bandGain * (band + nextBand) + lowGain * (low + nextLow);
       band = nextBand;
       low = nextLow;
       bandKeep += bandKeepStep;
@@ -65,10 +68,10 @@ export class TwoPole {
       lowFollow += lowFollowStep;
       bandGain += bandGainStep;
     }
-    value[BAND_KEEP] = bandKeep;
-    value[COUPLING] = coupling;
-    value[LOW_FOLLOW] = lowFollow;
-    value[BAND_GAIN] = bandGain;
+    this.bandKeep.value = bandKeep;
+    this.coupling.value = coupling;
+    this.lowFollow.value = lowFollow;
+    this.bandMix.value = bandGain;
     this.band = band;
     this.low = low;
   }

@@ -1,6 +1,9 @@
 import { slotOf } from '../slots.js';
 import { COPY_RATIOS, startPhases } from '../unison.js';
 import { FmOperator } from './fmOperator.js';
+import { SIGNALS } from '../scratch.js';
+
+const signals = SIGNALS;
 
 const PHASE_CYCLE = 2 ** 32;
 // An index of 4π radians is two cycles.
@@ -47,39 +50,38 @@ export class FmOscillator {
         operator.increments[copy] = hz * (route.isFixed ? 1 : COPY_RATIOS[copy]) * this.phasePerHz;
       }
       const level = hz < this.nyquistHz ? values[operator.levelSlot] * operator.envelope.level : 0;
-      const gain = level * (route.output === null ? carrierGain : FULL_INDEX);
+      const gain = level * (route.isCarrier ? carrierGain : FULL_INDEX);
       if (jump) operator.gain = gain;
-      operator.gainStep = (gain - operator.gain) / frames;
+      operator.gainStep = (gain - operator.gain) * timing.perFrame;
     }
     const highest = this.operators[routes[0].index];
     highest.feedback = FULL_FEEDBACK * values[FEEDBACK_SLOT] * highest.envelope.level;
   }
 
-  /** Must be the first to write to the voice's buffer, as it also takes out the DC that FM makes. */
-  addTo(buffer, frames, structure) {
+  /** Must be the first to write to the voice's lane, as it also takes out the DC that FM makes. */
+  render(frames, structure) {
     const { routes, copies } = structure;
     for (let copy = 0; copy < copies; copy++) {
       const isLastCopy = copy === copies - 1;
       for (let order = 0; order < routes.length; order++) {
         const route = routes[order];
         const operator = this.operators[route.index];
-        const output = route.output ?? buffer;
-        const base = route.output === null ? buffer : route.base;
+
         if (order === 0 && operator.feedback > 0)
-          operator.renderWithFeedback(base, output, frames, copy, isLastCopy);
-        else operator.render(route.input, base, output, frames, copy, isLastCopy);
+          operator.renderWithFeedback(route, frames, copy, isLastCopy);
+        else operator.render(route, frames, copy, isLastCopy);
       }
     }
-    this.removeDc(buffer, frames);
+    this.removeDc(frames);
   }
 
-  removeDc(buffer, frames) {
+  removeDc(frames) {
     const { dcFollowing } = this;
     const keeping = 1 - dcFollowing;
     let { dcOffset } = this;
     for (let frame = 0; frame < frames; frame++) {
-      const sample = buffer[frame];
-      buffer[frame] = sample - dcOffset;
+      const sample = signals[frame];
+      signals[frame] = sample - dcOffset;
       dcOffset = dcOffset * keeping + sample * dcFollowing;
     }
     this.dcOffset = dcOffset;

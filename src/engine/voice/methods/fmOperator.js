@@ -1,6 +1,9 @@
 import { Envelope } from '../envelope.js';
 import { slotOf } from '../slots.js';
 import { MOST_COPIES } from '../unison.js';
+import { SIGNALS } from '../scratch.js';
+
+const signals = SIGNALS;
 
 // Long enough to read without interpolation: its spurs are 90 dB down.
 const SINE = Float32Array.from({ length: 2 ** 15 }, (_, index) =>
@@ -24,14 +27,16 @@ export class FmOperator {
     this.history = new Float64Array(2 * MOST_COPIES);
   }
 
-  render(input, base, output, frames, copy, isLastCopy) {
+  render({ input, base, output }, frames, copy, isLastCopy) {
     const { gainStep } = this;
-    const sine = SINE;
+
     const increment = this.increments[copy];
     let { gain } = this;
     let phase = this.phases[copy];
     for (let frame = 0; frame < frames; frame++) {
-      output[frame] = base[frame] + gain * sine[(phase + (input[frame] | 0)) >>> SINE_SHIFT];
+      signals[(output + frame) | 0] =
+        signals[(base + frame) | 0] +
+        gain * SINE[(phase + (signals[(input + frame) | 0] | 0)) >>> SINE_SHIFT];
       phase = (phase + increment) | 0;
       gain += gainStep;
     }
@@ -40,17 +45,17 @@ export class FmOperator {
   }
 
   /** Feeds back the mean of the last two samples, which keeps the loop from ringing at Nyquist. */
-  renderWithFeedback(base, output, frames, copy, isLastCopy) {
+  renderWithFeedback({ base, output }, frames, copy, isLastCopy) {
     const { gainStep, feedback, history } = this;
-    const sine = SINE;
+
     const increment = this.increments[copy];
     let { gain } = this;
     let phase = this.phases[copy];
     let last = history[2 * copy];
     let beforeLast = history[2 * copy + 1];
     for (let frame = 0; frame < frames; frame++) {
-      const sample = sine[(phase + ((feedback * (last + beforeLast)) | 0)) >>> SINE_SHIFT];
-      output[frame] = base[frame] + gain * sample;
+      const sample = SINE[(phase + ((feedback * (last + beforeLast)) | 0)) >>> SINE_SHIFT];
+      signals[(output + frame) | 0] = signals[(base + frame) | 0] + gain * sample;
       beforeLast = last;
       last = sample;
       phase = (phase + increment) | 0;

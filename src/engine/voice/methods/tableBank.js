@@ -16,6 +16,11 @@ export const LEVEL_FOR_HARMONICS = Uint8Array.from({ length: MOST_HARMONICS + 1 
   LEVEL_HARMONICS.findLastIndex((harmonics) => harmonics <= limit)
 );
 
+/** Every table, end to end, in one array for the reason that scratch.js gives. */
+export const TABLES = new Float32Array(3_600_000);
+let samplesUsed = 0;
+
+/** Makes a function that adds a table of the first few of some partials, and returns its start. */
 function createSynthesizer(size) {
   const transform = new FFT(size);
   const weights = new Float64Array(size);
@@ -29,12 +34,13 @@ function createSynthesizer(size) {
     }
     transform.realTransform(bins, weights);
     // One sample more than a cycle, so that interpolation needs no wrap.
-    const table = new Float32Array(size + 1);
+    const table = new Float32Array(TABLES.buffer, samplesUsed * TABLES.BYTES_PER_ELEMENT, size + 1);
+    samplesUsed += table.length;
     for (let index = 0; index <= size / 2; index++) {
       table[index] = bins[2 * index] - bins[2 * index + 1];
       table[size - index] = bins[2 * index] + bins[2 * index + 1];
     }
-    return table;
+    return samplesUsed - table.length;
   };
 }
 
@@ -56,7 +62,7 @@ function buildFrames(wave, synthesize) {
 
 const banks = new Map();
 
-/** A wave's tables, as `frames[frame][level]`, and how to read them. */
+/** Where a wave's tables start, as `frames[frame][level]`, and how to read them. */
 export function bankOf(wave) {
   if (!banks.has(wave)) {
     const tableBits = (wave.pulseOf ?? wave).tableBits ?? DEFAULT_TABLE_BITS;

@@ -1,11 +1,18 @@
-import { Ramps } from '../../dsp/ramps.js';
+import { Ramp } from '../../dsp/ramp.js';
+import { SIGNALS } from '../scratch.js';
 import { COPY_RATIOS, MOST_COPIES, startPhases } from '../unison.js';
-import { LEVEL_FOR_HARMONICS, MOST_HARMONICS } from './tableBank.js';
+import { LEVEL_FOR_HARMONICS, MOST_HARMONICS, TABLES } from './tableBank.js';
 import { PULSE_NARROWING } from './virtualAnalog.js';
+
+const signals = SIGNALS;
+const tables = TABLES;
 
 // A phase is a 32-bit integer, so it wraps for free.
 const PHASE_CYCLE = 2 ** 32;
-const NO_TABLE = new Float32Array(0);
+
+/** `fraction` runs from 0 to 1 between a sample and the next. */
+const interpolate = (index, fraction) =>
+  tables[index] + fraction * (tables[(index + 1) | 0] - tables[index]);
 
 /**
  * Plays a bank of band-limited tables: one table, a blend of two frames, or a pulse.
@@ -20,19 +27,24 @@ export class TableOscillator {
     this.level = 0;
     this.tablePos = 0;
     this.isAudible = false;
+    this.isPulse = false;
     this.copies = 1;
     this.phases = new Int32Array(MOST_COPIES);
     this.increments = new Int32Array(MOST_COPIES);
-    this.gain = new Ramps(1);
+    this.gain = new Ramp();
+    // The second table's share, or the pulse's width.
+    this.shape = new Ramp();
     this.fractionBits = 20;
-    this.firstTable = NO_TABLE;
-    this.secondTable = NO_TABLE;
-    this.isPulse = false;
+    this.fractionScale = 2 ** -20;
     this.framePosition = 0;
     this.firstFrame = 0;
     this.secondFrame = 0;
-    // The second table's share, or the pulse's width.
-    this.shape = new Ramps(1);
+    this.firstTable = 0;
+    this.secondTable = 0;
+    // What was last worked out, as most oscillators stand still most of the time.
+    this.tunedHz = -1;
+    this.bandLevel = 0;
+    this.shapedPos = -1;
   }
 
   reset(random) {
@@ -41,129 +53,153 @@ export class TableOscillator {
   }
 
   update(bank, copies, timing, jump) {
-    const { gain, hz } = this;
-    const wasAudible = this.isAudible;
-    this.isAudible = this.level > 0 || (wasAudible && gain.value[0] > 1e-9);
+    const { gain } = this;
+    const wakes = !this.isAudible;
+    this.isAudible = this.level > 0 || (!wakes && gain.value > 1e-9);
     if (!this.isAudible) return;
-    if (!wasAudible) gain.value[0] = 0;
-    gain.target[0] = copies === 1 ? this.level : this.level / Math.sqrt(copies);
-    gain.aim(timing.framesLeft, jump);
+    if (wakes) {
+      gain.value = 0;
+      this.copies = copies;
+      this.isPulse = bank.isPulse;
+      this.fractionBits = bank.fractionBits;
+      this.fractionScale = 1 / (1 << bank.fractionBits);
+    }
+    gain.target = copies === 1 ? this.level : this.level / Math.sqrt(copies);
+    gain.aim(timing, jump);
 
-    this.copies = copies;
+    const retunes = wakes || this.hz !== this.tunedHz;
+    const reshapes =
+      wakes || (timing.onGrid && (this.tablePos !== this.shapedPos || this.shape.step !== 0));
+    if (retunes) this.tune();
+    if (reshapes) {
+      this.shapedPos = this.tablePos;
+      if (this.isPulse) this.aimPulse(timing, wakes);
+      else this.aimFrames(bank, timing, wakes);
+    }
+    if (retunes || reshapes) {
+      this.firstTable = bank.frames[this.firstFrame][this.bandLevel];
+      this.secondTable = bank.frames[this.secondFrame][this.bandLevel];
+    }
+  }
+
+  tune() {
+    const { hz, copies } = this;
+    this.tunedHz = hz;
     for (let copy = 0; copy < copies; copy++)
       this.increments[copy] = hz * COPY_RATIOS[copy] * this.phasePerHz;
-
-    this.isPulse = bank.isPulse;
-    if (bank.isPulse) this.aimPulse(timing, !wasAudible);
-    else if (timing.onGrid || !wasAudible) this.aimFrames(bank, timing, !wasAudible);
-
     const harmonics = this.highestHz / (copies === 1 ? hz : hz * COPY_RATIOS[1]);
-    const bandLevel =
+    this.bandLevel =
       LEVEL_FOR_HARMONICS[harmonics < MOST_HARMONICS ? harmonics | 0 : MOST_HARMONICS];
-    this.fractionBits = bank.fractionBits;
-    this.firstTable = bank.frames[this.firstFrame][bandLevel];
-    this.secondTable = bank.frames[this.secondFrame][bandLevel];
   }
 
   aimPulse(timing, jump) {
     this.firstFrame = 0;
     this.secondFrame = 0;
-    this.shape.target[0] = (0.5 - PULSE_NARROWING * this.tablePos) * PHASE_CYCLE;
-    this.shape.aim(timing.framesLeft, jump);
+    this.shape.target = 0.5 - PULSE_NARROWING * this.tablePos;
+    this.shape.aim(timing, jump);
   }
 
   /** Only two frames sound at once, so a long move first stops at a frame, then leaps from it. */
   aimFrames(bank, timing, jump) {
+    const { shape } = this;
     // The ear follows the first few partials most, so they get most of the travel.
     const wanted =
       (bank.isAdditive ? this.tablePos * this.tablePos : this.tablePos) * (bank.frames.length - 1);
     const from = jump ? wanted : this.framePosition;
-    const first = Math.floor(from);
+    const first = from | 0;
     let second = first;
     if (from > first) second = first + 1;
-    else if (wanted > from) second = Math.max(first + 1, Math.floor(wanted));
-    else if (wanted < from) second = Math.min(first - 1, Math.ceil(wanted));
-    const share =
-      second === first ? 0 : Math.max(0, Math.min(1, (wanted - first) / (second - first)));
-    const isLeap = Math.abs(second - first) > 1;
-    this.shape.value[0] = from - first;
-    this.shape.target[0] = isLeap ? 1 : share;
-    this.shape.aim(timing.framesLeft, false);
-    this.framePosition = isLeap ? second : first + share * (second - first);
-    this.firstFrame = first | 0;
-    this.secondFrame = second | 0;
+    else if (wanted > from) second = Math.max(first + 1, wanted | 0);
+    else if (wanted < from) second = Math.min(first - 1, Math.ceil(wanted) | 0);
+    const distance = second - first;
+    const share = distance === 0 ? 0 : (wanted - first) / distance;
+    const arrives = share >= 0 && share <= 1 && Math.abs(distance) <= 1;
+    shape.value = from - first;
+    shape.target = arrives ? share : share < 0 ? 0 : 1;
+    shape.aim(timing, false);
+    this.framePosition = arrives ? wanted : share < 0 ? first : second;
+    if (!arrives) this.shapedPos = -1;
+    this.firstFrame = first;
+    this.secondFrame = second;
   }
 
-  addTo(buffer, frames) {
+  render(frames) {
     for (let copy = 0; copy < this.copies; copy++) {
-      if (this.isPulse) this.addPulse(buffer, frames, copy);
-      else if (this.firstTable === this.secondTable) this.addOneTable(buffer, frames, copy);
-      else this.addBlend(buffer, frames, copy);
+      if (this.isPulse) this.renderPulse(frames, copy);
+      else if (this.firstTable === this.secondTable) this.renderOneTable(frames, copy);
+      else this.renderBlend(frames, copy);
     }
   }
 
-  addOneTable(buffer, frames, copy) {
-    const { firstTable, fractionBits } = this;
+  renderOneTable(frames, copy) {
+    const { firstTable, fractionBits, fractionScale } = this;
+    const fractionMask = (1 << fractionBits) - 1;
     const increment = this.increments[copy];
-    const gainStep = this.gain.step[0];
-    let gain = this.gain.value[0];
+    const gainStep = this.gain.step;
+    let gain = this.gain.value;
     let phase = this.phases[copy];
     for (let frame = 0; frame < frames; frame++) {
-      buffer[frame] += gain * readTable(firstTable, phase, fractionBits);
+      const index = (firstTable + (phase >>> fractionBits)) | 0;
+      signals[frame] += gain * interpolate(index, (phase & fractionMask) * fractionScale);
       phase = (phase + increment) | 0;
       gain += gainStep;
     }
     this.phases[copy] = phase;
-    if (copy === this.copies - 1) this.gain.value[0] = gain;
+    if (copy === this.copies - 1) this.gain.value = gain;
   }
 
-  addBlend(buffer, frames, copy) {
-    const { firstTable, secondTable, fractionBits } = this;
+  renderBlend(frames, copy) {
+    const { firstTable, secondTable, fractionBits, fractionScale } = this;
+    const fractionMask = (1 << fractionBits) - 1;
     const increment = this.increments[copy];
-    const gainStep = this.gain.step[0];
-    const shareStep = this.shape.step[0];
-    let gain = this.gain.value[0];
-    let share = this.shape.value[0];
+    const gainStep = this.gain.step;
+    const shareStep = this.shape.step;
+    let gain = this.gain.value;
+    let share = this.shape.value;
     let phase = this.phases[copy];
     for (let frame = 0; frame < frames; frame++) {
-      const first = readTable(firstTable, phase, fractionBits);
-      const second = readTable(secondTable, phase, fractionBits);
-      buffer[frame] += gain * (first + share * (second - first));
+      const index = phase >>> fractionBits;
+      const fraction = (phase & fractionMask) * fractionScale;
+      const first = interpolate((firstTable + index) | 0, fraction);
+      const second = interpolate((secondTable + index) | 0, fraction);
+      signals[frame] += gain * (first + share * (second - first));
       phase = (phase + increment) | 0;
       gain += gainStep;
       share += shareStep;
     }
     this.phases[copy] = phase;
     if (copy < this.copies - 1) return;
-    this.gain.value[0] = gain;
-    this.shape.value[0] = share;
+    this.gain.value = gain;
+    this.shape.value = share;
   }
 
-  addPulse(buffer, frames, copy) {
-    const { firstTable, fractionBits } = this;
+  renderPulse(frames, copy) {
+    const { firstTable, fractionBits, fractionScale } = this;
+    const fractionMask = (1 << fractionBits) - 1;
     const increment = this.increments[copy];
-    const gainStep = this.gain.step[0];
-    const widthStep = this.shape.step[0];
-    let gain = this.gain.value[0];
-    let width = this.shape.value[0];
+    const gainStep = this.gain.step;
+    const widthStep = this.shape.step;
+    let gain = this.gain.value;
+    let width = this.shape.value;
     let phase = this.phases[copy];
     for (let frame = 0; frame < frames; frame++) {
-      const shifted = readTable(firstTable, (phase + (width | 0)) | 0, fractionBits);
-      buffer[frame] += gain * (readTable(firstTable, phase, fractionBits) - shifted);
+      const shifted = (phase + ((width * PHASE_CYCLE) | 0)) | 0;
+      const first = interpolate(
+        (firstTable + (phase >>> fractionBits)) | 0,
+        (phase & fractionMask) * fractionScale
+      );
+      const second = interpolate(
+        (firstTable + (shifted >>> fractionBits)) | 0,
+        (shifted & fractionMask) * fractionScale
+      );
+      signals[frame] += gain * (first - second);
       phase = (phase + increment) | 0;
       gain += gainStep;
       width += widthStep;
     }
     this.phases[copy] = phase;
     if (copy < this.copies - 1) return;
-    this.gain.value[0] = gain;
-    this.shape.value[0] = width;
+    this.gain.value = gain;
+    this.shape.value = width;
   }
-}
-
-function readTable(table, phase, fractionBits) {
-  const index = phase >>> fractionBits;
-  const fraction = ((phase << (32 - fractionBits)) >>> 1) * 4.656612873077393e-10;
-  const before = table[index];
-  return before + fraction * (table[(index + 1) | 0] - before);
 }

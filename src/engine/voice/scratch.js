@@ -1,0 +1,24 @@
+// The buffers that every voice uses in its turn. A loop must reach them through a `const` of its
+// own file, as in `const signals = SIGNALS`: V8 then builds their address into the machine code,
+// which doubles its speed. An import, a field or an argument is checked again at every sample.
+import { CONTROL_FRAMES } from '../dsp/rates.js';
+
+/** Far below hearing, but it keeps filters that have no input out of slow denormal numbers. */
+export const NEAR_SILENCE = 1e-20;
+
+const lane = (index) => index * CONTROL_FRAMES;
+
+/** Where each lane of `SIGNALS` starts. The voice's own signal is at 0. */
+export const LANES = {
+  voice: lane(0),
+  parallel: lane(1),
+  formants: [lane(2), lane(3)],
+  silence: lane(4),
+  operators: [5, 6, 7, 8, 9].map(lane),
+};
+
+export const SIGNALS = new Float64Array(lane(10)).fill(NEAR_SILENCE);
+
+/** The sum of all voices, which then goes on through the effects. */
+export const MIX_LEFT = new Float64Array(CONTROL_FRAMES);
+export const MIX_RIGHT = new Float64Array(CONTROL_FRAMES);
