@@ -40,10 +40,12 @@ function vowelAmplitude(harmonic, frame) {
 }
 
 const SYNC_FRAMES = 12;
+// At a whole ratio the low harmonics cancel, which would leave the highest notes with nothing.
+const FASTEST_SYNC_RATIO = 5.75;
 
-/** A saw that restarts at each cycle of a slower one, from unison up to six times as fast. */
+/** A saw that restarts at each cycle of a slower one, from unison to nearly six times as fast. */
 function hardSyncCycle(frame) {
-  const ratio = 1 + 5 * (frame / (SYNC_FRAMES - 1)) ** 1.3;
+  const ratio = Math.min(FASTEST_SYNC_RATIO, 1 + 5 * (frame / (SYNC_FRAMES - 1)) ** 1.3);
   return (phase) => 2 * ((((phase + 0.5) % 1) * ratio) % 1) - 1;
 }
 
@@ -83,6 +85,8 @@ export const WAVETABLES = {
   vocal: spectralTable(VOWELS.length, 64, vowelAmplitude),
   digital: {
     frameCount: SYNC_FRAMES,
+    // The fast frames are so bright that a shorter table's interpolation would pass −70 dB.
+    tableBits: 12,
     partials: (frame) => atEvenLoudness(analyseCycle(HARMONICS, hardSyncCycle(frame))),
   },
   metallic: spectralTable(METAL_CLUSTERS.length, 64, metalAmplitude),
