@@ -1,5 +1,5 @@
 /** Envelopes, LFOs and coefficients are computed this often, and ramped in between. */
-export const CONTROL_FRAMES = 32;
+export const CONTROL_FRAMES = 64;
 
 /** The share of the way that a one-pole smoother moves in each control period. */
 export function smoothingPerControl(timeConstantMs, sampleRate) {

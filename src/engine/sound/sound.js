@@ -1,7 +1,7 @@
 import { Limiter } from '../dsp/limiter.js';
 import { CONTROL_FRAMES, smoothingPerControl } from '../dsp/rates.js';
 import { EffectRack } from '../effects/effectRack.js';
-import { MIX_LEFT, MIX_RIGHT } from '../voice/scratch.js';
+import { MIX_CENTRE, MIX_LEFT, MIX_RIGHT } from '../voice/scratch.js';
 import { GlobalModulation } from './globalModulation.js';
 import { Layer } from './layer.js';
 import { Metronome } from './metronome.js';
@@ -9,6 +9,7 @@ import { Mute } from './mute.js';
 import { NoteRouter } from './noteRouter.js';
 import { createCards, Tweaks } from './tweaks.js';
 
+const centre = MIX_CENTRE;
 const left = MIX_LEFT;
 const right = MIX_RIGHT;
 
@@ -177,9 +178,14 @@ export class Sound {
     for (let frame = 0; frame < frames; frame++) {
       left[frame] = 0;
       right[frame] = 0;
+      centre[frame] = 0;
     }
     this.layers[0].render(frames);
     this.layers[1].render(frames);
+    for (let frame = 0; frame < frames; frame++) {
+      left[frame] += centre[frame];
+      right[frame] += centre[frame];
+    }
     if (this.tweaks.wear.isActive) this.tweaks.wear.process(left, right, frames);
     this.rack.process(left, right, frames);
     this.metronome.addTo(left, right, frames);

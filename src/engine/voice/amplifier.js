@@ -1,8 +1,9 @@
 import { Ramp } from '../dsp/ramp.js';
 import { slotOf } from './slots.js';
-import { MIX_LEFT, MIX_RIGHT, NEAR_SILENCE, SIGNALS } from './scratch.js';
+import { MIX_CENTRE, MIX_LEFT, MIX_RIGHT, NEAR_SILENCE, SIGNALS } from './scratch.js';
 
 const signals = SIGNALS;
+const mixCentre = MIX_CENTRE;
 const mixLeft = MIX_LEFT;
 const mixRight = MIX_RIGHT;
 
@@ -48,6 +49,25 @@ export class Amplifier {
 
   /** Also empties the voice's lane for the next one. */
   mix(frames) {
+    const { left, right } = this;
+    if (left.value === right.value && left.step === right.step) this.mixCentred(frames);
+    else this.mixPanned(frames);
+  }
+
+  mixCentred(frames) {
+    const nearSilence = NEAR_SILENCE;
+    const { step } = this.left;
+    let gain = this.left.value;
+    for (let frame = 0; frame < frames; frame++) {
+      gain += step;
+      mixCentre[frame] += gain * signals[frame];
+      signals[frame] = nearSilence;
+    }
+    this.left.value = gain;
+    this.right.value = gain;
+  }
+
+  mixPanned(frames) {
     const nearSilence = NEAR_SILENCE;
     const leftStep = this.left.step;
     const rightStep = this.right.step;

@@ -3,7 +3,7 @@ import { LFO_SHAPERS } from './lfoShapes.js';
 import { slotOf } from './slots.js';
 
 // Rounds the edges of stepped shapes over about a millisecond, so that they don't click.
-const EDGE_SMOOTHING = 0.5;
+const EDGE_SMOOTHING = 0.7;
 
 /** What an LFO needs from its part of the preset, in the form that `Lfo` reads quickly. */
 export function describeLfo({ shape, steps, sync, syncDivision, retrigger, followSwing }, swing) {

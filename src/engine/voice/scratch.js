@@ -10,15 +10,14 @@ const lane = (index) => index * CONTROL_FRAMES;
 
 /** Where each lane of `SIGNALS` starts. The voice's own signal is at 0. */
 export const LANES = {
-  voice: lane(0),
   parallel: lane(1),
   formants: [lane(2), lane(3)],
-  silence: lane(4),
-  operators: [5, 6, 7, 8, 9].map(lane),
 };
 
-export const SIGNALS = new Float64Array(lane(10)).fill(NEAR_SILENCE);
+export const SIGNALS = new Float64Array(lane(4)).fill(NEAR_SILENCE);
 
 /** The sum of all voices, which then goes on through the effects. */
 export const MIX_LEFT = new Float64Array(CONTROL_FRAMES);
 export const MIX_RIGHT = new Float64Array(CONTROL_FRAMES);
+/** Most voices are not panned. They are summed here first, for half the work. */
+export const MIX_CENTRE = new Float64Array(CONTROL_FRAMES);

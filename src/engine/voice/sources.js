@@ -20,6 +20,10 @@ export class Sources {
     this.noise = new Noise(sampleRate);
     // The note that each frequency was last worked out for, as most notes hold their pitch.
     this.tunedNotes = new Float64Array(3).fill(NaN);
+    this.isSettled = false;
+    this.pitch = 60;
+    this.tolerance = 0;
+    this.revision = -1;
   }
 
   reset(random) {
@@ -29,7 +33,23 @@ export class Sources {
   }
 
   update(voice, timing, jump) {
+    const { structure, values } = voice;
+    const isUnchanged =
+      !jump &&
+      !voice.isModulated &&
+      voice.revision === this.revision &&
+      voice.pitch === this.pitch &&
+      voice.tolerance === this.tolerance;
+    if (!isUnchanged || !this.isSettled) this.followSettings(voice, timing, jump);
+    if (structure.routes !== null) this.fm.update(structure, values, timing, jump);
+  }
+
+  followSettings(voice, timing, jump) {
     const { structure, values, card } = voice;
+    this.revision = voice.revision;
+    this.pitch = voice.pitch;
+    this.tolerance = voice.tolerance;
+    this.isSettled = true;
     for (let index = 0; index <= SUB; index++) {
       const oscillator = this.oscillators[index];
       let note = voice.pitch + structure.transpositions[index];
@@ -50,12 +70,13 @@ export class Sources {
       if (index === 0 && structure.routes !== null) {
         this.fm.hz = oscillator.hz;
         this.fm.level = oscillator.level;
-        this.fm.update(structure, values, timing, jump);
       } else if (oscillator.level > 0 || oscillator.isAudible) {
         oscillator.update(structure.banks[index], structure.copies, timing, jump);
+        if (!oscillator.isSettled) this.isSettled = false;
       }
     }
     this.noise.update(values, timing, jump);
+    if (this.noise.isAudible && this.noise.gain.step !== 0) this.isSettled = false;
   }
 
   render(frames, structure) {

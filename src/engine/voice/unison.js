@@ -6,7 +6,4 @@ const SPREAD = 2 ** (12 / 1200);
 export const COPY_RATIOS = Float64Array.of(1, SPREAD, 1 / SPREAD);
 
 /** The first copy always starts at zero, for an even attack. The others start anywhere. */
-export function startPhases(phases, random) {
-  phases[0] = 0;
-  for (let copy = 1; copy < MOST_COPIES; copy++) phases[copy] = random.bipolar() * 2 ** 31;
-}
+export const startPhase = (copy, random) => (copy === 0 ? 0 : (random.bipolar() * 2 ** 31) | 0);

@@ -24,7 +24,7 @@ export class Voice {
     this.ampEnvelope = new Envelope('ampEnv', sampleRate);
     this.filterEnvelope = new Envelope('filterEnv', sampleRate);
     this.modEnvelope = new Envelope('modEnv', sampleRate);
-    const operatorEnvelopes = this.path.sources.fm.operators.map((operator) => operator.envelope);
+    const operatorEnvelopes = this.path.sources.fm.envelopes;
     this.envelopes = [
       this.ampEnvelope,
       this.filterEnvelope,
@@ -34,6 +34,7 @@ export class Voice {
     // The layer's parameters with this voice's modulation on them.
     this.values = new Float64Array(SLOT_PATHS.length);
     this.revision = -1;
+    this.isModulated = false;
     this.structure = layer.settings.structure;
     this.card = layer.shared.cards[0];
     this.expression = NO_EXPRESSION;
@@ -169,7 +170,8 @@ export class Voice {
       this.revision = settings.revision;
       this.values.set(settings.values);
     }
-    if (settings.cables.count > 0 || layer.shared.hasGlobalCables) {
+    this.isModulated = settings.cables.count > 0;
+    if (this.isModulated || layer.shared.hasGlobalCables) {
       this.modulators.update(this, layer, jump);
       settings.modulate(this.values, this.modulators.sources);
     } else {

@@ -18,7 +18,7 @@ export class PitchShifter {
     this.delay = new StereoDelay(context, maxMs);
     this.grains = [new Grain(true), new Grain(true)];
     this.newest = 0;
-    this.hopPeriods = Math.round((HOP_MS * context.framesPerMs) / CONTROL_FRAMES);
+    this.hopPeriods = Math.floor((HOP_MS * context.framesPerMs) / CONTROL_FRAMES);
     this.searchStride = Math.ceil((SEARCH_MS * context.framesPerMs) / COARSE_STEPS_EACH_WAY);
     this.searchFrames = Math.floor(SEARCH_MS * context.framesPerMs);
     this.matchStride = Math.floor((MATCH_MS * context.framesPerMs) / MATCH_POINTS) | 1;

@@ -1,6 +1,6 @@
 import { Ramp } from '../../dsp/ramp.js';
 import { SIGNALS } from '../scratch.js';
-import { COPY_RATIOS, MOST_COPIES, startPhases } from '../unison.js';
+import { COPY_RATIOS, MOST_COPIES, startPhase } from '../unison.js';
 import { LEVEL_FOR_HARMONICS, MOST_HARMONICS, TABLES } from './tableBank.js';
 import { PULSE_NARROWING } from './virtualAnalog.js';
 
@@ -9,14 +9,12 @@ const tables = TABLES;
 
 // A phase is a 32-bit integer, so it wraps for free.
 const PHASE_CYCLE = 2 ** 32;
-
-/** `fraction` runs from 0 to 1 between a sample and the next. */
-const interpolate = (index, fraction) =>
-  tables[index] + fraction * (tables[(index + 1) | 0] - tables[index]);
+const ANALOG_FRACTION_BITS = 20;
 
 /**
  * Plays a bank of band-limited tables: one table, a blend of two frames, or a pulse.
- * The voice sets `hz`, `level` and `tablePos`, then calls `update`.
+ * The voice sets `hz`, `level` and `tablePos`, then calls `update`. Each loop interpolates for
+ * itself, because V8 allocates at every sample whenever it declines to inline a helper.
  */
 export class TableOscillator {
   constructor(sampleRate) {
@@ -28,6 +26,7 @@ export class TableOscillator {
     this.tablePos = 0;
     this.isAudible = false;
     this.isPulse = false;
+    this.isSteadyAnalog = false;
     this.copies = 1;
     this.phases = new Int32Array(MOST_COPIES);
     this.increments = new Int32Array(MOST_COPIES);
@@ -48,7 +47,7 @@ export class TableOscillator {
   }
 
   reset(random) {
-    startPhases(this.phases, random);
+    for (let copy = 0; copy < MOST_COPIES; copy++) this.phases[copy] = startPhase(copy, random);
     this.isAudible = false;
   }
 
@@ -80,6 +79,10 @@ export class TableOscillator {
       this.firstTable = bank.frames[this.firstFrame][this.bandLevel];
       this.secondTable = bank.frames[this.secondFrame][this.bandLevel];
     }
+    this.isSteadyAnalog =
+      this.fractionBits === ANALOG_FRACTION_BITS &&
+      this.firstTable === this.secondTable &&
+      gain.step === 0;
   }
 
   tune() {
@@ -123,29 +126,40 @@ export class TableOscillator {
     this.secondFrame = second;
   }
 
+  /** Nothing is on its way anywhere, so `update` has no work until a setting changes. */
+  get isSettled() {
+    return (
+      !this.isAudible ||
+      (this.level > 0 &&
+        this.gain.step === 0 &&
+        this.shape.step === 0 &&
+        this.shapedPos === this.tablePos)
+    );
+  }
+
   render(frames) {
     for (let copy = 0; copy < this.copies; copy++) {
       if (this.isPulse) this.renderPulse(frames, copy);
-      else if (this.firstTable === this.secondTable) this.renderOneTable(frames, copy);
+      else if (this.isSteadyAnalog) this.renderSteadyAnalog(frames, copy);
       else this.renderBlend(frames, copy);
     }
   }
 
-  renderOneTable(frames, copy) {
-    const { firstTable, fractionBits, fractionScale } = this;
-    const fractionMask = (1 << fractionBits) - 1;
+  /** The commonest case by far: one analog table at a steady level. */
+  renderSteadyAnalog(frames, copy) {
+    const firstTable = this.firstTable | 0;
     const increment = this.increments[copy];
-    const gainStep = this.gain.step;
-    let gain = this.gain.value;
+    const gain = this.gain.value;
+    const slopeGain = gain * this.fractionScale;
     let phase = this.phases[copy];
     for (let frame = 0; frame < frames; frame++) {
-      const index = (firstTable + (phase >>> fractionBits)) | 0;
-      signals[frame] += gain * interpolate(index, (phase & fractionMask) * fractionScale);
+      const index = (firstTable + (phase >>> 20)) | 0;
+      const before = tables[index];
+      signals[frame] +=
+        gain * before + slopeGain * (phase & 0xfffff) * (tables[(index + 1) | 0] - before);
       phase = (phase + increment) | 0;
-      gain += gainStep;
     }
     this.phases[copy] = phase;
-    if (copy === this.copies - 1) this.gain.value = gain;
   }
 
   renderBlend(frames, copy) {
@@ -160,8 +174,10 @@ export class TableOscillator {
     for (let frame = 0; frame < frames; frame++) {
       const index = phase >>> fractionBits;
       const fraction = (phase & fractionMask) * fractionScale;
-      const first = interpolate((firstTable + index) | 0, fraction);
-      const second = interpolate((secondTable + index) | 0, fraction);
+      const inFirst = (firstTable + index) | 0;
+      const inSecond = (secondTable + index) | 0;
+      const first = tables[inFirst] + fraction * (tables[(inFirst + 1) | 0] - tables[inFirst]);
+      const second = tables[inSecond] + fraction * (tables[(inSecond + 1) | 0] - tables[inSecond]);
       signals[frame] += gain * (first + share * (second - first));
       phase = (phase + increment) | 0;
       gain += gainStep;
@@ -184,15 +200,13 @@ export class TableOscillator {
     let phase = this.phases[copy];
     for (let frame = 0; frame < frames; frame++) {
       const shifted = (phase + ((width * PHASE_CYCLE) | 0)) | 0;
-      const first = interpolate(
-        (firstTable + (phase >>> fractionBits)) | 0,
-        (phase & fractionMask) * fractionScale
-      );
-      const second = interpolate(
-        (firstTable + (shifted >>> fractionBits)) | 0,
-        (shifted & fractionMask) * fractionScale
-      );
-      signals[frame] += gain * (first - second);
+      const index = (firstTable + (phase >>> fractionBits)) | 0;
+      const shiftedIndex = (firstTable + (shifted >>> fractionBits)) | 0;
+      const rise = (phase & fractionMask) * (tables[(index + 1) | 0] - tables[index]);
+      const shiftedRise =
+        (shifted & fractionMask) * (tables[(shiftedIndex + 1) | 0] - tables[shiftedIndex]);
+      signals[frame] +=
+        gain * (tables[index] - tables[shiftedIndex] + (rise - shiftedRise) * fractionScale);
       phase = (phase + increment) | 0;
       gain += gainStep;
       width += widthStep;

@@ -1,0 +1,89 @@
+import { SIGNALS } from '../scratch.js';
+
+const signals = SIGNALS;
+// One sample's step as a matrix: a column for each state, and a last one for the input.
+const matrix = new Float64Array(20);
+
+/**
+ * Runs four one-pole stages inside a zero-delay feedback loop. Stage n puts out `keeps[n]` of its
+ * state, `follows[n]` of the stage before it, and `loads[n]` of what the stage after it carries
+ * back. Solving that once per block, as a matrix, leaves each sample few steps from the next.
+ */
+export class FourPole {
+  constructor(loop, bassMakeUp) {
+    this.loop = loop;
+    this.bassMakeUp = bassMakeUp;
+    this.keeps = new Float64Array(4);
+    this.follows = new Float64Array(4);
+    this.loads = new Float64Array(3);
+    this.states = new Float64Array(4);
+  }
+
+  reset() {
+    this.states.fill(0);
+    this.loop.reset();
+  }
+
+  solve() {
+    const { keeps, follows, loads } = this;
+    const { gain } = this.loop;
+    const follow2 = follows[1];
+    const follow3 = follows[2];
+    const follow4 = follows[3];
+    const through1 = follows[0];
+    const through2 = through1 * follow2;
+    const through3 = through2 * follow3;
+    const through4 = through3 * follow4;
+    const solved = 1 / (1 + gain * through4);
+    for (let column = 0; column < 5; column++) {
+      const carried4 = column === 3 ? keeps[3] : 0;
+      const carried3 = column === 2 ? keeps[2] : loads[2] * carried4;
+      const carried2 = column === 1 ? keeps[1] : loads[1] * carried3;
+      // What each stage would put out with no input, from which the loop is solved.
+      const free1 = column === 0 ? keeps[0] : loads[0] * carried2;
+      const free2 = follow2 * free1 + carried2;
+      const free3 = follow3 * free2 + carried3;
+      const free4 = follow4 * free3 + carried4;
+      const input = solved * (column === 4 ? 1 + this.bassMakeUp * gain : -gain * free4);
+      matrix[4 * column] = 2 * (through1 * input + free1);
+      matrix[4 * column + 1] = 2 * (through2 * input + free2);
+      matrix[4 * column + 2] = 2 * (through3 * input + free3);
+      matrix[4 * column + 3] = 2 * (through4 * input + free4);
+      if (column < 4) matrix[5 * column] -= 1;
+    }
+  }
+
+  process(frames) {
+    this.solve();
+    const { states, loop } = this;
+    let first = states[0];
+    let second = states[1];
+    let third = states[2];
+    let fourth = states[3];
+    let { energy } = loop;
+    for (let frame = 0; frame < frames; frame++) {
+      const sample = signals[frame];
+      // prettier-ignore
+      const next1 = matrix[16] * sample + matrix[0] * first + matrix[4] * second + (matrix[8] * third + matrix[12] * fourth);
+      // prettier-ignore
+      const next2 = matrix[17] * sample + matrix[1] * first + matrix[5] * second + (matrix[9] * third + matrix[13] * fourth);
+      // prettier-ignore
+      const next3 = matrix[18] * sample + matrix[2] * first + matrix[6] * second + (matrix[10] * third + matrix[14] * fourth);
+      // prettier-ignore
+      const next4 = matrix[19] * sample + matrix[3] * first + matrix[7] * second + (matrix[11] * third + matrix[15] * fourth);
+      const output = 0.5 * (fourth + next4);
+      signals[frame] = output;
+      energy += output * output;
+      first = next1;
+      second = next2;
+      third = next3;
+      fourth = next4;
+    }
+    states[0] = first;
+    states[1] = second;
+    states[2] = third;
+    states[3] = fourth;
+    loop.energy = energy;
+    loop.frames += frames;
+  }
+}
