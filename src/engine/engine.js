@@ -31,10 +31,17 @@ class Engine {
       const frames = performer.fireDueEvents(
         Math.min(left.length - start, sound.timing.framesLeft)
       );
-      const isAudible = sound.render(frames, performer.clock);
-      for (let frame = 0; frame < frames; frame++) {
-        left[start + frame] = isAudible ? mixLeft[frame] : 0;
-        right[start + frame] = isAudible ? mixRight[frame] : 0;
+      if (!sound.render(frames, performer.clock)) {
+        left.fill(0, start, start + frames);
+        right.fill(0, start, start + frames);
+      } else if (frames === mixLeft.length) {
+        left.set(mixLeft, start);
+        right.set(mixRight, start);
+      } else {
+        for (let frame = 0; frame < frames; frame++) {
+          left[start + frame] = mixLeft[frame];
+          right[start + frame] = mixRight[frame];
+        }
       }
       performer.advance(frames);
       this.frame += frames;

@@ -1,3 +1,4 @@
+import { CONTROL_FRAMES } from '../../dsp/rates.js';
 import { DECAY_EXPONENT } from './decay.js';
 import { ReverbBranch } from './reverbBranch.js';
 
@@ -9,6 +10,10 @@ const ALL_PASS_GAIN = 0.6;
 /** Longer paths would make a short decay fall in steps. */
 const LONGEST_PATH_PER_DECAY = 0.18;
 const HADAMARD_SCALE = Math.sqrt(1 / 8);
+
+// Scratch for the branches' outputs. As constants, V8 needn't check them at every sample.
+const outputs = LINE_SHARES.map(() => new Float64Array(CONTROL_FRAMES));
+const [b0, b1, b2, b3, b4, b5, b6, b7] = outputs;
 
 /**
  * A reverb tail: eight branches that all feed each other through a Hadamard matrix.
@@ -25,10 +30,10 @@ export class FeedbackNetwork {
           share * longestMs + 1.1 * maxSwayMs,
           ALL_PASS_SHARES[index] * longestMs,
           index % 2 === 0 ? ALL_PASS_GAIN : -ALL_PASS_GAIN,
-          SWAY_HZ[index]
+          SWAY_HZ[index],
+          outputs[index]
         )
     );
-    this.outputs = this.branches.map((branch) => branch.output);
     this.inputGain = context.createRamp();
     this.outputGain = context.createRamp();
 
@@ -78,17 +83,9 @@ export class FeedbackNetwork {
 
   /** Replaces the input with the tail. */
   process(left, right, from, to) {
-    const { branches, outputs } = this;
+    const { branches } = this;
     for (let index = 0; index < branches.length; index++) branches[index].read(from, to);
 
-    const b0 = outputs[0];
-    const b1 = outputs[1];
-    const b2 = outputs[2];
-    const b3 = outputs[3];
-    const b4 = outputs[4];
-    const b5 = outputs[5];
-    const b6 = outputs[6];
-    const b7 = outputs[7];
     const { start: gainStart, step: gainStep } = this.inputGain;
     const { start: levelStart, step: levelStep } = this.outputGain;
     for (let i = from; i < to; i++) {

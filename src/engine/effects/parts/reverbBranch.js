@@ -10,12 +10,12 @@ const MAX_LENGTH_STEP = 0.04;
  * then the losses of that much travel, then an all-pass that multiplies the echoes.
  */
 export class ReverbBranch {
-  constructor(context, maxMs, allPassMs, allPassGain, swayHz) {
+  constructor(context, maxMs, allPassMs, allPassGain, swayHz, output = context.createBuffer()) {
     this.framesPerMs = context.framesPerMs;
     this.line = new DelayLine(context, maxMs);
     this.length = context.createRamp(MAX_LENGTH_STEP);
     this.allPass = new AllPass(context, allPassMs, allPassGain);
-    this.output = context.createBuffer();
+    this.output = output;
 
     this.frames = 0;
     this.swayFrames = 0;

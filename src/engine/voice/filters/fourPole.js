@@ -56,6 +56,26 @@ export class FourPole {
   process(frames) {
     this.solve();
     const { states, loop } = this;
+    const firstTo1 = matrix[0];
+    const firstTo2 = matrix[1];
+    const firstTo3 = matrix[2];
+    const firstTo4 = matrix[3];
+    const secondTo1 = matrix[4];
+    const secondTo2 = matrix[5];
+    const secondTo3 = matrix[6];
+    const secondTo4 = matrix[7];
+    const thirdTo1 = matrix[8];
+    const thirdTo2 = matrix[9];
+    const thirdTo3 = matrix[10];
+    const thirdTo4 = matrix[11];
+    const fourthTo1 = matrix[12];
+    const fourthTo2 = matrix[13];
+    const fourthTo3 = matrix[14];
+    const fourthTo4 = matrix[15];
+    const inputTo1 = matrix[16];
+    const inputTo2 = matrix[17];
+    const inputTo3 = matrix[18];
+    const inputTo4 = matrix[19];
     let first = states[0];
     let second = states[1];
     let third = states[2];
@@ -63,14 +83,26 @@ export class FourPole {
     let { energy } = loop;
     for (let frame = 0; frame < frames; frame++) {
       const sample = signals[frame];
-      // prettier-ignore
-      const next1 = matrix[16] * sample + matrix[0] * first + matrix[4] * second + (matrix[8] * third + matrix[12] * fourth);
-      // prettier-ignore
-      const next2 = matrix[17] * sample + matrix[1] * first + matrix[5] * second + (matrix[9] * third + matrix[13] * fourth);
-      // prettier-ignore
-      const next3 = matrix[18] * sample + matrix[2] * first + matrix[6] * second + (matrix[10] * third + matrix[14] * fourth);
-      // prettier-ignore
-      const next4 = matrix[19] * sample + matrix[3] * first + matrix[7] * second + (matrix[11] * third + matrix[15] * fourth);
+      const next1 =
+        inputTo1 * sample +
+        firstTo1 * first +
+        secondTo1 * second +
+        (thirdTo1 * third + fourthTo1 * fourth);
+      const next2 =
+        inputTo2 * sample +
+        firstTo2 * first +
+        secondTo2 * second +
+        (thirdTo2 * third + fourthTo2 * fourth);
+      const next3 =
+        inputTo3 * sample +
+        firstTo3 * first +
+        secondTo3 * second +
+        (thirdTo3 * third + fourthTo3 * fourth);
+      const next4 =
+        inputTo4 * sample +
+        firstTo4 * first +
+        secondTo4 * second +
+        (thirdTo4 * third + fourthTo4 * fourth);
       const output = 0.5 * (fourth + next4);
       signals[frame] = output;
       energy += output * output;
