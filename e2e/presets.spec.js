@@ -21,7 +21,7 @@ test('acceptance 1: Empty start', async ({ app, page }) => {
   await openUserTab(app);
   await expect(page.getByTestId('library-empty')).toContainText('Save your first sound');
   await app.tap('tab-factory');
-  await expect(page.getByTestId('preset-count')).toHaveText(`${FACTORY_INDEX.length} presets`);
+  await expect(page.getByTestId('preset-count')).toHaveText('287 presets');
   await expect(presetRow(page, FACTORY_INDEX[0].name)).toHaveAttribute('aria-current', 'true');
 
   // Stepping back from the first preset reaches the last, and the list follows.
