@@ -10,7 +10,9 @@ export function installTap(sampleRate) {
     process([input]) {
       if (this.filled === 0) {
         const channels = [0, 1].map(() => new Float32Array(${CHUNK_FRAMES}));
-        this.chunk = { frame: this.chunk ? this.chunk.frame + ${CHUNK_FRAMES} : currentFrame, channels };
+        // Chromium sometimes reports a stale currentFrame, so the count never goes back to it.
+        const frame = Math.max(currentFrame, this.chunk ? this.chunk.frame + ${CHUNK_FRAMES} : 0);
+        this.chunk = { frame, channels };
       }
       input.forEach((samples, side) => this.chunk.channels[side].set(samples, this.filled));
       this.filled = (this.filled + 128) % ${CHUNK_FRAMES};

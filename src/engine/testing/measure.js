@@ -1,5 +1,6 @@
 // Measurements of rendered audio, for tests and scripts.
 import FFT from 'fft.js';
+import memoize from 'lodash/memoize.js';
 
 export const SAMPLE_RATE = 48000;
 
@@ -40,34 +41,31 @@ const WINDOW_TERMS = [
 ];
 export const MAIN_LOBE_BINS = 7;
 
-const windows = new Map();
-
-function windowOf(size) {
-  if (!windows.has(size)) {
-    const weight = (_, index) =>
-      WINDOW_TERMS.reduce(
-        (sum, term, order) => sum + term * Math.cos((2 * Math.PI * order * index) / size),
-        0
-      );
-    windows.set(size, Float64Array.from({ length: size }, weight));
-  }
-  return windows.get(size);
-}
+const analyserOf = memoize((size) => ({
+  transform: new FFT(size),
+  windowed: new Float64Array(size),
+  bins: new Float64Array(2 * size),
+  weights: Float64Array.from({ length: size }, (_, index) =>
+    WINDOW_TERMS.reduce(
+      (sum, term, order) => sum + term * Math.cos((2 * Math.PI * order * index) / size),
+      0
+    )
+  ),
+}));
 
 /** The amplitude in each bin, over the last power-of-two stretch of `samples`. */
 export function spectrum(samples, sampleRate = SAMPLE_RATE) {
   const size = 2 ** Math.floor(Math.log2(samples.length));
   const start = samples.length - size;
-  const transform = new FFT(size);
-  const bins = new Float64Array(2 * size);
-  transform.realTransform(
-    bins,
-    windowOf(size).map((weight, index) => weight * samples[start + index])
-  );
+  const { transform, windowed, bins, weights } = analyserOf(size);
+  for (let index = 0; index < size; index++)
+    windowed[index] = weights[index] * samples[start + index];
+  transform.realTransform(bins, windowed);
   const scale = 2 / (size * WINDOW_TERMS[0]);
-  const amplitudes = new Float64Array(size / 2).map(
-    (_, bin) => scale * Math.hypot(bins[2 * bin], bins[2 * bin + 1])
-  );
+  const amplitudes = new Float64Array(size / 2);
+  for (let bin = 0; bin < amplitudes.length; bin++) {
+    amplitudes[bin] = scale * Math.sqrt(bins[2 * bin] ** 2 + bins[2 * bin + 1] ** 2);
+  }
   return { amplitudes, binHz: sampleRate / size };
 }
 
