@@ -33,7 +33,9 @@ export function combinedGain(filters, routing, hz) {
 
 /** The response as points. Each cutoff is among them, so that a narrow peak doesn't flicker. */
 export function responsePoints(filters, routing, size, inset) {
-  const count = Math.min(240, Math.ceil(size.width / 2));
+  // Only a comb needs close points, and each one costs frame time during a drag.
+  const hasTeeth = filters.some(({ enabled, type }) => enabled && type === 'comb');
+  const count = Math.min(240, Math.ceil(size.width / (hasTeeth ? 2 : 5)));
   const points = range(count + 1)
     .map((index) => fromNormalized(CUTOFF, index / count))
     .concat(filters.map((filter) => filter.cutoff))
