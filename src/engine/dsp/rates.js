@@ -1,4 +1,4 @@
-/** Envelopes, LFOs and coefficients are computed this often, and ramped in between. */
+/** Envelopes, LFOs and coefficients are computed this often. Levels ramp in between. */
 export const CONTROL_FRAMES = 64;
 
 /** The share of the way that a one-pole smoother moves in each control period. */

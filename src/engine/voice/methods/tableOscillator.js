@@ -9,6 +9,7 @@ const tables = TABLES;
 
 // A phase is a 32-bit integer, so it wraps for free.
 const PHASE_CYCLE = 2 ** 32;
+// The analog tables have 2¹² samples. `renderSteadyAnalog` has this number written in, for speed.
 const ANALOG_FRACTION_BITS = 20;
 
 /**
