@@ -56,3 +56,19 @@ export async function saveAs(app, name, category) {
   await submitSave(app, name);
   await expect(app.page.getByTestId('save-sheet')).toBeHidden();
 }
+
+export const WITH_DARK_PAD_LOADED = {
+  'preset:dark': userPreset('dark', 'Dark Pad'),
+  settings: { tourDone: true, lastPresetId: 'dark' },
+};
+export const CUTOFF = 'layers.0.filters.0.cutoff';
+
+export const cutoffOf = (text) => JSON.parse(text).layers[0].filters[0].cutoff;
+
+export async function typeCutoff(app, hertz) {
+  await app.tap('tile-filters');
+  await app.tap(`${CUTOFF}-value`);
+  await app.page.getByTestId('value-input').fill(String(hertz));
+  await app.tap('value-confirm');
+  await expect(app.page.getByTestId('dirty')).toBeVisible();
+}

@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import { cleanName, findNameFault } from '../preset/schema.js';
 import { createRecordId, isStorageFull } from '../services/storage/keyValueStorage.js';
 import { removePresetRecord, writePresetRecord } from '../services/storage/presetRecords.js';
+import { withStorageLock } from '../services/storage/storageLock';
 import { showToast } from './interfaceStore.js';
 import { readLibrary, refreshLibrary } from './libraryStore.js';
 import { markPatchSaved, markPatchUnsaved, usePatchStore } from './patchStore.js';
@@ -16,20 +17,12 @@ function findCollision({ preset, notices }, { patch, baseline }) {
   return notices.length ? 'newerVersion' : null;
 }
 
-async function save(name, category, overwriteId) {
-  // Taken first: a host can replace the patch while storage answers.
-  const source = usePatchStore.getState();
+/** Checks for a collision and writes: `{ saved }` with the stored preset, or `{ collision }`. */
+async function writeUnlessColliding(source, { name, category, overwriteId }) {
   const namesakes = (await readLibrary()).filter(({ preset }) => isSameName(preset.name, name));
   const target = namesakes.find(({ preset }) => preset.id === source.patch.id) ?? namesakes[0];
-  const collision = target && target.preset.id !== overwriteId && findCollision(target, source);
-  if (collision) {
-    return {
-      outcome: 'collision',
-      reason: collision,
-      id: target.preset.id,
-      name: target.preset.name,
-    };
-  }
+  const reason = target && target.preset.id !== overwriteId && findCollision(target, source);
+  if (reason) return { collision: { reason, id: target.preset.id, name: target.preset.name } };
   const now = new Date().toISOString();
   const saved = await writePresetRecord({
     ...source.patch,
@@ -40,8 +33,16 @@ async function save(name, category, overwriteId) {
     createdAt: target?.preset.createdAt ?? now,
     updatedAt: now,
   });
+  return { saved };
+}
+
+async function save(request) {
+  // Taken first: a host can replace the patch while storage answers.
+  const source = usePatchStore.getState();
+  const { saved, collision } = await withStorageLock(() => writeUnlessColliding(source, request));
+  if (collision) return { outcome: 'collision', ...collision };
   if (usePatchStore.getState().loadCount === source.loadCount) markPatchSaved(saved);
-  showToast('library.saved', { name });
+  showToast('library.saved', { name: saved.name });
   await updateSettings({ lastPresetId: saved.id });
   await refreshLibrary();
   return { outcome: 'saved', id: saved.id };
@@ -57,7 +58,7 @@ export async function savePreset({ name: typedName, category, overwriteId = null
   const nameFault = findNameFault(name);
   if (nameFault) return { outcome: 'badName', reason: nameFault };
   try {
-    return await presetOperations.runExclusive(() => save(name, category, overwriteId));
+    return await presetOperations.runExclusive(() => save({ name, category, overwriteId }));
   } catch (error) {
     usePresetFlowStore.setState({ pendingId: null });
     return { outcome: 'failed', reason: isStorageFull(error) ? 'storageFull' : 'writeFailed' };
@@ -68,7 +69,7 @@ export async function savePreset({ name: typedName, category, overwriteId = null
 export function deletePreset(id) {
   return presetOperations.runExclusive(async () => {
     try {
-      await removePresetRecord(id);
+      await withStorageLock(() => removePresetRecord(id));
     } catch {
       showToast('library.deleteFailed');
       return;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { pluginHost } from '../pluginHost';
 
 // A plug-in's storage belongs to its host's origin, where other keys are not ours.
-const KEY_PREFIX = pluginHost ? 'twinlayer:' : '';
+export const KEY_PREFIX = pluginHost ? 'twinlayer:' : '';
 
 /** The text stored under a key, or null. */
 export const readText = (key) => AsyncStorage.getItem(KEY_PREFIX + key);
