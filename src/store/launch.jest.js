@@ -17,6 +17,7 @@ test('settings and a preset of format 1 open whole, and no other preset is read'
   expect(tab.useSettingsStore.getState()).toEqual(settings);
   expect([tab.patch(), tab.isDirty()]).toEqual([preset, false]);
   expect(tab.synthEngine.calls).toEqual([
+    ['prepare'],
     ['configure', { midiChannel: 3, mpeEnabled: true, mpeBendRange: 24, velocityCurve: 'soft' }],
     ['setTempo', 126.25],
     ['loadPreset', preset],
@@ -95,6 +96,41 @@ test('no tab wipes another’s draft: both come back, the newest first', async (
   expect(disk.keys('draft')).toEqual([]);
 });
 
+test('tabs that close at the same instant both keep their drafts', async () => {
+  const disk = createDisk();
+  const tabs = [await openTab(disk), await openTab(disk)];
+  for (const [index, tab] of tabs.entries()) {
+    tab.setPatchValue(CUTOFF, 111 * (index + 1));
+    await tab.leave();
+  }
+  const before = { ...disk.records };
+  await Promise.all(tabs.map((tab) => tab.leave()));
+  expect(disk.keys('draft')).toHaveLength(2);
+  expect(disk.records).toEqual(before);
+});
+
+test('a draft that a second tab has restored and discarded is stored again by the first', async () => {
+  const disk = createDisk();
+  const first = await openTab(disk);
+  first.setPatchValue(CUTOFF, 111);
+  await first.leave();
+  const second = await openTab(disk);
+  await second.requestNewPreset();
+  await second.finishPrompt({ discardEdits: true });
+  await settle();
+  expect(disk.keys('draft')).toEqual([]);
+  await first.leave();
+  expect((await openTab(disk)).getPatchValue(CUTOFF)).toBe(111);
+});
+
+test('a tab stores only the settings that it changed', async () => {
+  const disk = createDisk();
+  const [first, second] = [await openTab(disk), await openTab(disk)];
+  await first.updateSettings({ tempo: 99, mpeEnabled: true });
+  await second.updateSettings({ tempo: 120, midiChannel: 3 });
+  expect(disk.read('settings')).toEqual({ tempo: 120, mpeEnabled: true, midiChannel: 3 });
+});
+
 test('a plug-in has its own keys and no draft, and takes the host’s state unasked', async () => {
   const sessions = createSignal();
   const pluginHost = {
@@ -106,7 +142,7 @@ test('a plug-in has its own keys and no draft, and takes the host’s state unas
   const disk = diskOf({ draft, settings, 'preset:standalone': preset });
   const standalone = { ...disk.records };
   const tab = await openTab(disk, { pluginHost });
-  expect([tab.patch(), tab.synthEngine.calls]).toEqual([preset, []]);
+  expect([tab.patch(), tab.synthEngine.calls]).toEqual([preset, [['prepare']]]);
 
   const { id } = await tab.save(preset.name);
   expect(tab.library().userPresets).toHaveLength(1);

@@ -1,4 +1,5 @@
 import { FACTORY_INDEX } from '../preset/factory.js';
+import { synthEngine } from '../services/audio/synthEngine.js';
 import { pluginHost } from '../services/pluginHost';
 import { claimDraft } from '../services/storage/draftRecord.js';
 import { subscribeToPresetRecords } from '../services/storage/presetRecords.js';
@@ -39,6 +40,8 @@ export function shutDown() {
  */
 export async function launch() {
   shutDown();
+  // The engine warms up on its own thread, while storage is read and the panel is drawn.
+  synthEngine.prepare();
   await restoreSettings();
   if (!pluginHost) {
     await restorePatch();

@@ -1,7 +1,9 @@
 // The newest unsaved patch is kept under `draft`. One that another tab left there is first moved
 // to `draft:<its revision>`, and comes back at a later launch, so no tab destroys another's work.
+// A closing page is granted no lock, so drafts are written without one.
 import { Mutex } from 'async-mutex';
 import attempt from 'lodash/attempt.js';
+import isEqual from 'lodash/isEqual.js';
 import isError from 'lodash/isError.js';
 import { parsePreset, readRecord } from '../../preset/schema.js';
 import { createRecordId, listKeys, readText, removeKey, writeText } from './keyValueStorage.js';
@@ -12,6 +14,9 @@ const writing = new Mutex();
 
 /** The revision that this tab last wrote or restored: the only one that it may replace. */
 let ownRevision = null;
+
+/** What that revision holds. */
+let ownDraft = null;
 
 const setAsideKey = (revision) => `${KEY}:${revision}`;
 
@@ -37,13 +42,23 @@ export async function claimDraft() {
     const draft = attempt(parseDraft, text);
     if (isError(draft)) continue;
     ownRevision = readRevision(text);
+    ownDraft = draft;
     return draft;
   }
   return null;
 }
 
+async function isAlreadyStored(patch, baseline) {
+  if (ownRevision === null || patch !== ownDraft.patch) return false;
+  if (!isEqual(baseline, ownDraft.baseline)) return false;
+  const texts = await Promise.all([KEY, setAsideKey(ownRevision)].map(readText));
+  return texts.map(readRevision).includes(ownRevision);
+}
+
 export function writeDraft(patch, baseline) {
   return writing.runExclusive(async () => {
+    // Tabs that close together would each write over what the other was moving.
+    if (await isAlreadyStored(patch, baseline)) return;
     const storedText = await readText(KEY);
     const storedRevision = readRevision(storedText);
     if (storedRevision !== null && storedRevision !== ownRevision) {
@@ -53,6 +68,7 @@ export function writeDraft(patch, baseline) {
     const revision = createRecordId();
     await writeText(KEY, JSON.stringify({ revision, patch, baseline }));
     ownRevision = revision;
+    ownDraft = { patch, baseline };
     if (replacedRevision !== null) await removeKey(setAsideKey(replacedRevision));
   });
 }
