@@ -11,7 +11,8 @@ import useTouchSize from '../controls/useTouchSize.js';
 import { TEXT_FIELD_PROPS } from '../controls/textFieldProps.js';
 import useSaveForm from './useSaveForm.js';
 
-export const SAVE_SHEET_POINTS = 720;
+/** The props of a dialog that holds this form. */
+export const SAVE_SHEET = { atTop: true, width: 720, testID: 'save-sheet' };
 
 // Room for a name that is too long to be seen and refused, but not for a whole pasted document.
 const MAX_TYPED_LENGTH = 400;
