@@ -30,6 +30,9 @@ test('acceptance 1: Empty start', async ({ app, page }) => {
 });
 
 test('acceptance 2: Save and reload', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.hasAskedToPersist = true);
+  });
   await app.launch();
   await app.tap('browse');
   await app.tap('new');
@@ -41,6 +44,7 @@ test('acceptance 2: Save and reload', async ({ app, page }) => {
   await expect(page.getByTestId('dirty')).toBeVisible();
   await saveAs(app, 'Dark Pad', 'pad');
   await expect(page.getByTestId('dirty')).toBeHidden();
+  expect(await page.evaluate(() => window.hasAskedToPersist)).toBe(true);
 
   await app.relaunch();
   await expect(page.getByTestId('preset-name')).toHaveText('Dark Pad');

@@ -70,7 +70,7 @@ test('whoever takes the storage lock sees all that was written under it', async 
   page,
   site,
 }) => {
-  // Under a Web Lock alone, Chromium loses about one of these increments in twenty.
+  // Under a Web Lock alone, Chromium loses about one of these increments in six.
   const turns = 150;
   const content = await bundle('src/services/storage/storageLock.web.js', { globalName: 'lock' });
   const pages = [page, await context.newPage()];

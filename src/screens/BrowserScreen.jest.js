@@ -59,6 +59,7 @@ test('a dirty patch is kept on backgrounding, and saved on the way to another', 
   fireEvent.changeText(screen.getByTestId('save-name'), 'dark pad');
   await press('Save');
   await press('Rename');
+  expect(screen.getByTestId('save-message')).toHaveTextContent(/^Another preset has this name/);
   fireEvent.changeText(screen.getByTestId('save-name'), 'Mine');
   await press('Save');
   expect(await screen.findByLabelText('Dark Pad, Pad, loaded')).toBeOnTheScreen();

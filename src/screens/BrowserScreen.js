@@ -11,13 +11,12 @@ import UnreadableNotice from '../components/library/UnreadableNotice.js';
 import { gaps } from '../constants/theme.js';
 import { clamp } from '../preset/taper.js';
 import {
-  findFilterAroundPatch,
   listPresets,
   refreshLibrary,
-  setFilter,
+  revealPatch,
   useLibraryStore,
 } from '../store/libraryStore.js';
-import { usePatchValue } from '../store/patchStore.js';
+import { usePatchStore } from '../store/patchStore.js';
 
 const MIN_COLUMN_POINTS = { factory: 208, user: 260 };
 const MAX_COLUMNS = 3;
@@ -25,7 +24,7 @@ const MAX_COLUMNS = 3;
 export default function BrowserScreen({ navigation }) {
   const filter = useLibraryStore((state) => state.filter);
   const userPresets = useLibraryStore((state) => state.userPresets);
-  const loadedId = usePatchValue('id');
+  const loadCount = usePatchStore((state) => state.loadCount);
   const [presetToDelete, setPresetToDelete] = useState(null);
 
   // The list follows the search field at its own pace, so typing never waits for it.
@@ -33,7 +32,7 @@ export default function BrowserScreen({ navigation }) {
   const presets = useMemo(() => listPresets(shown, userPresets), [shown, userPresets]);
 
   useEffect(() => void refreshLibrary(), []);
-  useEffect(() => setFilter(findFilterAroundPatch()), [loadedId]);
+  useEffect(revealPatch, [loadCount]);
 
   const renderGrid = ({ width, height }) => {
     const columns = clamp(Math.floor(width / MIN_COLUMN_POINTS[shown.origin]), 1, MAX_COLUMNS);

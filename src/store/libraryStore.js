@@ -78,3 +78,8 @@ export function findFilterAroundPatch() {
   if (origin === 'user' && status === 'reading') return wholeTab;
   return [filter, wholeTab].find(isListedBy) ?? filter;
 }
+
+/** Makes the browser list the loaded preset. */
+export function revealPatch() {
+  setFilter(findFilterAroundPatch());
+}

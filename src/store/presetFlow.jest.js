@@ -86,6 +86,18 @@ describe('saving', () => {
     expect([tab.isDirty(), disk.read('settings').lastPresetId]).toEqual([false, id]);
   });
 
+  test('the list turns to a saved preset, unless another is waiting to be loaded', async () => {
+    const basses = { origin: 'factory', category: 'bass', query: '' };
+    tab.setFilter(basses);
+    tab.setPatchValue(CUTOFF, 333);
+    await tab.requestPreset('dark');
+    await tab.save('On the way');
+    expect(tab.library().filter).toEqual(basses);
+    tab.cancelPrompt();
+    await tab.save('Mine');
+    expect(tab.library().filter).toEqual({ origin: 'user', category: null, query: '' });
+  });
+
   test('a taken name collides whatever its case, and Overwrite keeps the id', async () => {
     const { createdAt } = disk.read('preset:dark');
     const collision = { outcome: 'collision', reason: 'nameTaken', id: 'dark', name: 'Dark Pad' };

@@ -1,13 +1,14 @@
 import isEqual from 'lodash/isEqual.js';
+import map from 'lodash/map.js';
 import { cleanName, findNameFault } from '../preset/schema.js';
 import { createRecordId, isStorageFull } from '../services/storage/keyValueStorage.js';
 import { removePresetRecord, writePresetRecord } from '../services/storage/presetRecords.js';
 import { withStorageLock } from '../services/storage/storageLock';
 import { showToast } from './interfaceStore.js';
-import { readLibrary, refreshLibrary } from './libraryStore.js';
+import { readLibrary, refreshLibrary, revealPatch } from './libraryStore.js';
 import { markPatchSaved, markPatchUnsaved, usePatchStore } from './patchStore.js';
 import { presetOperations, usePresetFlowStore } from './presetFlow.js';
-import { isSameName } from './presetSearch.js';
+import { findNamesake } from './presetSearch.js';
 import { updateSettings } from './settingsStore.js';
 
 /** Why saving over a record needs the user's word, or null if it is simply the loaded preset. */
@@ -19,18 +20,23 @@ function findCollision({ preset, notices }, { patch, baseline }) {
 
 /** Checks for a collision and writes: `{ saved }` with the stored preset, or `{ collision }`. */
 async function writeUnlessColliding(source, { name, category, overwriteId }) {
-  const namesakes = (await readLibrary()).filter(({ preset }) => isSameName(preset.name, name));
-  const target = namesakes.find(({ preset }) => preset.id === source.patch.id) ?? namesakes[0];
-  const reason = target && target.preset.id !== overwriteId && findCollision(target, source);
-  if (reason) return { collision: { reason, id: target.preset.id, name: target.preset.name } };
+  const records = await readLibrary();
+  const target = findNamesake(map(records, 'preset'), name, source.patch.id);
+  if (target && target.id !== overwriteId) {
+    const reason = findCollision(
+      records.find(({ preset }) => preset === target),
+      source
+    );
+    if (reason) return { collision: { reason, id: target.id, name: target.name } };
+  }
   const now = new Date().toISOString();
   const saved = await writePresetRecord({
     ...source.patch,
-    id: target?.preset.id ?? createRecordId(),
+    id: target?.id ?? createRecordId(),
     name,
     category,
     origin: 'user',
-    createdAt: target?.preset.createdAt ?? now,
+    createdAt: target?.createdAt ?? now,
     updatedAt: now,
   });
   return { saved };
@@ -45,6 +51,8 @@ async function save(request) {
   showToast('library.saved', { name: saved.name });
   await updateSettings({ lastPresetId: saved.id });
   await refreshLibrary();
+  // On the way to another preset, the list in which that one was found stays.
+  if (!usePresetFlowStore.getState().pendingId) revealPatch();
   return { outcome: 'saved', id: saved.id };
 }
 

@@ -4,8 +4,11 @@ import memoize from 'lodash/memoize.js';
 /** Going through upper case also matches ß with ss, and a final sigma with the other one. */
 const foldCase = (text) => text.toUpperCase().toLowerCase();
 
-/** Whether two cleaned names collide. Case is ignored, accents are not. */
-export const isSameName = (first, second) => foldCase(first) === foldCase(second);
+/** The preset that has this cleaned name, by preference `ownId`'s. Case is ignored, accents are not. */
+export function findNamesake(presets, name, ownId) {
+  const namesakes = presets.filter((preset) => foldCase(preset.name) === foldCase(name));
+  return namesakes.find(({ id }) => id === ownId) ?? namesakes[0];
+}
 
 function foldForSearch(text) {
   // deburr drops the marks that decomposing splits off, and spells out letters such as ø and æ.

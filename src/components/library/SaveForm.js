@@ -99,7 +99,7 @@ export default function SaveForm({ onSaved, onCancel }) {
       >
         {refusal
           ? t(`library.saveFaults.${refusal.reason}`, { name: refusal.name, max: MAX_NAME_LENGTH })
-          : t(`library.saveHints.${form.updatesLoaded ? 'updates' : 'creates'}`)}
+          : t(`library.saveHints.${form.hint}`)}
       </Legend>
       <View role="radiogroup" aria-label={t('library.category')} style={styles.categories}>
         <Legend style={styles.categoryCell}>{t('library.category')}</Legend>

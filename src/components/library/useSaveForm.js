@@ -1,17 +1,24 @@
 import { useEffect, useRef, useState } from 'react';
 import { cleanName } from '../../preset/schema.js';
 import { refusalHaptic } from '../../services/haptics.js';
-import { refreshLibrary } from '../../store/libraryStore.js';
-import { usePatchStore, usePatchValue } from '../../store/patchStore.js';
+import { refreshLibrary, useLibraryStore } from '../../store/libraryStore.js';
+import { usePatchValue } from '../../store/patchStore.js';
 import { savePreset } from '../../store/presetSaving.js';
-import { isSameName } from '../../store/presetSearch.js';
+import { findNamesake } from '../../store/presetSearch.js';
 import { editSaveForm, resetSaveForm, useSaveFormStore } from '../../store/saveFormStore.js';
+
+/** What Save would do, as far as the library's last reading can tell. */
+function foretell(namesake, patchId) {
+  if (!namesake) return 'creates';
+  return namesake.id === patchId ? 'updates' : 'taken';
+}
 
 /** The save sheet's state. `refusal` is the result of the last attempt, if that saved nothing. */
 export default function useSaveForm(onSaved) {
+  const patchId = usePatchValue('id');
   const patchName = usePatchValue('name');
   const patchCategory = usePatchValue('category');
-  const isStored = usePatchStore((state) => state.baseline?.origin === 'user');
+  const userPresets = useLibraryStore((state) => state.userPresets);
   const name = useSaveFormStore((state) => state.name) ?? patchName;
   const category = useSaveFormStore((state) => state.category) ?? patchCategory;
   const [refusal, setRefusal] = useState(null);
@@ -37,7 +44,7 @@ export default function useSaveForm(onSaved) {
     name,
     category,
     refusal,
-    updatesLoaded: isStored && isSameName(cleanName(name), patchName),
+    hint: foretell(findNamesake(userPresets, cleanName(name), patchId), patchId),
     setName(typed) {
       editSaveForm({ name: typed });
       setRefusal(null);
