@@ -18,7 +18,6 @@ export default function Dialog({
   onClose,
   atTop = false,
   width = 440,
-  actions,
   testID,
   children,
 }) {
@@ -46,7 +45,6 @@ export default function Dialog({
                 </Legend>
               ) : null}
               {children}
-              {actions ? <View style={styles.actions}>{actions}</View> : null}
             </Panel>
           </View>
         </SafeAreaView>
@@ -70,5 +68,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel + gaps.tight,
   },
   plateTop: { gap: gaps.tight, paddingVertical: gaps.normal },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: gaps.tight },
 });

@@ -3,8 +3,8 @@ import { palette } from '../../constants/theme.js';
 import Display from './Display.js';
 
 /** A recess behind its siblings, inset like a button's cap so that the two line up in a row. */
-export default function Well() {
-  return <Display style={styles.well} />;
+export default function Well({ style }) {
+  return <Display style={[styles.well, style]} />;
 }
 
 const styles = StyleSheet.create({
