@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { gaps, palette, radii, withAlpha } from '../../constants/theme.js';
 import { dismissToast, useInterfaceStore } from '../../store/interfaceStore.js';
+import useAudioStatus from '../audio/useAudioStatus.js';
 import Led from './Led.js';
 import Legend from './Legend.js';
 
@@ -15,12 +16,15 @@ export default function Toast() {
   const toast = useInterfaceStore((state) => state.toast);
   const message = toast && t(toast.key, toast.values);
 
+  // One raised at launch waits behind the power screen.
+  const isInView = useAudioStatus().state === 'running';
+
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast || !isInView) return undefined;
     AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(dismissToast, SHORTEST_MS + message.length * MS_PER_CHARACTER);
     return () => clearTimeout(timer);
-  }, [toast, message]);
+  }, [toast, message, isInView]);
 
   return (
     <View role="status" style={styles.place}>
