@@ -15,7 +15,6 @@ export default function FilterCard({ layerPath, index, accent }) {
   const gap = useSectionGap();
   const path = `${layerPath}.filters.${index}`;
   const owner = t('sound.filters.name', { number: index + 1 });
-  const dimmed = !usePatchValue(`${path}.enabled`);
   const hasModes = usePatchValue(`${path}.type`) === 'svf';
 
   return (
@@ -42,7 +41,7 @@ export default function FilterCard({ layerPath, index, accent }) {
       </View>
       <View style={styles.row}>
         {KNOBS.map((name) => (
-          <ParameterRotary key={name} {...{ path, name, owner, accent, dimmed }} />
+          <ParameterRotary key={name} {...{ path, name, owner, accent }} />
         ))}
       </View>
     </Panel>

@@ -23,10 +23,9 @@ export default function LayerStrip({ layer }) {
   const isRoomy = usePanelScale() > 1;
   const { path, letter, accent } = layer;
   const owner = t('common.layer', { letter });
-  const dimmed = !usePatchValue(`${path}.enabled`);
   const isPoly = usePatchValue(`${path}.voiceMode`) === 'poly';
   const isUnison = usePatchValue(`${path}.unison`) === 'three';
-  const color = dimmed ? palette.textMuted : accent;
+  const color = usePatchValue(`${path}.enabled`) ? accent : palette.textMuted;
 
   return (
     <Panel role="group" aria-label={owner} style={[styles.strip, { gap, padding: gap }]}>
@@ -44,7 +43,7 @@ export default function LayerStrip({ layer }) {
           <ParameterRotary
             key={name}
             size={isRoomy ? 48 : 52}
-            {...{ path, name, owner, accent, dimmed }}
+            {...{ path, name, owner, accent }}
             style={styles.knob}
           />
         ))}

@@ -9,17 +9,18 @@ import { distanceBetween } from '../graphs/plot.js';
 import useGraphDrag from '../graphs/useGraphDrag.js';
 import { jackAt } from './bayLayout.js';
 import Cable from './Cable.js';
-import { cableColor, GREYED_CABLE } from './cableColors.js';
+import { cableColor, GREYED_CABLE, useCableColors } from './cableColors.js';
 import { cableAt, hangCable, layOutCables } from './cableGeometry.js';
 import { isSlotFree } from './cableRules.js';
-import { connectJacks, removeCable } from './patchCables.js';
+import { removeCable } from './patchCables.js';
 
 const DRAG_START_POINTS = 10;
 
 /** The bay's cables and the gestures that add and remove them. `children` lie over the cables. */
-export default function CableSurface({ bay, isIdle, children }) {
+export default function CableSurface({ bay, onJoin, children }) {
   const matrix = usePatchValue('matrix');
   const cables = useMemo(() => layOutCables(matrix, bay), [matrix, bay]);
+  const colors = useCableColors();
   const [loose, setLoose] = useState(null);
   const freeIndex = matrix.findIndex(isSlotFree);
   const plugRadius = bay.socketRadius * 0.72;
@@ -34,7 +35,7 @@ export default function CableSurface({ bay, isIdle, children }) {
     onDrop(from, point) {
       setLoose(null);
       const target = point && jackAt(bay, point);
-      if (target) connectJacks(from, target);
+      if (target && target.isSource !== from.isSource) onJoin(from, target);
     },
   });
   const removeUnder = useLatest((point) => {
@@ -56,9 +57,7 @@ export default function CableSurface({ bay, isIdle, children }) {
             <Cable
               key={slot.index}
               points={points}
-              color={
-                slot.enabled && !isIdle(slot.destination) ? cableColor(slot.index) : GREYED_CABLE
-              }
+              color={colors[slot.index]}
               radius={plugRadius}
               testID={`cable-${slot.index}`}
             />

@@ -3,23 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '../../constants/theme.js';
+import { usePatchStore } from '../../store/patchStore.js';
 import Glyph from '../chassis/Glyph.js';
 import Legend from '../chassis/Legend.js';
 import ButtonCap from '../controls/ButtonCap.js';
 import TouchSurface from '../controls/TouchSurface.js';
+import { isParameterIdle } from '../sections/idleParameters.js';
+import { useSelectedLayer } from '../sections/useSelectedLayer.js';
 import { describeDestination } from './destinationNames.js';
 import DestinationSheets from './DestinationSheets.js';
 import { useEffectAlgorithms } from './useEffectAlgorithms.js';
 
-/** A slot's destination, greyed while it lies in an empty effect slot. */
+/** A slot's destination, greyed while it can't be heard. */
 export default function DestinationPicker({ value, onChange, accent, style, testID }) {
   const { t } = useTranslation();
+  const layer = useSelectedLayer();
   const algorithms = useEffectAlgorithms();
   const [sheet, setSheet] = useState(null);
   const label = t('parameters.names.destination');
-  const { letter, part, name, isIdle } = value
+  const { letter, part, name } = value
     ? describeDestination(t, value, algorithms)
     : { part: label, name: '—' };
+  const isIdle = usePatchStore(({ patch }) => value !== null && isParameterIdle(patch, value));
   const place = letter ? `${letter} · ${part}` : part;
 
   return (
@@ -44,7 +49,7 @@ export default function DestinationPicker({ value, onChange, accent, style, test
       </TouchSurface>
       {sheet && (
         <DestinationSheets
-          {...{ value, onChange }}
+          {...{ layer, value, onChange }}
           partId={sheet.partId}
           onChoosePart={(partId) => setSheet({ partId })}
           onClose={() => setSheet(null)}

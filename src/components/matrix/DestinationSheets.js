@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { DESTINATIONS } from '../../preset/parameters.js';
 import OptionSheet from '../controls/OptionSheet.js';
-import { useSelectedLayer } from '../sections/useSelectedLayer.js';
 import { describeDestination } from './destinationNames.js';
 import { useEffectAlgorithms } from './useEffectAlgorithms.js';
 
 /** Offers every destination in two steps: a part of the instrument, then one of its parameters. */
-export default function DestinationSheets({ partId, onChoosePart, value, onChange, onClose }) {
+export default function DestinationSheets({
+  layer,
+  partId,
+  onChoosePart,
+  value,
+  onChange,
+  onClose,
+}) {
   const { t } = useTranslation();
-  const layer = useSelectedLayer();
   const algorithms = useEffectAlgorithms();
   const all = Array.from(DESTINATIONS.keys(), (path) => ({
     path,
@@ -20,8 +25,8 @@ export default function DestinationSheets({ partId, onChoosePart, value, onChang
   const groupOf = ({ letter }) =>
     letter ? t('common.layer', { letter }) : t('modulation.matrix.shared');
 
-  if (partId === null) {
-    // The selected layer comes first, and the other one last.
+  if (!partId) {
+    // `layer` comes first, and the other one last.
     const rank = ({ letter }) => (letter === layer.letter ? 0 : letter ? 2 : 1);
     return (
       <OptionSheet

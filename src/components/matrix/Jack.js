@@ -8,13 +8,13 @@ import TouchSurface from '../controls/TouchSurface.js';
 /** A jack's label and touch target. It lies over the cables, so that it can always be read. */
 export default function Jack({ jack, socketRadius, isArmed, isIdle, onPress }) {
   const { t } = useTranslation();
-  const name = t(jack.labelKey, { number: jack.number });
+  const name = t(jack.labelKey, jack.labelValues);
   const kind = jack.isSource ? 'source' : 'destination';
   const label = `${t(`parameters.names.${kind}`)}: ${name}`;
   const aboveSocket = jack.cell.top + jack.cell.height - jack.y + socketRadius + 2;
   return (
     <TouchSurface
-      label={isIdle ? `${label}, ${t('effects.algorithms.empty')}` : label}
+      label={isIdle ? `${label}, ${t('modulation.matrix.idle')}` : label}
       aria-pressed={isArmed}
       onPress={onPress}
       style={[styles.jack, jack.cell, { paddingBottom: aboveSocket }, isArmed && styles.armed]}

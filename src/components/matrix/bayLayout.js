@@ -1,4 +1,5 @@
 // Where the patch bay's jacks are: sources on the left, and destinations on the right.
+import { LAYERS } from '../sections/useSelectedLayer.js';
 
 const SOURCE_ROWS = [
   ['velocity', 'releaseVelocity', 'key', 'random'],
@@ -39,15 +40,21 @@ const DESTINATION_ROWS = [
   ],
 ];
 
+// Cables to all other destinations end at these, which take the sources' spare corner.
+const OTHER_LAYER = 'otherLayer';
+const MORE = 'more';
+const OUTLET_ROWS = { [MORE]: 2, [OTHER_LAYER]: 3 };
+
 const SOURCE_COLUMNS = SOURCE_ROWS[0].length;
 const COLUMNS = SOURCE_COLUMNS + DESTINATION_ROWS[0].length;
 const LABEL_SHARE = 0.28;
 
 /**
- * Every jack with its `cell` and its socket's centre `x`, `y`, for a bay that shows the layer at
- * `layerPath`. A jack's `id` is its source or its destination's path.
+ * Every jack with its `cell` and its socket's centre `x`, `y`, for a bay that shows `layer`. A
+ * jack's `id` is its source or its destination's path. One that `isOutlet` stands for many.
  */
-export function layOutBay(layerPath, { width, height }) {
+export function layOutBay(layer, { width, height }) {
+  const otherLayer = LAYERS[1 - layer.index];
   const cellWidth = width / COLUMNS;
   const cellHeight = height / SOURCE_ROWS.length;
   const place = (row, column) => ({
@@ -65,21 +72,38 @@ export function layOutBay(layerPath, { width, height }) {
   );
   const destinations = DESTINATION_ROWS.flatMap((entries, row) =>
     entries.map(([path, key, number], column) => ({
-      id: path.startsWith('.') ? layerPath + path : path,
+      id: path.startsWith('.') ? layer.path + path : path,
       isSource: false,
-      isOfLayer: path.startsWith('.'),
+      layer: path.startsWith('.') ? layer : null,
       labelKey: `modulation.jacks.${key}`,
-      number,
+      labelValues: { number },
       ...place(row, SOURCE_COLUMNS + column),
     }))
   );
+  const outlets = Object.entries(OUTLET_ROWS).map(([id, row]) => ({
+    id,
+    isSource: false,
+    isOutlet: true,
+    layer: id === OTHER_LAYER ? otherLayer : null,
+    labelKey: `modulation.jacks.${id}`,
+    labelValues: { letter: otherLayer.letter },
+    ...place(row, SOURCE_COLUMNS - 1),
+  }));
+  const corner = outlets[0].cell;
   return {
     width,
     height,
-    jacks: [...sources, ...destinations],
-    sourcesWidth: SOURCE_COLUMNS * cellWidth,
+    otherLayer,
+    jacks: [...sources, ...destinations, ...outlets],
+    sourcesOutline: `M0 0H${corner.left + cellWidth}V${corner.top}H${corner.left}V${height}H0z`,
     socketRadius: Math.min(cellHeight * 0.26, 22),
   };
+}
+
+/** The jack of a source or a destination, or else the outlet that stands for it. */
+export function jackFor({ jacks, otherLayer }, id) {
+  const find = (wanted) => jacks.find((jack) => jack.id === wanted);
+  return find(id) ?? find(id.startsWith(`${otherLayer.path}.`) ? OTHER_LAYER : MORE);
 }
 
 export function jackAt({ jacks }, { x, y }) {

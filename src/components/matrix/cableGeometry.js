@@ -2,6 +2,7 @@ import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 
 import { distanceBetween } from '../graphs/plot.js';
+import { jackFor } from './bayLayout.js';
 import { hasBothEnds } from './cableRules.js';
 
 const SEGMENTS = 48;
@@ -22,16 +23,9 @@ export function hangCable(from, to, slotIndex, floorY) {
   });
 }
 
-/** The cables in a bay. One whose destination has no jack there leaves by the right edge. */
 export function layOutCables(matrix, bay) {
-  const findJack = (id) => bay.jacks.find((jack) => jack.id === id);
   return matrix.filter(hasBothEnds).map((slot) => {
-    const from = findJack(slot.source);
-    const exit = {
-      x: bay.width + 2 * bay.socketRadius,
-      y: (bay.height * (((slot.index * 7) % matrix.length) + 0.5)) / matrix.length,
-    };
-    const to = findJack(slot.destination) ?? exit;
+    const [from, to] = [slot.source, slot.destination].map((id) => jackFor(bay, id));
     return { slot, points: hangCable(from, to, slot.index, bay.height) };
   });
 }

@@ -32,10 +32,9 @@ export function audibleAmount(patch, destination) {
   return position > 0.5 ? -FIRST_AMOUNT : FIRST_AMOUNT;
 }
 
-/** The edit that puts a cable in the first free slot, or null if the matrix is full. */
+/** The edit that puts a cable in the first free slot. */
 export function newCableEdit(patch, source, destination) {
   const index = patch.matrix.findIndex(isSlotFree);
-  if (index < 0) return null;
   const amount = audibleAmount(patch, destination);
   return { [`matrix.${index}`]: { source, destination, amount, enabled: true } };
 }

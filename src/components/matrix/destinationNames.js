@@ -5,12 +5,6 @@ import { EFFECT_CATALOG } from '../../preset/effectCatalog.js';
 const NUMBERED_PARTS = { osc: 'osc', filters: 'filter', operators: 'operator' };
 const SOURCE_PARTS = ['ampEnv', 'filterEnv', 'modEnv', 'voiceLfo', 'globalLfo'];
 
-/** The index of the effect slot that a destination lies in, or null. */
-export function effectSlotOf(destination) {
-  const [root, index] = destination.split('.');
-  return root === 'effects' ? Number(index) : null;
-}
-
 function describeEffect(t, [, slot, key, parameter], algorithms) {
   const algorithm = algorithms[slot];
   const row = EFFECT_CATALOG[algorithm]?.params[parameter];
@@ -20,7 +14,6 @@ function describeEffect(t, [, slot, key, parameter], algorithms) {
     partId: `effects.${slot}`,
     part: `${t('modulation.parts.effect', { number: Number(slot) + 1 })} ${t(`effects.algorithms.${algorithm}`)}`,
     name: key === 'mix' ? t('effects.mix') : parameterName,
-    isIdle: algorithm === 'empty',
   };
 }
 
@@ -38,17 +31,17 @@ function describeLayerPart(t, keys) {
 }
 
 /**
- * `{ letter, partId, part, name, isIdle }`. `letter` is the layer's, or null for what both share,
- * and `isIdle` marks an empty effect slot. `algorithms` are those of the three slots.
+ * `{ letter, partId, part, name }`. `letter` is the layer's, or null for what both share.
+ * `algorithms` are those of the three slots.
  */
 export function describeDestination(t, destination, algorithms) {
   const keys = destination.split('.');
   if (keys[0] === 'effects') return { letter: null, ...describeEffect(t, keys, algorithms) };
   const name = t(`parameters.names.${keys.at(-1)}`);
   if (keys[0] !== 'layers') {
-    return { letter: null, partId: 'morph', part: t('common.screen.Layers'), name, isIdle: false };
+    return { letter: null, partId: 'morph', part: t('common.screen.Layers'), name };
   }
   const { id, part } = describeLayerPart(t, keys.slice(2));
   const partId = `layers.${keys[1]}.${id}`;
-  return { letter: LAYER_LETTERS[keys[1]], partId, part, name, isIdle: false };
+  return { letter: LAYER_LETTERS[keys[1]], partId, part, name };
 }

@@ -1,20 +1,25 @@
 import { refusalHaptic, tapHaptic } from '../../services/haptics.js';
 import { showToast } from '../../store/interfaceStore.js';
-import { setPatchValue, setPatchValues, usePatchStore } from '../../store/patchStore.js';
-import { EMPTY_CABLE, newCableEdit } from './cableRules.js';
+import {
+  getPatchValue,
+  setPatchValue,
+  setPatchValues,
+  usePatchStore,
+} from '../../store/patchStore.js';
+import { EMPTY_CABLE, isSlotFree, newCableEdit } from './cableRules.js';
 
-/** Joins a source jack and a destination jack, in either order. Two of a kind do nothing. */
-export function connectJacks(first, second) {
-  if (first.isSource === second.isSource) return;
-  const [source, destination] = first.isSource ? [first, second] : [second, first];
-  const edit = newCableEdit(usePatchStore.getState().patch, source.id, destination.id);
-  if (edit === null) {
-    refusalHaptic();
-    showToast('modulation.matrix.full');
-    return;
-  }
+/** Whether a slot is free for one more cable. If none is, the player is told. */
+export function checkRoomForCable() {
+  if (getPatchValue('matrix').some(isSlotFree)) return true;
+  refusalHaptic();
+  showToast('modulation.matrix.full');
+  return false;
+}
+
+export function addCable(source, destination) {
+  if (!checkRoomForCable()) return;
   tapHaptic();
-  setPatchValues(edit);
+  setPatchValues(newCableEdit(usePatchStore.getState().patch, source, destination));
 }
 
 export function removeCable(slotIndex) {

@@ -25,7 +25,9 @@ export default function OperatorCell({ layerPath, index, accent, onOpenEnvelope,
   const isFixed = usePatchValue(`${path}.mode`) === 'fixed';
   const disabled = role === 'inactive';
   const color = role === 'carrier' ? accent : palette.textSoft;
-  const knob = { path, owner, accent, disabled, dimmed: false, style: styles.knob };
+  // An inactive cell is dimmed as a whole.
+  const inactive = disabled && { disabled, dimmed: false };
+  const knob = { path, owner, accent, ...inactive, style: styles.knob };
 
   const envelope = (
     <TouchSurface

@@ -9,6 +9,7 @@ import Led from '../chassis/Led.js';
 import Legend from '../chassis/Legend.js';
 import Panel from '../chassis/Panel.js';
 import PatchPicker from '../controls/PatchPicker.js';
+import { hasPosition } from '../sections/idleParameters.js';
 import ParameterRotary from '../sections/ParameterRotary.js';
 import OscillatorPicture from './OscillatorPicture.js';
 
@@ -23,6 +24,7 @@ export default function OscillatorStrip({ layerPath, index, accent }) {
   const wave = effectiveWave(method, usePatchValue(`${path}.wave`));
   const isSounding = usePatchStore(() => getPatchValue(`${path}.level`) > 0);
   const hasWave = method !== 'fm' || index === 1;
+  const isPositioned = usePatchStore(() => hasPosition(getPatchValue(layerPath), index));
   // What the position does depends on the method, and among the analog waves on the wave.
   const positionKind = WAVES[method] === WAVES.va ? wave : method;
   const color = isSounding ? accent : palette.textMuted;
@@ -60,8 +62,7 @@ export default function OscillatorStrip({ layerPath, index, accent }) {
           {...{ path, owner, accent }}
           name="tablePos"
           label={hasWave ? t(`sound.oscillators.position.${positionKind}`) : undefined}
-          disabled={!hasWave}
-          dimmed={!hasWave || positionKind === 'sine'}
+          disabled={!isPositioned}
         />
         {KNOBS.map((name) => (
           <ParameterRotary key={name} {...{ path, name, owner, accent }} />

@@ -4,14 +4,14 @@ import { palette } from '../../constants/theme.js';
 import { usePatchValue } from '../../store/patchStore.js';
 import { layOutBay } from '../matrix/bayLayout.js';
 import Cable from '../matrix/Cable.js';
-import { cableColor, GREYED_CABLE } from '../matrix/cableColors.js';
+import { useCableColors } from '../matrix/cableColors.js';
 import { layOutCables } from '../matrix/cableGeometry.js';
 import { useSelectedLayer } from '../sections/useSelectedLayer.js';
 
 export default function MatrixPreview({ width, height }) {
-  const { path } = useSelectedLayer();
-  const bay = layOutBay(path, { width, height: height * 0.92 });
+  const bay = layOutBay(useSelectedLayer(), { width, height: height * 0.92 });
   const cables = layOutCables(usePatchValue('matrix'), bay);
+  const colors = useCableColors();
   const radius = bay.socketRadius * 0.7;
   return (
     <Svg width={width} height={height}>
@@ -27,12 +27,7 @@ export default function MatrixPreview({ width, height }) {
         />
       ))}
       {cables.map(({ slot, points }) => (
-        <Cable
-          key={slot.index}
-          points={points}
-          color={slot.enabled ? cableColor(slot.index) : GREYED_CABLE}
-          radius={radius}
-        />
+        <Cable key={slot.index} points={points} color={colors[slot.index]} radius={radius} />
       ))}
     </Svg>
   );

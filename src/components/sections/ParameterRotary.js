@@ -1,17 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { usePatchStore } from '../../store/patchStore.js';
 import PatchRotary from '../controls/PatchRotary.js';
+import { isParameterIdle } from './idleParameters.js';
 
-/** The knob of parameter `name` under `path`. `owner` tells a screen reader whose it is. */
+/**
+ * The knob of parameter `name` under `path`, dimmed while it can't be heard. `owner` tells a screen
+ * reader whose it is.
+ */
 export default function ParameterRotary({ path, name, owner, label, style, ...rotaryProps }) {
   const { t } = useTranslation();
   const text = label ?? t(`parameters.names.${name}`);
+  const fullPath = path ? `${path}.${name}` : name;
+  const isIdle = usePatchStore(({ patch }) => isParameterIdle(patch, fullPath));
   return (
     <PatchRotary
-      path={path ? `${path}.${name}` : name}
+      path={fullPath}
       label={text}
       accessibilityLabel={owner ? `${owner} ${text}` : text}
+      dimmed={isIdle}
       style={style ?? styles.share}
       {...rotaryProps}
     />
