@@ -17,6 +17,16 @@ const LIT = [
 const overlaps = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
+async function expectKeysToPlay({ page, audio, holdKeys }) {
+  await expect(page.getByTestId('tour-keys')).toBeVisible();
+  const lift = await holdKeys([60]);
+  await expect
+    .poll(() => audio.events('noteOn'))
+    .toContainEqual(expect.objectContaining({ note: 60 }));
+  await lift();
+  await expect(page.getByTestId('key-60')).toHaveAttribute('data-down', 'false');
+}
+
 test('the tour lights each part, is offered once, and restarts from Settings', async ({
   app,
   page,
@@ -35,6 +45,7 @@ test('the tour lights each part, is offered once, and restarts from Settings', a
       expect([overlaps(highlight, target), overlaps(card, highlight)]).toEqual([true, false]);
     }).toPass({ timeout: 10_000 });
     await expect(page.getByTestId('tour-card')).toBeInViewport({ ratio: 1 });
+    if (index === 0) await expectKeysToPlay(app);
   }
   await app.tap('tour-back');
   await expect(page.getByTestId('tour-progress')).toHaveText('9/10');

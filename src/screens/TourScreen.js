@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,8 +9,9 @@ import WindowOverlay from '../components/chassis/WindowOverlay.js';
 import { placeCard } from '../components/tour/placeCard.js';
 import Spotlight from '../components/tour/Spotlight.js';
 import TourCard from '../components/tour/TourCard.js';
+import TourKeys from '../components/tour/TourKeys.js';
 import { TOUR_STEPS } from '../components/tour/tourSteps.js';
-import { measureTargets } from '../components/tour/tourTargets.js';
+import useTargetBox from '../components/tour/useTargetBox.js';
 import { updateSettings } from '../store/settingsStore.js';
 
 const CARD_POINTS = 350;
@@ -18,25 +19,13 @@ const CARD_POINTS = 350;
 export default function TourScreen({ navigation }) {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
-  const [box, setBox] = useState(null);
   const [area, onAreaLayout] = useMeasuredSize();
+  const { targets, isPlayable } = TOUR_STEPS[index];
+  const box = useTargetBox(targets, area);
   const [card, onCardLayout] = useMeasuredSize();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const width = CARD_POINTS * (1 + (usePanelScale() - 1) / 2);
-
-  useEffect(() => {
-    let isCurrent = true;
-    // After a resize the tiles take a frame to follow the window.
-    const frame = requestAnimationFrame(async () => {
-      const measured = await measureTargets(TOUR_STEPS[index].targets);
-      if (isCurrent) setBox(measured);
-    });
-    return () => {
-      isCurrent = false;
-      cancelAnimationFrame(frame);
-    };
-  }, [index, area]);
 
   const end = () => {
     updateSettings({ tourDone: true });
@@ -51,6 +40,7 @@ export default function TourScreen({ navigation }) {
     <WindowOverlay label={t('tour.name')} onClose={end}>
       <View style={styles.area} onLayout={onAreaLayout}>
         {area ? <Spotlight area={area} box={box} /> : null}
+        {isPlayable ? <TourKeys area={area} /> : null}
         <TourCard
           index={index}
           onGoTo={setIndex}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { palette } from '../../constants/theme.js';
+import { tourTarget } from '../tour/tourTargets.js';
 import { liftAllFingers } from './fingers.js';
 import PianoKey from './PianoKey.js';
 import useKeyTouches from './useKeyTouches.js';
@@ -22,7 +23,13 @@ export default function KeyBed({ keys, lowestNote, onLayout }) {
 
   return (
     <GestureDetector gesture={gesture} enableContextMenu={false}>
-      <View collapsable={false} onLayout={onLayout} style={styles.bed} testID="keyboard">
+      <View
+        ref={tourTarget('keys')}
+        collapsable={false}
+        onLayout={onLayout}
+        style={styles.bed}
+        testID="keyboard"
+      >
         {keys.map(({ offset, isBlack, frame }) => (
           <PianoKey key={offset} note={lowestNote + offset} isBlack={isBlack} frame={frame} />
         ))}

@@ -52,6 +52,15 @@ test('unmounting leaves no note sounding', () => {
   expect(played()).toEqual(['noteOn 48', 'noteOff 48']);
 });
 
+test('the octave shift moves the keys, and a held note keeps its pitch', () => {
+  touch('Down', [0, C3]);
+  perform('octave-up', 'activate');
+  touch('Down', [1, C3]);
+  touch('Up', [0, C3], [1, C3]);
+  perform('octave-down', 'activate');
+  expect(played()).toEqual(['noteOn 48', 'noteOn 60', 'noteOff 48', 'noteOff 60']);
+});
+
 test('a screen reader plays a short note and moves the wheel', () => {
   jest.useFakeTimers();
   perform('key-61', 'activate');

@@ -1,7 +1,7 @@
 /** Each step's texts are `tour.steps.<name>`, and its `targets` are names given to tourTarget. */
 export const TOUR_STEPS = [
   { name: 'welcome', targets: [] },
-  { name: 'keyboard', targets: ['keyboard'] },
+  { name: 'keyboard', targets: ['keyboard'], isPlayable: true },
   { name: 'presets', targets: ['presets'] },
   { name: 'layers', targets: ['layers'] },
   { name: 'sound', targets: ['tile-oscillators', 'tile-filters'] },
