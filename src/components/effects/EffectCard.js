@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { gaps, palette, textStyles } from '../../constants/theme.js';
+import { gaps, palette } from '../../constants/theme.js';
 import { createEffectSlot } from '../../preset/effectCatalog.js';
 import { EFFECT_ALGORITHMS } from '../../preset/enumerations.js';
 import { setPatchValue } from '../../store/patchStore.js';
+import Legend from '../chassis/Legend.js';
 import Panel from '../chassis/Panel.js';
 import OptionPicker from '../controls/OptionPicker.js';
 import { useSectionGap } from '../sections/SectionFrame.js';
@@ -36,7 +37,9 @@ function EffectCard({ index, ...handleProps }) {
       />
       {algorithm === 'empty' ? (
         <View style={styles.vacancy}>
-          <Text style={styles.hint}>{t('effects.emptyHint')}</Text>
+          <Legend kind="body" color={palette.textMuted} numberOfLines={0} style={styles.hint}>
+            {t('effects.emptyHint')}
+          </Legend>
         </View>
       ) : (
         <EffectControls {...{ path, algorithm }} owner={name} dimmed={!isOn} />
@@ -50,5 +53,5 @@ export default memo(EffectCard);
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   vacancy: { flex: 1, justifyContent: 'center', paddingHorizontal: gaps.normal },
-  hint: { ...textStyles.body, color: palette.textMuted, textAlign: 'center' },
+  hint: { textAlign: 'center' },
 });
