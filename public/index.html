@@ -32,5 +32,6 @@
   <body>
     <noscript>Twinlayer needs JavaScript.</noscript>
     <div id="root"></div>
+    <script src="./openStorage.js" async></script>
   </body>
 </html>
