@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { gaps, palette, radii, textStyles } from '../../constants/theme.js';
-import Display from '../chassis/Display.js';
+import { gaps, palette, textStyles } from '../../constants/theme.js';
 import Glyph from '../chassis/Glyph.js';
+import Well from '../chassis/Well.js';
 import TouchSurface from '../controls/TouchSurface.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import { TEXT_FIELD_PROPS } from '../controls/textFieldProps.js';
@@ -16,7 +16,7 @@ export default function SearchField({ value, onChange }) {
   const [isFocused, setFocused] = useState(false);
   return (
     <View style={[styles.field, { height: size }]}>
-      <Display style={[styles.well, isFocused && styles.focused]} />
+      <Well style={isFocused && styles.focused} />
       <Glyph name="search" color={isFocused ? palette.violet : palette.textMuted} />
       <TextInput
         {...TEXT_FIELD_PROPS}
@@ -48,16 +48,6 @@ export default function SearchField({ value, onChange }) {
 
 const styles = StyleSheet.create({
   field: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
-  well: {
-    position: 'absolute',
-    top: 3,
-    bottom: 3,
-    left: 2,
-    right: 2,
-    borderWidth: 1,
-    borderColor: palette.hairline,
-    borderRadius: radii.control,
-  },
   focused: { borderColor: palette.violet },
   input: {
     ...textStyles.body,
