@@ -4,7 +4,7 @@ import { parsePreset } from '../preset/schema.js';
 import { createSignal } from '../services/audio/signal.js';
 
 // A panel that opens later is told the newest event of each of these types.
-const LASTING_EVENTS = ['tempo', 'configured', 'performance', 'controller'];
+const LASTING_EVENTS = ['tempo', 'configured', 'performance', 'controller', 'morph'];
 
 function describeRefusal({ code, field }) {
   if (code === 'tooLarge') return { key: 'audio.plugin.tooLarge' };

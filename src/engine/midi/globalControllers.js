@@ -2,9 +2,10 @@ const DIMENSIONS = ['bend', 'pressure', 'slide'];
 
 /** Writes the controls that act on every note. The device that moved one last owns it. */
 export class GlobalControllers {
-  constructor({ patch, controls }) {
+  constructor({ patch, controls, emit }) {
     this.patch = patch;
     this.controls = controls;
+    this.emit = emit;
     this.owners = { bend: null, pressure: null, slide: null };
   }
 
@@ -33,6 +34,8 @@ export class GlobalControllers {
   }
 
   moveMorph(source, value) {
-    if (this.patch.morphSource === source) this.controls.morph = value;
+    if (this.patch.morphSource !== source || this.controls.morph === value) return;
+    this.controls.morph = value;
+    this.emit?.({ type: 'morph', position: value });
   }
 }

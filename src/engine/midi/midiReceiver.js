@@ -34,7 +34,7 @@ export class MidiReceiver {
     this.performer = performer;
     this.conductor = performer.conductor;
     this.emit = emit;
-    this.controllers = new GlobalControllers({ patch, controls });
+    this.controllers = new GlobalControllers({ patch, controls, emit });
     this.devices = new Map();
   }
 

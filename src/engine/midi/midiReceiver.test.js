@@ -229,6 +229,18 @@ describe('the morph', () => {
     rig.engine.setModWheel(0.75);
     assert.equal(rig.share(), 0.75);
   });
+
+  test('is reported when its controller moves it, and when the patch takes it back', () => {
+    const { engine, events, send } = createMorphRig('cc:21');
+    events.length = 0;
+    send(cc(1, 21, 127), cc(1, 21, 127), cc(1, 22, 0));
+    engine.setParam('morphAmount', 0.25);
+    send(cc(1, 21, 0));
+    engine.loadPreset(createInitPreset());
+    engine.setParam('morphAmount', 1);
+    const positions = events.filter(({ type }) => type === 'morph').map(({ position }) => position);
+    assert.deepEqual(positions, [1, null, 0, null]);
+  });
 });
 
 test('unplugging clears the notes, latches, pedal and bend of that device alone', () => {

@@ -22,6 +22,7 @@ const KNOB_SMOOTHING_MS = 6;
 export class Sound {
   constructor({ sampleRate, seed, patch, emit }) {
     this.patch = patch;
+    this.emit = emit;
     this.controls = { bendSemitones: 0, bend: 0, pressure: 0, slide: 0, modWheel: 0, morph: -1 };
     const timing = {
       sampleRate,
@@ -83,13 +84,20 @@ export class Sound {
 
   patchChanged(path) {
     this.isEdited = true;
-    if (path === 'morphAmount' || path === 'morphSource') this.controls.morph = -1;
+    if (path === 'morphAmount' || path === 'morphSource') this.takeMorphBack();
   }
 
   presetLoaded() {
     this.isEdited = true;
     this.isReloaded = true;
+    this.takeMorphBack();
+  }
+
+  /** A fresh engine reports it too, since the one it replaces may have reported a position. */
+  takeMorphBack() {
+    const hasController = this.controls.morph >= 0 || this.patch.morphSource !== null;
     this.controls.morph = -1;
+    if (hasController) this.emit?.({ type: 'morph', position: null });
   }
 
   silence() {
