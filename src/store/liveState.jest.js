@@ -48,7 +48,8 @@ test('keys reach the engine, and the store follows what the engine reports', () 
   for (const event of [
     { type: 'key', note: 48, down: true },
     { type: 'learned', note: 48 },
-    { type: 'performance', state: { hold: true, playing: true, latched: [] } },
+    { type: 'performance', state: { hold: true, playing: true, latched: [{ note: 50 }] } },
+    { type: 'morph', position: 0.75 },
     { type: 'controller', controller: 1, value: 0.25 },
     { type: 'tempo', bpm: 93 },
   ]) {
@@ -61,6 +62,8 @@ test('keys reach the engine, and the store follows what the engine reports', () 
     learning: false,
     modWheel: 0.25,
     downKeys: { 48: true },
+    latchedNotes: [50],
+    liveMorph: 0.75,
   });
   expect(tab.getPatchValue('splitNote')).toBe(48);
   expect(tab.useSettingsStore.getState().tempo).toBe(93);

@@ -1,7 +1,7 @@
 import omit from 'lodash/omit.js';
 import { create } from 'zustand';
 import { synthEngine } from '../services/audio/synthEngine.js';
-import { setPatchValue } from './patchStore.js';
+import { getPatchValue, setPatchValue } from './patchStore.js';
 
 const KEYBOARD_CHANNEL = 1;
 const DEFAULT_RELEASE_VELOCITY = 64;
@@ -12,6 +12,9 @@ export const usePerformanceStore = create(() => ({
   learning: false,
   modWheel: 0,
   downKeys: {},
+  latchedNotes: [],
+  /** Where its controller has put the morph, or null while the patch's own amount holds. */
+  liveMorph: null,
 }));
 
 const { getState, setState } = usePerformanceStore;
@@ -57,9 +60,17 @@ export function setModWheel(modWheel) {
   setState({ modWheel });
 }
 
+/** Takes the morph back from its controller, even when the amount is the stored one. */
+export function setMorph(amount) {
+  if (amount === getPatchValue('morphAmount')) synthEngine.setParam('morphAmount', amount);
+  else setPatchValue('morphAmount', amount);
+}
+
 const EVENT_HANDLERS = {
   key: ({ note, down }) => showKey(note, down),
-  performance: ({ state }) => setState({ hold: state.hold, playing: state.playing }),
+  performance: ({ state: { hold, playing, latched } }) =>
+    setState({ hold, playing, latchedNotes: latched.map(({ note }) => note) }),
+  morph: ({ position }) => setState({ liveMorph: position }),
   controller: ({ value }) => setState({ modWheel: value }),
   learned: ({ note }) => {
     setState({ learning: false });

@@ -1,33 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LAYER_LETTERS, layerAccents, palette } from '../../constants/theme.js';
-import { selectLayer, useInterfaceStore } from '../../store/interfaceStore.js';
-import { usePatchStore } from '../../store/patchStore.js';
+import { selectLayer, showToast, useInterfaceStore } from '../../store/interfaceStore.js';
 import Led from '../chassis/Led.js';
 import Legend from '../chassis/Legend.js';
 import ButtonCap from '../controls/ButtonCap.js';
 import TouchSurface from '../controls/TouchSurface.js';
 import useTouchSize from '../controls/useTouchSize.js';
+import useLayerStatus from '../layers/useLayerStatus.js';
 
-function findSilence(patch, index) {
-  if (!patch.layers[index].enabled) return 'layerOff';
-  return patch.morphAmount === 1 - index ? 'layerSilenced' : null;
-}
+const SILENCES = { off: 'layerOff', silenced: 'layerSilenced' };
 
 /** Selects a layer for editing. Its lamp gives way to the reason when the layer cannot be heard. */
 export default function LayerButton({ index }) {
   const { t } = useTranslation();
   const size = useTouchSize();
   const isSelected = useInterfaceStore((state) => state.selectedLayer === index);
-  const silence = usePatchStore((state) => findSilence(state.patch, index));
+  const silence = SILENCES[useLayerStatus(index)];
   const letter = LAYER_LETTERS[index];
   const accent = layerAccents[index];
+  const select = () => {
+    selectLayer(index);
+    if (silence) showToast(`common.header.${silence}Advice`, { letter });
+  };
   return (
     <TouchSurface
       role="radio"
       label={t(silence ? `common.header.${silence}Name` : 'common.layer', { letter })}
       aria-checked={isSelected}
-      onPress={() => selectLayer(index)}
+      onPress={select}
       style={{ width: size, height: size }}
       testID={`layer-${letter.toLowerCase()}`}
     >

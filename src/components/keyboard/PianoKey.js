@@ -18,13 +18,15 @@ function playBriefly(note) {
   setTimeout(() => liftFinger(finger), SPOKEN_PRESS_MS);
 }
 
-/** The picture of one key. Touches are read by the keyboard as a whole. */
+/** The picture of one key, which is amber while Hold keeps it. Touches are read by the keyboard as a whole. */
 function PianoKey({ note, isBlack, frame }) {
   const isDown = usePerformanceStore((state) => Boolean(state.downKeys[note]));
+  const isLatched = usePerformanceStore((state) => state.latchedNotes.includes(note));
   const splitLayer = usePatchStore(({ patch }) =>
     patch.layerMode === 'split' ? Number(note >= patch.splitNote) : null
   );
   const accent = layerAccents[splitLayer ?? 0];
+  const light = isDown ? accent : isLatched && palette.amber;
   const lip = Math.min(Math.round(frame.height * (isBlack ? 0.14 : 0.07)), isBlack ? 12 : 8);
   return (
     <View
@@ -32,15 +34,15 @@ function PianoKey({ note, isBlack, frame }) {
       aria-label={noteName(note)}
       {...pressAccess({ onPress: () => playBriefly(note) })}
       tabIndex={-1}
-      dataSet={{ down: isDown }}
+      dataSet={{ down: isDown, latched: isLatched }}
       style={[styles.slot, frame, isBlack && styles.blackSlot]}
       testID={`key-${note}`}
     >
       <View style={[styles.body, isBlack ? styles.ebony : styles.ivory, isDown && styles.sunk]}>
         <View style={[styles.top, isBlack && styles.ebonyTop, { marginBottom: isDown ? 1 : lip }]}>
           <Shading colors={isBlack ? shading.ebony : shading.ivory} radius={isBlack ? 2 : 4} />
-          {isDown ? (
-            <Shading colors={[withAlpha(accent, 0.25), withAlpha(accent, 0.95)]} radius={3} />
+          {light ? (
+            <Shading colors={[withAlpha(light, 0.25), withAlpha(light, 0.95)]} radius={3} />
           ) : null}
           {note % 12 === 0 ? (
             <Legend color={palette.panelLight} style={styles.name}>

@@ -7,6 +7,7 @@ import { usePatchValue } from '../../store/patchStore.js';
 import { isBlackKey } from '../../utils/noteNames.js';
 import { LAYERS } from '../sections/useSelectedLayer.js';
 import { morphShare } from './layerRules.js';
+import useHeardMorph from './useHeardMorph.js';
 
 // Five octaves around the split, or as many as there are on that side.
 const SHOWN_NOTES = 60;
@@ -16,7 +17,7 @@ const LETTERED_HEIGHT = 12;
 export default function KeyZones({ width, height }) {
   const isSplit = usePatchValue('layerMode') === 'split';
   const splitNote = usePatchValue('splitNote');
-  const morphAmount = usePatchValue('morphAmount');
+  const morphAmount = useHeardMorph();
   const enabled = [usePatchValue('layers.0.enabled'), usePatchValue('layers.1.enabled')];
 
   const margin = clamp(height * 0.07, 3, 16);

@@ -7,14 +7,15 @@ import { PARAMETERS } from '../../preset/parameters.js';
 import { usePatchStore } from '../../store/patchStore.js';
 import Led from '../chassis/Led.js';
 import Legend from '../chassis/Legend.js';
-import { countSoundingVoices, layerStatus } from './layerRules.js';
+import { countSoundingVoices } from './layerRules.js';
+import useLayerStatus from './useLayerStatus.js';
 
 const VOICE_LAMPS = range(PARAMETERS.get('layers.0.voices').max);
 
 /** How many voices a layer can really play, or why it is silent. */
 export default function LayerStatus({ layer: { index, accent } }) {
   const { t } = useTranslation();
-  const status = usePatchStore(({ patch }) => layerStatus(patch, index));
+  const status = useLayerStatus(index);
   const count = usePatchStore(({ patch }) => countSoundingVoices(patch, index));
   const isHeard = status === 'voices' || status === 'capped';
   const isWarning = status === 'capped' || status === 'silenced';

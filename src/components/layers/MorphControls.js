@@ -6,7 +6,7 @@ import { whole } from '../../preset/fields.js';
 import { setPatchValue, usePatchValue } from '../../store/patchStore.js';
 import OptionPicker from '../controls/OptionPicker.js';
 import ValueStepper from '../controls/ValueStepper.js';
-import ParameterRotary from '../sections/ParameterRotary.js';
+import MorphRotary from './MorphRotary.js';
 
 // 16 is the first of MIDI's general-purpose controllers.
 const CONTROLLER_NUMBER = whole(0, 127, 16, 'count');
@@ -26,7 +26,7 @@ export default function MorphControls() {
 
   return (
     <View style={styles.row}>
-      <ParameterRotary name="morphAmount" accent={palette.text} style={styles.knob} />
+      <MorphRotary style={styles.knob} />
       <View style={styles.controller}>
         <OptionPicker
           label={t('parameters.names.morphSource')}

@@ -22,7 +22,9 @@ export default function OscillatorStrip({ layerPath, index, accent }) {
   const owner = t('sound.oscillators.name', { number: index + 1 });
   const method = usePatchValue(`${layerPath}.engine`);
   const wave = effectiveWave(method, usePatchValue(`${path}.wave`));
-  const isSounding = usePatchStore(() => getPatchValue(`${path}.level`) > 0);
+  const isSounding = usePatchStore(
+    () => getPatchValue(`${layerPath}.enabled`) && getPatchValue(`${path}.level`) > 0
+  );
   const hasWave = method !== 'fm' || index === 1;
   const isPositioned = usePatchStore(() => hasPosition(getPatchValue(layerPath), index));
   // What the position does depends on the method, and among the analog waves on the wave.
