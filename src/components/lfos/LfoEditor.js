@@ -61,7 +61,7 @@ export default function LfoEditor({ path, owner, accent, notice }) {
             path={`${path}.${name}`}
             label={t(`parameters.names.${name}`)}
             accent={accent}
-            style={styles.switch}
+            style={styles[name]}
           />
         ))}
       </View>
@@ -73,5 +73,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   rate: { width: '17%' },
-  switch: { width: '18%' },
+  sync: { width: '15%' },
+  retrigger: { width: '18%' },
+  followSwing: { width: '21%' },
 });

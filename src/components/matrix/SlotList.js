@@ -1,19 +1,28 @@
 import range from 'lodash/range.js';
 import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { FlatList } from 'react-native-gesture-handler';
 
 import Panel from '../chassis/Panel.js';
 import { SLOT_COUNT } from './cableRules.js';
 import SlotRow from './SlotRow.js';
 
+const SLOTS = range(SLOT_COUNT);
+// As many as a phone shows. Mounting all sixteen in one frame makes the page slow to open.
+const ROWS_AT_ONCE = 5;
+
+const renderSlot = ({ item }) => <SlotRow index={item} />;
+
 export default function SlotList() {
   return (
     <Panel style={styles.list}>
-      <ScrollView testID="matrix-slots">
-        {range(SLOT_COUNT).map((index) => (
-          <SlotRow key={index} index={index} />
-        ))}
-      </ScrollView>
+      <FlatList
+        data={SLOTS}
+        keyExtractor={String}
+        renderItem={renderSlot}
+        initialNumToRender={ROWS_AT_ONCE}
+        maxToRenderPerBatch={ROWS_AT_ONCE}
+        testID="matrix-slots"
+      />
     </Panel>
   );
 }

@@ -27,7 +27,7 @@ export default function OperatorCell({ layerPath, index, accent, onOpenEnvelope,
   const color = role === 'carrier' ? accent : palette.textSoft;
   // An inactive cell is dimmed as a whole.
   const inactive = disabled && { disabled, dimmed: false };
-  const knob = { path, owner, accent, ...inactive, style: styles.knob };
+  const knob = { path, owner, accent, ...inactive };
 
   const envelope = (
     <TouchSurface
@@ -66,8 +66,8 @@ export default function OperatorCell({ layerPath, index, accent, onOpenEnvelope,
             {...{ accent, disabled }}
           />
         </View>
-        <ParameterRotary {...knob} name={isFixed ? 'fixedHz' : 'ratio'} />
-        <ParameterRotary {...knob} name="level" />
+        <ParameterRotary {...knob} name={isFixed ? 'fixedHz' : 'ratio'} style={styles.frequency} />
+        <ParameterRotary {...knob} name="level" style={styles.level} />
       </View>
     </View>
   );
@@ -79,7 +79,9 @@ const styles = StyleSheet.create({
   inactive: { opacity: INACTIVE_OPACITY },
   row: { flexDirection: 'row', alignItems: 'center' },
   buttons: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  knob: { flex: 1, minWidth: 0 },
+  // On a small phone a reading in kilohertz needs more than its third.
+  frequency: { flex: 1.1, minWidth: 0 },
+  level: { flex: 0.9, minWidth: 0 },
   envelope: { flex: 1, padding: 2 },
   screen: { flex: 1 },
   badge: {
