@@ -28,6 +28,7 @@ export default function useGraphDrag({ onGrab, onMove, onDrop, startPoints = 1 }
     () =>
       Gesture.Pan()
         .runOnJS(true)
+        .withTestId('graph')
         .minDistance(startPoints)
         .onBegin(begin)
         .onStart(move)
