@@ -1,14 +1,14 @@
 import { Envelope } from '../envelope.js';
 import { slotOf } from '../slots.js';
 import { COPY_RATIOS, MOST_COPIES, startPhase } from '../unison.js';
-import { renderOperators } from './fmLoop.js';
+import { renderOperators, SINE_PEAK } from './fmLoop.js';
+import { PHASE_CYCLE } from './phase.js';
 
 const OPERATOR_COUNT = 6;
-const PHASE_CYCLE = 2 ** 32;
 // An index of 4π radians is two cycles.
-const FULL_INDEX = 2 * PHASE_CYCLE;
+const FULL_INDEX = (2 * PHASE_CYCLE) / SINE_PEAK;
 // About 2.2 radians over the sum of two samples: a saw at 60%, and breaking into noise at the top.
-const FULL_FEEDBACK = 0.175 * PHASE_CYCLE;
+const FULL_FEEDBACK = (0.175 * PHASE_CYCLE) / SINE_PEAK;
 const FEEDBACK_SLOT = slotOf('fm.feedback');
 const DC_CUTOFF_HZ = 8;
 
@@ -23,7 +23,7 @@ export class FmOscillator {
     this.envelopes = PATHS.map((path) => new Envelope(`${path}.env`, sampleRate));
     this.gains = new Float64Array(OPERATOR_COUNT);
     this.gainSteps = new Float64Array(OPERATOR_COUNT);
-    this.copies = Array.from({ length: MOST_COPIES, startPhase }, () => ({
+    this.copies = Array.from({ length: MOST_COPIES }, () => ({
       phases: new Int32Array(OPERATOR_COUNT),
       increments: new Int32Array(OPERATOR_COUNT),
       // The last two samples of the feedback, and the DC offset.
@@ -47,7 +47,7 @@ export class FmOscillator {
   update(structure, values, timing, jump) {
     const { routes, copies } = structure;
     const { envelopes, gains, gainSteps } = this;
-    const carrierGain = this.level * structure.carrierGain;
+    const carrierGain = (this.level * structure.carrierGain) / SINE_PEAK;
     for (let index = 0; index < routes.length; index++) {
       const { isFixed, isCarrier } = routes[index];
       envelopes[index].advance(values, timing.framesLeft);

@@ -6,15 +6,19 @@ import { ROLES } from './fmRouting.js';
 const signals = SIGNALS;
 const { carrier, modulatesNext, modulatesFirst } = ROLES;
 
-// Long enough to read without interpolation: its spurs are 84 dB down.
-const SINE = Float32Array.from({ length: 2 ** 14 }, (_, index) =>
-  Math.sin((2 * Math.PI * (index + 0.5)) / 2 ** 14)
+export const SINE_PEAK = 2 ** 15 - 1;
+
+// Long enough to read without interpolation: its spurs are 84 dB down. In integers, the feedback
+// gets from one sample to the next in less than half the time.
+const SINE = Int16Array.from({ length: 2 ** 14 }, (_, index) =>
+  Math.round(SINE_PEAK * Math.sin((2 * Math.PI * (index + 0.5)) / 2 ** 14))
 );
 const SINE_SHIFT = 18;
 
 /** Adds one unison copy of `fm` to the voice. Phases and modulation are 2³² to a cycle. */
 export function renderOperators(fm, routes, frames, copy, isLastCopy) {
-  const { gains, gainSteps, feedback, dcFollowing } = fm;
+  const { gains, gainSteps, dcFollowing } = fm;
+  const feedback = fm.feedback | 0;
   const { phases, increments, memory } = copy;
   const top = routes.length - 1;
   const roleTop = routes[top].role;
@@ -46,12 +50,12 @@ export function renderOperators(fm, routes, frames, copy, isLastCopy) {
   let gain3 = gains[2];
   let gain2 = gains[1];
   let gain1 = gains[0];
-  let last = memory[0];
-  let beforeLast = memory[1];
+  let last = memory[0] | 0;
+  let beforeLast = memory[1] | 0;
   let dcOffset = memory[2];
   for (let frame = 0; frame < frames; frame++) {
     // Feeding back two samples keeps the loop from ringing at the Nyquist frequency.
-    const fedBack = (feedback * (last + beforeLast)) | 0;
+    const fedBack = Math.imul(feedback, (last + beforeLast) | 0);
     beforeLast = last;
     last = SINE[(phaseTop + fedBack) >>> SINE_SHIFT];
     let sum = 0;

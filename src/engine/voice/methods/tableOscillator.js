@@ -1,14 +1,14 @@
 import { Ramp } from '../../dsp/ramp.js';
 import { SIGNALS } from '../scratch.js';
 import { COPY_RATIOS, MOST_COPIES, startPhase } from '../unison.js';
+import { PHASE_CYCLE } from './phase.js';
 import { LEVEL_FOR_HARMONICS, MOST_HARMONICS, TABLES } from './tableBank.js';
 import { PULSE_NARROWING } from './virtualAnalog.js';
 
 const signals = SIGNALS;
 const tables = TABLES;
+const phaseCycle = PHASE_CYCLE;
 
-// A phase is a 32-bit integer, so it wraps for free.
-const PHASE_CYCLE = 2 ** 32;
 // The analog tables have 2¹² samples. `renderSteadyAnalog` has this number written in, for speed.
 const ANALOG_FRACTION_BITS = 20;
 
@@ -200,7 +200,7 @@ export class TableOscillator {
     let width = this.shape.value;
     let phase = this.phases[copy];
     for (let frame = 0; frame < frames; frame++) {
-      const shifted = (phase + ((width * PHASE_CYCLE) | 0)) | 0;
+      const shifted = (phase + ((width * phaseCycle) | 0)) | 0;
       const index = (firstTable + (phase >>> fractionBits)) | 0;
       const shiftedIndex = (firstTable + (shifted >>> fractionBits)) | 0;
       const rise = (phase & fractionMask) * (tables[(index + 1) | 0] - tables[index]);
