@@ -47,7 +47,7 @@ export class Amplifier {
     this.isClosed = this.level === 0 && left.value === 0 && right.value === 0;
   }
 
-  /** Also empties the voice's lane for the next one. */
+  /** Also empties the voice's signal for the next one. */
   mix(frames) {
     const { left, right } = this;
     if (left.value === right.value && left.step === right.step) this.mixCentred(frames);

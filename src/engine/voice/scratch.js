@@ -6,15 +6,8 @@ import { CONTROL_FRAMES } from '../dsp/rates.js';
 /** Far below hearing, but it keeps filters that have no input out of slow denormal numbers. */
 export const NEAR_SILENCE = 1e-20;
 
-const lane = (index) => index * CONTROL_FRAMES;
-
-/** Where each lane of `SIGNALS` starts. The voice's own signal is at 0. */
-export const LANES = {
-  parallel: lane(1),
-  formants: [lane(2), lane(3)],
-};
-
-export const SIGNALS = new Float64Array(lane(4)).fill(NEAR_SILENCE);
+/** The signal of the voice that is being rendered. */
+export const SIGNALS = new Float64Array(CONTROL_FRAMES).fill(NEAR_SILENCE);
 
 /** The sum of all voices, which then goes on through the effects. */
 export const MIX_LEFT = new Float64Array(CONTROL_FRAMES);

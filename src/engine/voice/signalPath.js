@@ -1,10 +1,11 @@
 import { Amplifier } from './amplifier.js';
 import { FilterStage } from './filters/filterStage.js';
-import { LANES, SIGNALS } from './scratch.js';
+import { SIGNALS } from './scratch.js';
 import { Sources } from './sources.js';
 
 const signals = SIGNALS;
-const PARALLEL_LANE = LANES.parallel;
+// Holds one branch of parallel filters while the other is computed.
+const waiting = new Float64Array(SIGNALS.length);
 
 /** The audio-rate half of a voice: sources, then filters, then the amplifier. */
 export class SignalPath {
@@ -44,15 +45,15 @@ export class SignalPath {
   }
 
   filterInParallel(frames) {
-    for (let frame = 0; frame < frames; frame++) signals[PARALLEL_LANE + frame] = signals[frame];
+    for (let frame = 0; frame < frames; frame++) waiting[frame] = signals[frame];
     this.stages[0].process(frames);
     for (let frame = 0; frame < frames; frame++) {
       const filtered = signals[frame];
-      signals[frame] = signals[PARALLEL_LANE + frame];
-      signals[PARALLEL_LANE + frame] = filtered;
+      signals[frame] = waiting[frame];
+      waiting[frame] = filtered;
     }
     this.stages[1].process(frames);
     for (let frame = 0; frame < frames; frame++)
-      signals[frame] = 0.5 * (signals[frame] + signals[PARALLEL_LANE + frame]);
+      signals[frame] = 0.5 * (signals[frame] + waiting[frame]);
   }
 }

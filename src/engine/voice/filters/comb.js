@@ -35,7 +35,7 @@ export class CombFilter {
     this.inputGain.aim(timing, jump);
   }
 
-  process(frames) {
+  process(from, to) {
     const { line } = this;
     const mask = line.length - 1;
     const delayStep = this.delay.step;
@@ -45,7 +45,7 @@ export class CombFilter {
     let feedback = this.feedback.value;
     let inputGain = this.inputGain.value;
     let { writeIndex } = this;
-    for (let frame = 0; frame < frames; frame++) {
+    for (let frame = from; frame < to; frame++) {
       const wholeFrames = delay | 0;
       const newer = line[(writeIndex - wholeFrames) & mask];
       const older = line[(writeIndex - wholeFrames - 1) & mask];

@@ -2,6 +2,7 @@ import { PARAMETERS } from '../../../preset/parameters.js';
 import { slotOf } from '../slots.js';
 import { Drive } from './drive.js';
 import { createFilters } from './index.js';
+import { Staircase } from './staircase.js';
 
 const { min: LOWEST_HZ, max: HIGHEST_HZ } = PARAMETERS.get('layers.0.filters.0.cutoff');
 const RANGE_NEPERS = Math.log(HIGHEST_HZ / LOWEST_HZ);
@@ -18,6 +19,8 @@ export class FilterStage {
     this.highestHz = Math.min(HIGHEST_HZ, 0.47 * sampleRate);
     this.filters = createFilters(sampleRate);
     this.filter = this.filters.svf;
+    this.isStepped = false;
+    this.staircase = new Staircase();
     this.saturator = new Drive();
     this.mode = 'lp';
     this.cutoffHz = HIGHEST_HZ;
@@ -27,6 +30,7 @@ export class FilterStage {
 
   reset({ type, mode }) {
     this.filter = this.filters[type];
+    this.isStepped = 'retune' in this.filter;
     this.mode = mode;
     this.filter.reset();
     this.saturator.reset();
@@ -45,11 +49,13 @@ export class FilterStage {
     this.resonance = values[this.resonanceSlot];
     this.drive = values[this.driveSlot];
     this.filter.update(this, timing, jump);
+    if (this.isStepped) this.staircase.plan(this, timing, jump);
     if (this.drive > 0 || this.saturator.isActive) this.saturator.update(this, timing, jump);
   }
 
   process(frames) {
     if (this.saturator.isActive) this.saturator.process(frames);
-    this.filter.process(frames);
+    if (this.isStepped) this.staircase.process(this.filter, frames);
+    else this.filter.process(0, frames);
   }
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FILTER_TYPES } from '../../../preset/enumerations.js';
 import { assertNear } from '../../effects/testing/assertNear.js';
-import { steadyNote, UNFILTERED } from '../../testing/layerRig.js';
+import { cable, steadyNote, UNFILTERED } from '../../testing/layerRig.js';
 import {
   amplitudeAt,
   centsBetween,
@@ -158,3 +158,20 @@ test('an envelope amount of ±1 spans the whole cutoff range', () => {
   assertCutoff(open(20, 0.5), 48, Math.sqrt(20 * 20000));
   assertCutoff(open(20000, -0.5), 48, Math.sqrt(20 * 20000));
 });
+
+for (const type of ['svf', 'ladder', 'diode', 'formant']) {
+  test(`a fast sweep of the ${type} filter adds no buzz to a sine`, (t) => {
+    const swept = {
+      'osc.0.wave': 'sine',
+      'filters.0': { type, cutoff: 860, resonance: 0.6 },
+      voiceLfo: { shape: 'sine', rateHz: 6 },
+    };
+    const patch = cable('voiceLfo', 'filters.0.cutoff', 0.25);
+    const measured = spectrum(steadyNote(swept, { note: 72, patch }));
+    const buzzDb = decibels(
+      strongestPartial(measured, 1800).amplitude / strongestPartial(measured).amplitude
+    );
+    t.diagnostic(`${buzzDb.toFixed(1)} dB`);
+    assert.ok(buzzDb < -75, `${buzzDb} dB`);
+  });
+}

@@ -1,18 +1,28 @@
+import { complex, divide, polynomial } from '../../dsp/complex.js';
 import { SIGNALS } from '../scratch.js';
+import { FeedbackLoop } from './feedbackLoop.js';
 
 const signals = SIGNALS;
 // One sample's step as a matrix: a column for each state, and a last one for the input.
 const matrix = new Float64Array(20);
 
 /**
- * Runs four one-pole stages inside a zero-delay feedback loop. Stage n puts out `keeps[n]` of its
- * state, `follows[n]` of the stage before it, and `loads[n]` of what the stage after it carries
- * back. Solving that once per block, as a matrix, leaves each sample few steps from the next.
+ * Four one-pole stages inside a zero-delay feedback loop, wired as a `circuit`, which has:
+ *   oscillatingGain  the feedback at which it rings by itself
+ *   bassMakeUp       the share given back of the bass that resonance takes away
+ *   cornerRatio      the stages' corner, over the frequency at which it rings
+ *   denominator      its response with no feedback: the coefficients of s⁴ down to s
+ *   couple(filter)   sets what stage n puts out: `keeps[n]` of its state, `follows[n]` of the
+ *                    stage before it, and `loads[n]` of what the stage after it carries back
  */
-export class FourPole {
-  constructor(loop, bassMakeUp) {
-    this.loop = loop;
-    this.bassMakeUp = bassMakeUp;
+export class FourPoleFilter {
+  constructor(sampleRate, circuit) {
+    this.radiansPerHz = Math.PI / sampleRate;
+    this.circuit = circuit;
+    this.loop = new FeedbackLoop(circuit.oscillatingGain);
+    this.warped = 1;
+    this.fromWarped = 1;
+    this.toWarped = 1;
     this.keeps = new Float64Array(4);
     this.follows = new Float64Array(4);
     this.loads = new Float64Array(3);
@@ -24,6 +34,21 @@ export class FourPole {
     this.loop.reset();
   }
 
+  update(settings) {
+    const { circuit, loop } = this;
+    this.fromWarped = this.warped;
+    this.toWarped = circuit.cornerRatio * Math.tan(settings.cutoffHz * this.radiansPerHz);
+    this.warped = this.toWarped;
+    loop.update(this, settings);
+    this.states[0] += loop.kick;
+  }
+
+  retune({ shareLeft }) {
+    this.warped = this.toWarped + (this.fromWarped - this.toWarped) * shareLeft;
+    this.circuit.couple(this);
+  }
+
+  /** Solving the loop once per block, as a matrix, leaves each sample few steps from the next. */
   solve() {
     const { keeps, follows, loads } = this;
     const { gain } = this.loop;
@@ -44,7 +69,7 @@ export class FourPole {
       const free2 = follow2 * free1 + carried2;
       const free3 = follow3 * free2 + carried3;
       const free4 = follow4 * free3 + carried4;
-      const input = solved * (column === 4 ? 1 + this.bassMakeUp * gain : -gain * free4);
+      const input = solved * (column === 4 ? 1 + this.circuit.bassMakeUp * gain : -gain * free4);
       matrix[4 * column] = 2 * (through1 * input + free1);
       matrix[4 * column + 1] = 2 * (through2 * input + free2);
       matrix[4 * column + 2] = 2 * (through3 * input + free3);
@@ -53,7 +78,7 @@ export class FourPole {
     }
   }
 
-  process(frames) {
+  process(from, to) {
     this.solve();
     const { states, loop } = this;
     const firstTo1 = matrix[0];
@@ -81,7 +106,7 @@ export class FourPole {
     let third = states[2];
     let fourth = states[3];
     let { energy } = loop;
-    for (let frame = 0; frame < frames; frame++) {
+    for (let frame = from; frame < to; frame++) {
       const sample = signals[frame];
       const next1 =
         inputTo1 * sample +
@@ -116,6 +141,13 @@ export class FourPole {
     states[2] = third;
     states[3] = fourth;
     loop.energy = energy;
-    loop.frames += frames;
+    loop.frames += to - from;
+  }
+
+  response(hz) {
+    const { bassMakeUp, denominator } = this.circuit;
+    const { gain } = this.loop;
+    const s = complex(0, Math.tan(hz * this.radiansPerHz) / this.warped);
+    return divide(complex(1 + bassMakeUp * gain), polynomial([...denominator, 1 + gain], s));
   }
 }

@@ -1,25 +1,22 @@
 import { CombFilter } from './comb.js';
-import { DiodeFilter } from './diode.js';
+import { DIODE } from './diode.js';
 import { FormantFilter } from './formant.js';
-import { LadderFilter } from './ladder.js';
+import { FourPoleFilter } from './fourPole.js';
+import { LADDER } from './ladder.js';
 import { StateVariableFilter } from './stateVariable.js';
 
 /**
- * Each filter has `reset()`, `update({ cutoffHz, resonance, mode }, timing, jump)`,
- * `process(frames)`, which filters the voice's lane in place, and `response(hz)`.
+ * One filter of each type. Each has `reset()`, `update({ cutoffHz, resonance, mode }, timing, jump)`,
+ * `process(from, to)`, which filters the voice's signal in place, and `response(hz)`. One that
+ * doesn't ramp its coefficients also has `retune`, for a `Staircase`.
  */
-export const FILTERS = {
-  svf: StateVariableFilter,
-  ladder: LadderFilter,
-  diode: DiodeFilter,
-  comb: CombFilter,
-  formant: FormantFilter,
-};
-
-export const createFilters = (sampleRate) =>
-  Object.fromEntries(
-    Object.entries(FILTERS).map(([type, Filter]) => [type, new Filter(sampleRate)])
-  );
+export const createFilters = (sampleRate) => ({
+  svf: new StateVariableFilter(sampleRate),
+  ladder: new FourPoleFilter(sampleRate, LADDER),
+  diode: new FourPoleFilter(sampleRate, DIODE),
+  comb: new CombFilter(sampleRate),
+  formant: new FormantFilter(sampleRate),
+});
 
 const probes = createFilters(48000);
 

@@ -1,4 +1,8 @@
+import { Ramp } from '../../dsp/ramp.js';
+import { SIGNALS } from '../scratch.js';
 import { TwoPole } from './twoPole.js';
+
+const signals = SIGNALS;
 
 // Q runs from 0.707 to thirty times that.
 const Q_RANGE_NEPERS = Math.log(30);
@@ -9,6 +13,12 @@ export class StateVariableFilter {
     this.radiansPerHz = Math.PI / sampleRate;
     this.poles = new TwoPole();
     this.resonance = -1;
+    this.inputGain = 0;
+    this.lowGain = 0;
+    this.bandGain = new Ramp();
+    this.bandKeep = new Ramp();
+    this.coupling = new Ramp();
+    this.lowFollow = new Ramp();
   }
 
   reset() {
@@ -22,19 +32,56 @@ export class StateVariableFilter {
       poles.damping = Math.SQRT2 * Math.exp(-Q_RANGE_NEPERS * resonance);
     }
     poles.warped = Math.tan(cutoffHz * this.radiansPerHz);
+    poles.design();
     // High-pass and notch are what is left of the input once other outputs are taken from it.
     const subtracts = mode === 'hp' || mode === 'notch';
-    poles.inputGain = subtracts ? 1 : 0;
-    poles.bandGain = subtracts ? -poles.damping : mode === 'bp' ? 1 : 0;
-    poles.lowGain = mode === 'lp' ? 1 : mode === 'hp' ? -1 : 0;
-    poles.aim(timing, jump);
+    this.inputGain = subtracts ? 1 : 0;
+    this.lowGain = mode === 'lp' ? 1 : mode === 'hp' ? -1 : 0;
+    this.bandGain.target = subtracts ? -poles.damping : mode === 'bp' ? 1 : 0;
+    this.bandKeep.target = poles.bandKeep;
+    this.coupling.target = poles.coupling;
+    this.lowFollow.target = poles.lowFollow;
+    this.bandGain.aim(timing, jump);
+    this.bandKeep.aim(timing, jump);
+    this.coupling.aim(timing, jump);
+    this.lowFollow.aim(timing, jump);
   }
 
-  process(frames) {
-    this.poles.process(frames, 0);
+  process(from, to) {
+    const { poles, inputGain } = this;
+    const lowMix = 0.5 * this.lowGain;
+    const bandMixStep = 0.5 * this.bandGain.step;
+    const bandKeepStep = this.bandKeep.step;
+    const couplingStep = this.coupling.step;
+    const lowFollowStep = this.lowFollow.step;
+    let bandMix = 0.5 * this.bandGain.value;
+    let bandKeep = this.bandKeep.value;
+    let coupling = this.coupling.value;
+    let lowFollow = this.lowFollow.value;
+    let { band, low } = poles;
+    for (let frame = from; frame < to; frame++) {
+      const sample = signals[frame];
+      const error = sample - low;
+      const nextBand = bandKeep * band + coupling * error;
+      const nextLow = low + coupling * band + lowFollow * error;
+      signals[frame] = inputGain * sample + bandMix * (band + nextBand) + lowMix * (low + nextLow);
+      band = nextBand;
+      low = nextLow;
+      bandMix += bandMixStep;
+      bandKeep += bandKeepStep;
+      coupling += couplingStep;
+      lowFollow += lowFollowStep;
+    }
+    this.bandGain.value = 2 * bandMix;
+    this.bandKeep.value = bandKeep;
+    this.coupling.value = coupling;
+    this.lowFollow.value = lowFollow;
+    poles.band = band;
+    poles.low = low;
   }
 
   response(hz) {
-    return this.poles.response(Math.tan(hz * this.radiansPerHz));
+    const gains = { ...this, bandGain: this.bandGain.target };
+    return this.poles.response(Math.tan(hz * this.radiansPerHz), gains);
   }
 }
