@@ -38,7 +38,12 @@ test('a rotary is typed, dragged, stepped by keys and reset', async ({ app, page
   await expect(knob).toHaveAttribute('aria-valuetext', '21.4 Hz');
 
   const centre = await app.pointOf(knob);
+  await app.tap(centre);
+  await expect(input).toHaveValue('21.4 Hz');
   await expect(async () => {
+    // On a busy machine two taps can be too far apart, and then they open the dialog.
+    await page.keyboard.press('Escape');
+    await expect(input).toBeHidden({ timeout: 500 });
     await app.tap(centre);
     await app.tap(centre);
     await expect(readout).toHaveText('20 kHz', { timeout: 500 });

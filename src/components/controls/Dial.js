@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { palette } from '../../constants/theme.js';
+import { Circle, G, LiveSvg, Path } from '../graphs/liveShapes';
 import KnobBody from './KnobBody.js';
 
 // The picture is drawn on a 44 × 44 grid.
 const CENTRE = 22;
 const RING_RADIUS = 18.5;
+const KNURL_RADIUS = 13;
 const SWEEP_RADIANS = 1.5 * Math.PI;
 
 function pointAt(position, radius) {
@@ -22,44 +23,48 @@ function arcBetween(from, to) {
 
 const TRACK = arcBetween(0, 1);
 
+// The grooves around the knob's edge are the dashes of one circle, and turn by their offset.
 const GROOVES = 20;
-const GROOVE_SPACING = (2 * Math.PI) / SWEEP_RADIANS / GROOVES;
-
-/** The grooves around the knob's edge, which turn with it. */
-const knurlAt = (position) =>
-  Array.from({ length: GROOVES }, (_, index) => position + (index + 0.5) * GROOVE_SPACING)
-    .map((groove) => `M${pointAt(groove, 12)}L${pointAt(groove, 14)}`)
-    .join('');
+const GROOVE_WIDTH = 1.2;
+const GROOVE_PITCH = (2 * Math.PI * KNURL_RADIUS) / GROOVES;
+const KNURL_DASHES = [GROOVE_WIDTH, GROOVE_PITCH - GROOVE_WIDTH];
+const knurlOffset = (position) => GROOVE_WIDTH / 2 + (1 - position) * SWEEP_RADIANS * KNURL_RADIUS;
 
 /** A rotary's picture: a ring lit from `origin` to `position`, both 0–1, around the knob. */
-export default function Dial({ size, position, origin, accent, isTouched }) {
+export default function Dial({ size, position, origin, accent, isTouched, dimmed }) {
   const arc = arcBetween(origin, position);
   const glow = isTouched ? 0.38 : 0.1 + 0.14 * Math.abs(position - origin);
-  const stroke = { fill: 'none', strokeLinecap: 'round' };
   return (
-    <View style={[styles.dial, { width: size, height: size }]}>
+    <View style={[styles.dial, { width: size, height: size }, dimmed && styles.dimmed]}>
       <KnobBody diameter={Math.round(size * 0.32) * 2} />
-      <Svg width={size} height={size} viewBox="0 0 44 44" style={StyleSheet.absoluteFill}>
-        <Path {...stroke} d={TRACK} stroke={palette.chassisDeep} strokeWidth={3.5} />
-        <Path
-          d={knurlAt(position)}
+      <LiveSvg width={size} height={size} viewBox="0 0 44 44" isResting={!isTouched}>
+        <Circle
+          cx={CENTRE}
+          cy={CENTRE}
+          r={KNURL_RADIUS}
+          fill="none"
           stroke={palette.chassisDeep}
-          strokeWidth={1.2}
+          strokeWidth={2}
           strokeOpacity={0.55}
+          strokeDasharray={KNURL_DASHES}
+          strokeDashoffset={knurlOffset(position)}
         />
-        <Path {...stroke} d={arc} stroke={accent} strokeWidth={6.5} strokeOpacity={glow} />
-        <Path {...stroke} d={arc} stroke={accent} strokeWidth={2.5} />
-        <Path
-          {...stroke}
-          d={`M${pointAt(position, 4)}L${pointAt(position, 10.5)}`}
-          stroke={isTouched ? accent : palette.text}
-          strokeWidth={2.2}
-        />
-      </Svg>
+        <G fill="none" strokeLinecap="round">
+          <Path d={TRACK} stroke={palette.chassisDeep} strokeWidth={3.5} />
+          <Path d={arc} stroke={accent} strokeWidth={6.5} strokeOpacity={glow} />
+          <Path d={arc} stroke={accent} strokeWidth={2.5} />
+          <Path
+            d={`M${pointAt(position, 4)}L${pointAt(position, 10.5)}`}
+            stroke={isTouched ? accent : palette.text}
+            strokeWidth={2.2}
+          />
+        </G>
+      </LiveSvg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   dial: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  dimmed: { opacity: 0.4 },
 });

@@ -1,13 +1,17 @@
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { palette } from '../../constants/theme.js';
 import { toNormalized } from '../../preset/taper.js';
+import { formatValue } from '../../utils/valueText.js';
 import Legend from '../chassis/Legend.js';
 import usePanelScale from '../chassis/usePanelScale.js';
+import { TAP_GUARD } from './accessProps';
 import Dial from './Dial.js';
-import Readout from './Readout.js';
+import { CONTAINED } from './isolation.js';
+import SteadyDetector from './SteadyDetector.js';
 import useFieldAccess from './useFieldAccess.js';
 import useValueDrag from './useValueDrag.js';
+import ValueEntry from './ValueEntry.js';
 
 const SWEEP_POINTS = 200;
 const POINTS_PER_DETENT = 24;
@@ -16,7 +20,14 @@ const READOUT_POINTS = 24;
 // The readout tucks into the gap at the foot of the ring.
 const TUCK = 0.14;
 
-/** A knob with its label above and its value below: 60 × 76 points on a phone. */
+const Label = memo(function Label({ text, height }) {
+  return <Legend style={[styles.label, { lineHeight: height }]}>{text}</Legend>;
+});
+
+/**
+ * A knob with its label above and its value below: 60 × 76 points on a phone. All of that is one
+ * target, on which a drag turns the value, a tap types it and a double tap on the knob resets it.
+ */
 export default function Rotary({
   label,
   accessibilityLabel = label,
@@ -25,7 +36,7 @@ export default function Rotary({
   onChange,
   onGestureStart,
   onGestureEnd,
-  format,
+  format = (shown) => formatValue(field, shown),
   parse,
   accent = palette.violet,
   size = 44,
@@ -35,54 +46,76 @@ export default function Rotary({
   testID,
 }) {
   const scale = usePanelScale();
+  const [isTyping, setTyping] = useState(false);
+  const startTyping = () => setTyping(true);
   const dialSize = Math.round(size * scale);
   const labelHeight = Math.round(LABEL_POINTS * scale);
-  const tuck = Math.round(dialSize * TUCK);
+  const knobHeight = labelHeight + dialSize - Math.round(dialSize * TUCK);
+  const readoutHeight = Math.round(READOUT_POINTS * scale);
   const detentPoints = field.integer ? (field.max - field.min) * POINTS_PER_DETENT : Infinity;
+  const control = { label: accessibilityLabel, field, value, onChange, format, disabled };
   const [gesture, isTouched] = useValueDrag({
-    field,
-    value,
-    onChange,
+    ...control,
     onGestureStart,
     onGestureEnd,
-    disabled,
+    onTap: startTyping,
     sweepPoints: Math.min(SWEEP_POINTS * scale, detentPoints),
-    resetPoints: labelHeight + dialSize - tuck,
+    resetPoints: knobHeight,
   });
-  const control = { label: accessibilityLabel, field, value, onChange, format, disabled };
-  const access = useFieldAccess(control);
+  const access = useFieldAccess({ ...control, onPress: startTyping });
   const valueColor = dimmed ? palette.textMuted : palette.text;
+  const frame = { minWidth: Math.round((size + 16) * scale), height: knobHeight + readoutHeight };
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[{ minWidth: Math.round((size + 16) * scale) }, style]}>
-        <View {...access} testID={testID} style={[styles.knob, { marginBottom: -tuck }]}>
-          <Legend style={[styles.label, { lineHeight: labelHeight }]}>{label}</Legend>
-          <View style={dimmed && styles.dimmed}>
-            <Dial
-              size={dialSize}
-              position={toNormalized(field, value)}
-              origin={field.min === -field.max ? 0.5 : 0}
-              accent={dimmed ? palette.textMuted : accent}
-              isTouched={isTouched}
-            />
-          </View>
+    <>
+      <SteadyDetector gesture={gesture}>
+        <View
+          {...access}
+          {...TAP_GUARD}
+          collapsable={false}
+          testID={testID}
+          style={[styles.rotary, frame, style]}
+        >
+          <Label text={label} height={labelHeight} />
+          <Dial
+            size={dialSize}
+            position={toNormalized(field, value)}
+            origin={field.min === -field.max ? 0.5 : 0}
+            accent={dimmed ? palette.textMuted : accent}
+            {...{ isTouched, dimmed }}
+          />
+          <Legend
+            kind="readout"
+            numberOfLines={0}
+            color={isTouched ? accent : valueColor}
+            style={[
+              styles.readout,
+              { height: readoutHeight, lineHeight: readoutHeight },
+              disabled && styles.disabled,
+            ]}
+            testID={testID && `${testID}-value`}
+          >
+            {format(value)}
+          </Legend>
         </View>
-        <Readout
-          {...control}
-          parse={parse}
-          accent={accent}
-          color={isTouched ? accent : valueColor}
-          style={{ height: Math.round(READOUT_POINTS * scale) }}
-          testID={testID && `${testID}-value`}
-        />
-      </View>
-    </GestureDetector>
+      </SteadyDetector>
+      {isTyping ? (
+        <ValueEntry {...control} {...{ parse, accent }} onClose={() => setTyping(false)} />
+      ) : null}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  knob: { alignItems: 'center', cursor: 'pointer' },
+  rotary: { alignItems: 'center', cursor: 'pointer' },
   label: { maxWidth: '100%', letterSpacing: 0.6 },
-  dimmed: { opacity: 0.4 },
+  readout: {
+    ...CONTAINED,
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    width: '100%',
+    textAlign: 'center',
+  },
+  disabled: { opacity: 0.4 },
 });

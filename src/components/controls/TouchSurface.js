@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { pressAccess } from './accessProps';
+import SteadyDetector from './SteadyDetector.js';
 import useLatest from './useLatest.js';
 
 const LONG_PRESS_MS = 500;
@@ -69,8 +70,9 @@ export default function TouchSurface({
 
   const showsOwnPress = typeof style === 'function' || typeof children === 'function';
   return (
-    <GestureDetector gesture={tap} touchAction="manipulation">
+    <SteadyDetector gesture={tap} touchAction="manipulation">
       <View
+        collapsable={false}
         role={role}
         aria-label={label}
         aria-disabled={disabled}
@@ -85,7 +87,7 @@ export default function TouchSurface({
       >
         {typeof children === 'function' ? children({ pressed }) : children}
       </View>
-    </GestureDetector>
+    </SteadyDetector>
   );
 }
 

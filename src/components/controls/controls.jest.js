@@ -28,7 +28,7 @@ test.each([
 
 test('a typed value is refused with its fault, or else clamped', () => {
   render(<PatchRotary path={OPERATORS} label="Operators" />);
-  perform(screen.getByTestId(`${OPERATORS}-value`), 'activate');
+  perform(screen.getByTestId(OPERATORS), 'activate');
   const type = (text) => {
     fireEvent.changeText(screen.getByTestId('value-input'), text);
     fireEvent(screen.getByTestId('value-input'), 'submitEditing');

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatValue } from '../../utils/valueText.js';
 import { adjustAccess } from './accessProps';
@@ -15,6 +16,7 @@ export default function useFieldAccess({
   disabled = false,
 }) {
   const { t } = useTranslation();
+  const resetLabel = useMemo(() => t('common.control.reset'), [t]);
   return {
     'aria-disabled': disabled,
     ...adjustAccess({
@@ -26,7 +28,7 @@ export default function useFieldAccess({
       onStep: (steps) => disabled || onStep(steps),
       onReset: () => disabled || onChange(field.initial),
       onPress: onPress && (() => disabled || onPress()),
-      resetLabel: t('common.control.reset'),
+      resetLabel,
     }),
   };
 }

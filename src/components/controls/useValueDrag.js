@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { clamp, fromNormalized, toNormalized } from '../../preset/taper.js';
 import { tapHaptic } from '../../services/haptics.js';
@@ -12,7 +12,8 @@ const DOUBLE_TAP_MS = 350;
 /**
  * A vertical drag that moves a field through its range in `sweepPoints`, from wherever it stands.
  * A fader gives `positionAt(x)` instead, and goes to the finger. A double tap within `resetPoints`
- * of the top resets the field. Returns `[gesture, isTouched]`.
+ * of the top resets the field. `onTap` answers a single tap: at once below that, and within it
+ * when no second tap has come. Returns `[gesture, isTouched]`.
  */
 export default function useValueDrag({
   field,
@@ -20,6 +21,7 @@ export default function useValueDrag({
   onChange,
   onGestureStart,
   onGestureEnd,
+  onTap,
   sweepPoints,
   positionAt,
   resetPoints = Infinity,
@@ -27,6 +29,8 @@ export default function useValueDrag({
 }) {
   const [isTouched, setTouched] = useState(false);
   const drag = useRef({ position: 0, sent: null, start: null, isTap: false, tappedAt: -Infinity });
+  const singleTap = useRef(null);
+  useEffect(() => () => clearTimeout(singleTap.current), []);
 
   const moveTo = (wanted) => {
     const position = clamp(wanted, 0, 1);
@@ -39,7 +43,10 @@ export default function useValueDrag({
   };
 
   const begin = useLatest((event) => {
-    drag.current.isTap = event.y < resetPoints && event.pointerType !== PointerType.KEY;
+    clearTimeout(singleTap.current);
+    drag.current.landedAt = Date.now();
+    drag.current.canReset = event.y < resetPoints;
+    drag.current.isTap = event.pointerType !== PointerType.KEY;
     drag.current.position = toNormalized(field, value);
     drag.current.sent = value;
     setTouched(true);
@@ -55,15 +62,19 @@ export default function useValueDrag({
     if (slip > TAP_SLIP_POINTS) drag.current.isTap = false;
   });
   const lift = useLatest(({ changedTouches: [touch] }) => {
-    const { isTap, tappedAt } = drag.current;
-    const isSecondTap = isTap && Date.now() - tappedAt < DOUBLE_TAP_MS;
-    drag.current.tappedAt = isTap && !isSecondTap ? Date.now() : -Infinity;
-    if (isSecondTap) {
+    const { isTap, canReset, landedAt, tappedAt } = drag.current;
+    drag.current.tappedAt = -Infinity;
+    if (!isTap) return;
+    if (!canReset) return onTap?.();
+    if (landedAt - tappedAt < DOUBLE_TAP_MS) {
       tapHaptic();
-      onChange(field.initial);
-    } else if (isTap && positionAt) {
-      moveTo(positionAt(touch.x));
+      return onChange(field.initial);
     }
+    drag.current.tappedAt = Date.now();
+    if (positionAt) moveTo(positionAt(touch.x));
+    // A finger that rested on the knob meant to turn it.
+    const isBrief = Date.now() - landedAt < DOUBLE_TAP_MS;
+    if (onTap && isBrief) singleTap.current = setTimeout(onTap, DOUBLE_TAP_MS);
   });
   const finish = useLatest(() => {
     drag.current.start = null;

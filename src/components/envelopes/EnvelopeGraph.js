@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import Svg, { Path } from 'react-native-svg';
 
 import { palette } from '../../constants/theme.js';
 import { usePatchValue } from '../../store/patchStore.js';
 import GraphHandle, { HANDLE_INSET } from '../graphs/GraphHandle.js';
 import GraphSurface from '../graphs/GraphSurface.js';
+import { LiveSvg, Path } from '../graphs/liveShapes';
 import { setDraggedValues } from '../graphs/setDraggedValues.js';
 import Trace from '../graphs/Trace.js';
 import { dragStage, layOutEnvelope, nearestStage } from './envelopeGeometry.js';
@@ -31,14 +31,14 @@ export default function EnvelopeGraph({ path, accent, width, height }) {
         setDraggedValues(path, dragStage(start.envelope, start.stage, movement, size, HANDLE_INSET))
       }
     >
-      <Svg width={width} height={height}>
+      <LiveSvg width={width} height={height}>
         <Path d={levels.join('')} stroke={palette.hairline} />
         <Path d={stages.join('')} stroke={accent} strokeOpacity={0.4} strokeDasharray="2 4" />
         <Trace points={points} color={accent} baselineY={floorY} />
         {Object.entries(handles).map(([stage, point]) => (
           <GraphHandle key={stage} {...point} color={accent} testID={`envelope-handle-${stage}`} />
         ))}
-      </Svg>
+      </LiveSvg>
     </GraphSurface>
   );
 }

@@ -1,6 +1,5 @@
-import Svg from 'react-native-svg';
-
 import { usePatchValue } from '../../store/patchStore.js';
+import { LiveSvg } from '../graphs/liveShapes';
 import Trace from '../graphs/Trace.js';
 import { layOutEnvelope } from './envelopeGeometry.js';
 
@@ -9,8 +8,8 @@ export default function EnvelopePicture({ path, color, width, height }) {
   const inset = Math.max(3, Math.min(width, height) * 0.12);
   const { points, floorY } = layOutEnvelope(usePatchValue(path), { width, height }, inset);
   return (
-    <Svg width={width} height={height}>
+    <LiveSvg width={width} height={height}>
       <Trace points={points} color={color} baselineY={floorY} />
-    </Svg>
+    </LiveSvg>
   );
 }

@@ -1,11 +1,11 @@
 import minBy from 'lodash/minBy.js';
 import { useTranslation } from 'react-i18next';
-import Svg from 'react-native-svg';
 
 import { usePatchValue } from '../../store/patchStore.js';
 import GraphHandle, { HANDLE_INSET } from '../graphs/GraphHandle.js';
 import GraphNotice from '../graphs/GraphNotice.js';
 import GraphSurface from '../graphs/GraphSurface.js';
+import { LiveSvg } from '../graphs/liveShapes';
 import { distanceBetween } from '../graphs/plot.js';
 import { setDraggedValues } from '../graphs/setDraggedValues.js';
 import Trace from '../graphs/Trace.js';
@@ -35,7 +35,7 @@ export default function ResponseGraph({ layerPath, accent, width, height }) {
           )
         }
       >
-        <Svg width={width} height={height}>
+        <LiveSvg width={width} height={height}>
           <ResponseGrid {...size} />
           <Trace
             points={responsePoints(filters, routing, size, HANDLE_INSET)}
@@ -52,7 +52,7 @@ export default function ResponseGraph({ layerPath, accent, width, height }) {
               testID={`filter-handle-${index}`}
             />
           ))}
-        </Svg>
+        </LiveSvg>
       </GraphSurface>
       {handles.length === 0 && <GraphNotice>{t('sound.filters.bypassed')}</GraphNotice>}
     </>

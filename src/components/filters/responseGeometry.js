@@ -46,7 +46,12 @@ export function responsePoints(filters, routing, size, inset) {
       const y = clamp(decibelsToY(decibels, size), 1, size.height + 4);
       return { x: hertzToX(hz, size, inset), y };
     });
-  return [{ ...points[0], x: 0 }, ...points, { ...points.at(-1), x: size.width }];
+  // In the margin beyond the audible range, the line keeps its slope.
+  const last = points.at(-1);
+  const before = points.findLast(({ x }) => x < last.x - 1) ?? last;
+  const slope = (last.y - before.y) / Math.max(1, last.x - before.x);
+  const edge = { x: size.width, y: last.y + slope * (size.width - last.x) };
+  return [{ ...points[0], x: 0 }, ...points, edge];
 }
 
 const resonanceTravel = ({ height }, inset) => height * RESTING_SHARE - inset;

@@ -1,6 +1,5 @@
-import { Circle, G, Text } from 'react-native-svg';
-
 import { palette, typefaces } from '../../constants/theme.js';
+import { Circle, G, Text } from './liveShapes';
 
 /** How far a graph keeps its handles from its edges, so that they are drawn whole. */
 export const HANDLE_INSET = 15;
@@ -11,16 +10,18 @@ export default function GraphHandle({ x, y, color, label, testID }) {
     <G>
       <Circle cx={x} cy={y} r={HANDLE_INSET - 1} fill={color} fillOpacity={0.18} />
       <Circle testID={testID} cx={x} cy={y} r={9} fill={color} />
-      <Text
-        x={x}
-        y={y + 4}
-        textAnchor="middle"
-        fontFamily={typefaces.label}
-        fontSize={12}
-        fill={palette.textOnLight}
-      >
-        {label}
-      </Text>
+      {label ? (
+        <Text
+          x={x}
+          y={y + 4}
+          textAnchor="middle"
+          fontFamily={typefaces.label}
+          fontSize={12}
+          fill={palette.textOnLight}
+        >
+          {label}
+        </Text>
+      ) : null}
     </G>
   );
 }

@@ -1,6 +1,5 @@
-import { G, Path } from 'react-native-svg';
-
-import { areaPath, linePath } from './plot.js';
+import { G, Path } from './liveShapes';
+import { linePath } from './plot.js';
 
 /** A glowing line, tinted down to `baselineY` if there is one. Goes inside an Svg. */
 export default function Trace({ points, color, baselineY }) {
@@ -8,7 +7,12 @@ export default function Trace({ points, color, baselineY }) {
   return (
     <G fill="none" stroke={color} strokeLinejoin="round" strokeLinecap="round">
       {baselineY !== undefined && (
-        <Path d={areaPath(points, baselineY)} fill={color} fillOpacity={0.14} stroke="none" />
+        <Path
+          d={`${line}V${baselineY}H${points[0].x}Z`}
+          fill={color}
+          fillOpacity={0.14}
+          stroke="none"
+        />
       )}
       <Path d={line} strokeWidth={6} strokeOpacity={0.16} />
       <Path d={line} strokeWidth={2} />

@@ -1,13 +1,14 @@
 // SVG paths from points, shared by the graphs of the sound views.
 
-const coordinate = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+const tenths = (value) => Math.round(value * 10) / 10;
 
-export const linePath = (points) => `M${points.map(coordinate).join('L')}`;
+const coordinate = ({ x, y }) => `${tenths(x)} ${tenths(y)}`;
 
-/** The area between a line and a horizontal baseline. */
-export function areaPath(points, baselineY) {
-  return `${linePath([{ x: points[0].x, y: baselineY }, ...points, { x: points.at(-1).x, y: baselineY }])}Z`;
-}
+// A level run needs only its ends, and each point costs frame time during a drag.
+const isTurn = ({ y }, index, points) =>
+  tenths(points[index - 1]?.y) !== tenths(y) || tenths(points[index + 1]?.y) !== tenths(y);
+
+export const linePath = (points) => `M${points.filter(isTurn).map(coordinate).join('L')}`;
 
 /** Spreads samples of −1..1 over a box, leaving `inset` free above and below. */
 export function spreadSamples(samples, { width, height }, inset) {

@@ -1,0 +1,26 @@
+import { createContext, memo, use } from 'react';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+const Content = createContext(null);
+
+const ContentSlot = () => use(Content);
+
+const Detector = memo(function Detector(detectorProps) {
+  return (
+    <GestureDetector {...detectorProps}>
+      <ContentSlot />
+    </GestureDetector>
+  );
+});
+
+/**
+ * A GestureDetector for a view that renders at every move. The library's own configures its gesture
+ * again whenever its child changes. The view must set `collapsable={false}` itself.
+ */
+export default function SteadyDetector({ children, ...detectorProps }) {
+  return (
+    <Content value={children}>
+      <Detector {...detectorProps} />
+    </Content>
+  );
+}
