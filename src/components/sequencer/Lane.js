@@ -10,6 +10,7 @@ import { PAGE_STEPS, onPage } from '../../store/sequencer/pages.js';
 import { usePage, useSequencerStore } from '../../store/sequencerStore.js';
 import Display from '../chassis/Display.js';
 import useMeasuredSize from '../chassis/useMeasuredSize.js';
+import { LIFTED } from '../controls/isolation.js';
 import LaneColumn from './LaneColumn.js';
 import LaneGrid from './LaneGrid.js';
 import PlayheadBand from './PlayheadBand.js';
@@ -73,5 +74,5 @@ export default function Lane({ lane }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   display: { flex: 1, borderWidth: 1, borderColor: palette.hairline },
-  columns: { flex: 1, flexDirection: 'row' },
+  columns: { flex: 1, flexDirection: 'row', ...LIFTED },
 });

@@ -4,6 +4,7 @@ import { palette, radii } from '../../constants/theme.js';
 import { noteName } from '../../utils/noteNames.js';
 import Legend from '../chassis/Legend.js';
 import usePanelScale from '../chassis/usePanelScale.js';
+import { CONTAINED } from '../controls/isolation.js';
 import { padLight } from './padLight.js';
 import { isJoined, stepColor } from './stepColors.js';
 
@@ -33,7 +34,13 @@ export default function PadFace({ step, visit, ringColor, isHeld }) {
           </Legend>
         ) : null}
         {sounds ? (
-          <Legend kind="readout" size={12} color={ink} style={isSkipped && styles.struck}>
+          <Legend
+            kind="readout"
+            size={12}
+            color={ink}
+            numberOfLines={0}
+            style={[styles.name, isSkipped && styles.struck]}
+          >
             {noteName(step.pitch)}
           </Legend>
         ) : (
@@ -64,6 +71,7 @@ export default function PadFace({ step, visit, ringColor, isHeld }) {
 
 const styles = StyleSheet.create({
   face: {
+    ...CONTAINED,
     position: 'absolute',
     inset: 2,
     alignItems: 'center',
@@ -83,6 +91,7 @@ const styles = StyleSheet.create({
     boxShadow: [],
   },
   skipped: { borderStyle: 'dashed' },
+  name: { alignSelf: 'stretch', textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
   held: { transform: [{ scale: 0.92 }] },
   chance: { position: 'absolute', top: 0, letterSpacing: 0.3 },

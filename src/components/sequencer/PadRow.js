@@ -7,6 +7,7 @@ import { TOUCH_POINTS } from '../../constants/theme.js';
 import { PAGE_STEPS, onPage } from '../../store/sequencer/pages.js';
 import { usePage } from '../../store/sequencerStore.js';
 import useMeasuredSize from '../chassis/useMeasuredSize.js';
+import { LIFTED } from '../controls/isolation.js';
 import StepPad from './StepPad.js';
 import usePadTouch from './usePadTouch.js';
 import ValueBubble from './ValueBubble.js';
@@ -39,5 +40,5 @@ export default function PadRow({ style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row' },
+  row: { flex: 1, flexDirection: 'row', ...LIFTED },
 });

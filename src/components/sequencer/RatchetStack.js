@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, withAlpha } from '../../constants/theme.js';
-import { LANE_INSET } from './laneGeometry.js';
+import { BAR_MARGIN, LANE_INSET } from './laneGeometry.js';
 import { stepColor } from './stepColors.js';
 
 /** A step's ratchet: one lit block for each hit. */
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'column-reverse',
     gap: 2,
-    marginHorizontal: 4,
+    marginHorizontal: BAR_MARGIN,
     marginVertical: LANE_INSET,
   },
   block: { flex: 1, borderRadius: 3, backgroundColor: withAlpha(palette.text, 0.04) },

@@ -1,12 +1,12 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/theme.js';
+import { useStep, useStepViews } from '../../store/sequencer/stepViews.js';
 import { selectStep, useSequencerStore } from '../../store/sequencerStore.js';
 import { pressAccess } from '../controls/accessProps';
 import PadFace from './PadFace.js';
 import { describeStep } from './stepText.js';
-import useStep from './useStep.js';
 
 function visitOf(playhead, index) {
   if (playhead?.step !== index) return null;
@@ -18,25 +18,29 @@ function ringColorOf({ selected, recording }, index) {
   return recording === 'step' ? palette.red : palette.text;
 }
 
-/** One step. It watches only what is its own, so the playhead re-renders two pads at a time. */
+const LiveFace = memo(function LiveFace({ index, ringColor }) {
+  const step = useStep('heard', index);
+  const visit = useSequencerStore((state) => visitOf(state.playhead, index));
+  const isHeld = useSequencerStore((state) => state.heldSteps.includes(index));
+  return <PadFace {...{ step, visit, ringColor, isHeld }} />;
+});
+
+/** One step. The playhead and a moving finger re-render only its face. */
 function StepPad({ index }) {
   const { t } = useTranslation();
-  const visit = useSequencerStore((state) => visitOf(state.playhead, index));
+  const step = useStep('settledHeard', index);
+  const isTied = useStepViews(({ heard }) => heard[index].tie);
   const ringColor = useSequencerStore((state) => ringColorOf(state, index));
-  const isHeld = useSequencerStore((state) => state.heldSteps.includes(index));
-  const transposition = useSequencerStore((state) => state.transposition);
-  const step = useStep(index, transposition);
-  const label = useMemo(() => describeStep(t, index, step), [t, index, step]);
   return (
     <View
       role="radio"
-      aria-label={label}
+      aria-label={describeStep(t, index, step)}
       aria-checked={ringColor !== null}
       {...pressAccess({ onPress: () => selectStep(index) })}
-      style={[styles.pad, step.tie && styles.bridged]}
+      style={[styles.pad, isTied && styles.bridged]}
       testID={`step-${index}`}
     >
-      <PadFace step={step} visit={visit} ringColor={ringColor} isHeld={isHeld} />
+      <LiveFace index={index} ringColor={ringColor} />
     </View>
   );
 }

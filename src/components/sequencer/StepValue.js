@@ -3,18 +3,18 @@ import { StyleSheet } from 'react-native';
 import { palette } from '../../constants/theme.js';
 import { laneField } from '../../store/sequencer/lanes.js';
 import { nudgeStep, setLaneValue } from '../../store/sequencer/stepEdits.js';
+import { useStep } from '../../store/sequencer/stepViews.js';
 import { useSequencerStore } from '../../store/sequencerStore.js';
 import LedToggle from '../controls/LedToggle.js';
 import ValueStepper from '../controls/ValueStepper.js';
 import useOneUndo from './useOneUndo.js';
-import useStep from './useStep.js';
 
 /** − value + for the selected step in the chosen lane. A tie is a switch. */
 export default function StepValue() {
   const { t } = useTranslation();
   const lane = useSequencerStore((state) => state.lane);
   const index = useSequencerStore((state) => state.selected);
-  const step = useStep(index);
+  const step = useStep('written', index);
   const valueGesture = useOneUndo(lane);
   const number = index + 1;
   const control = {

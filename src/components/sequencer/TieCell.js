@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, withAlpha } from '../../constants/theme.js';
 import Glyph from '../chassis/Glyph.js';
-import { LANE_INSET } from './laneGeometry.js';
+import { BAR_MARGIN, LANE_INSET } from './laneGeometry.js';
 import { STEP_GLYPHS } from './sequencerGlyphs.js';
 import { isJoined } from './stepColors.js';
 
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: 4,
+    marginHorizontal: BAR_MARGIN,
     marginVertical: LANE_INSET,
     borderRadius: 4,
     borderWidth: 1,

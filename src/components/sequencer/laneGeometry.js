@@ -5,6 +5,9 @@ import { PAGE_STEPS } from '../../store/sequencer/pages.js';
 /** The space above and below a lane's bars. */
 export const LANE_INSET = 5;
 
+/** The space at each side of a bar. */
+export const BAR_MARGIN = 4;
+
 export const columnAt = (x, width) =>
   clamp(Math.floor((x / width) * PAGE_STEPS), 0, PAGE_STEPS - 1);
 

@@ -2,7 +2,7 @@ import { laneField } from '../../store/sequencer/lanes.js';
 import { noteName } from '../../utils/noteNames.js';
 import { formatValue } from '../../utils/valueText.js';
 
-/** One property of a step from useStep, as text. A note reads as the pitch that sounds. */
+/** One property of a step's view, as text. A note reads as the pitch that sounds. */
 export function laneText(t, lane, step) {
   if (lane === 'note') return step.pitch === null ? t('sequencer.rest') : noteName(step.pitch);
   if (lane === 'tie') return t(step.tie ? 'sequencer.tied' : 'sequencer.untied');

@@ -26,28 +26,16 @@ function tiedNote(sequence, index) {
   return first ?? second;
 }
 
-/** The pitch of a step's own note, or null. */
-export function ownPitch(sequence, index, transposition) {
-  const { note } = sequence.steps[index];
-  return note === null ? null : soundingPitch(note, sequence, transposition);
-}
-
-/** The pitch that a step's tie takes over, or null if it has no tie or follows silence. */
-export function heldPitch(sequence, index, transposition) {
-  const note = sequence.steps[index].tie ? tiedNote(sequence, index) : null;
-  return note === null ? null : soundingPitch(note, sequence, transposition);
-}
-
 /**
- * What a step with those two pitches will do, as `{ kind, pitch }`. It is a 'rest' (with no
- * pitch), a new 'note', a 'hold' of the note before it, or a 'slide' from it, which `rises` or not.
+ * What a step will do, as `{ kind, pitch }`. It is a 'rest' (with no pitch), a new 'note', a 'hold'
+ * of the note before it, or a 'slide' from it, which `rises` or not.
  */
-export function outcomeOf(own, held) {
+export function stepOutcome(sequence, index, transposition = 0) {
+  const pitchOf = (note) => (note === null ? null : soundingPitch(note, sequence, transposition));
+  const { note, tie } = sequence.steps[index];
+  const own = pitchOf(note);
+  const held = tie ? pitchOf(tiedNote(sequence, index)) : null;
   if (held === null) return { kind: own === null ? 'rest' : 'note', pitch: own };
   if (own === null || own === held) return { kind: 'hold', pitch: held };
   return { kind: 'slide', pitch: own, rises: own > held };
-}
-
-export function stepOutcome(sequence, index) {
-  return outcomeOf(ownPitch(sequence, index), heldPitch(sequence, index));
 }
