@@ -60,6 +60,13 @@ test('the tour lights each part, is offered once, and restarts from Settings', a
   await app.tap('tour-next');
   await expect(page.getByTestId('tour-progress')).toHaveText('1/10');
   await app.tap('tour-skip');
+  const nextTile = await app.pointOf('tile-lfos');
   await app.tap('tile-layers');
   await expect(page.getByTestId('screen-Layers')).toBeVisible();
+
+  // A tile answers while the last section is still zooming back into its own.
+  await app.tap('back');
+  await expect(page.getByTestId('back')).toBeHidden();
+  await app.tap(nextTile);
+  await expect(page.getByTestId('screen-Lfos')).toBeVisible();
 });
