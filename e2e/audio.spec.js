@@ -44,3 +44,15 @@ test('a browser with no AudioWorklet is told why it stays silent', async ({ page
   await page.goto(site.url);
   await expect(page.getByText('has no AudioWorklet')).toBeVisible();
 });
+
+test('a page on plain http is told why it stays silent', async ({ page, site, guard }) => {
+  // The name is never looked up: the test answers for it.
+  const url = 'http://plain.test/';
+  guard.origins = [new URL(url).origin];
+  await page.route(`${url}**`, async (route) => {
+    const response = await route.fetch({ url: route.request().url().replace(url, site.url) });
+    await route.fulfill({ response });
+  });
+  await page.goto(url);
+  await expect(page.getByText('only on secure pages')).toBeVisible();
+});

@@ -48,6 +48,7 @@ export function createWorkletHost() {
   async function openWorklet() {
     // Without this, an iPhone's silent switch mutes the instrument.
     if (navigator.audioSession) navigator.audioSession.type = 'playback';
+    // A hint of 0 would shorten a key's wait by a few milliseconds, but drops out under load.
     const opened = (context = new AudioContext({ latencyHint: 'interactive' }));
     opened.onstatechange = followContext;
     await addWorkletSource(opened, workletSource);
@@ -70,7 +71,9 @@ export function createWorkletHost() {
   /** Loads and warms the engine, which needs no gesture. */
   function prepare() {
     if (context) return;
-    if (!globalThis.AudioWorkletNode) fail(isSecureContext ? 'unsupported' : 'insecure');
+    // Chromium has the node's class on an insecure page too, but no worklet to run it in.
+    if (!isSecureContext) fail('insecure');
+    else if (!globalThis.AudioWorkletNode) fail('unsupported');
     else openWorklet().catch(() => fail('notLoaded'));
   }
 
