@@ -1,4 +1,4 @@
-const HIGHEST_CUTOFF = 0.47;
+import { HIGHEST_CUTOFF_SHARE } from '../../dsp/rates.js';
 
 /** A two-pole state-variable filter on both channels, which stays calm while `hz` moves. */
 class StereoFilter {
@@ -15,7 +15,7 @@ class StereoFilter {
 
   tune() {
     this.tunedHz = this.hz;
-    this.warped = Math.tan(Math.PI * Math.min(HIGHEST_CUTOFF, this.hz / this.sampleRate));
+    this.warped = Math.tan(Math.PI * Math.min(HIGHEST_CUTOFF_SHARE, this.hz / this.sampleRate));
     this.scale = 1 / (1 + this.warped * (this.warped + this.damping));
   }
 

@@ -4,7 +4,7 @@ const FULL_SHARE = 1.075;
 const LINEAR_SHARE = 0.75;
 const COMPRESSION = 1.5;
 // Stands in for the noise that starts a real circuit ringing when nothing is played through it.
-const KICK_PER_GAIN = 0.025;
+const STARTING_KICK = 0.01;
 
 /**
  * The resonance loop of a four-pole filter. Its gain falls as the output grows, as it does when
@@ -27,7 +27,7 @@ export class FeedbackLoop {
     this.power = 0;
   }
 
-  /** Sets `gain`, and `kick`, which the filter adds to its first pole. */
+  /** Sets `gain`, and `kick`, which the filter adds to its ringing poles. */
   update(filter, settings) {
     if (this.frames > 0) {
       this.power += (this.energy / this.frames - this.power) * Math.min(1, 2 * filter.warped);
@@ -37,6 +37,6 @@ export class FeedbackLoop {
     const share = FULL_SHARE * settings.resonance;
     const squeeze = (COMPRESSION * this.power) / (1 + COMPRESSION * this.power);
     this.gain = this.oscillatingGain * (share - Math.max(0, share - LINEAR_SHARE) * squeeze);
-    this.kick = share > 1 && this.power < 1e-12 ? KICK_PER_GAIN * this.oscillatingGain : 0;
+    this.kick = share > 1 && this.power < 1e-12 ? STARTING_KICK : 0;
   }
 }

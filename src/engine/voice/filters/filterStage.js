@@ -1,4 +1,5 @@
 import { PARAMETERS } from '../../../preset/parameters.js';
+import { HIGHEST_CUTOFF_SHARE } from '../../dsp/rates.js';
 import { slotOf } from '../slots.js';
 import { Drive } from './drive.js';
 import { createFilters } from './index.js';
@@ -16,7 +17,7 @@ export class FilterStage {
     this.driveSlot = slotOf(`filters.${index}.drive`);
     this.keyTrackSlot = slotOf(`filters.${index}.keyTrack`);
     this.envAmountSlot = slotOf(`filters.${index}.envAmount`);
-    this.highestHz = Math.min(HIGHEST_HZ, 0.47 * sampleRate);
+    this.highestHz = Math.min(HIGHEST_HZ, HIGHEST_CUTOFF_SHARE * sampleRate);
     this.filters = createFilters(sampleRate);
     this.filter = this.filters.svf;
     this.isStepped = false;

@@ -1,5 +1,5 @@
 import { add } from '../../dsp/complex.js';
-import { Ramp } from '../../dsp/ramp.js';
+import { HIGHEST_CUTOFF_SHARE } from '../../dsp/rates.js';
 import { SIGNALS } from '../scratch.js';
 import { VOWELS } from '../vowels.js';
 import { TwoPole } from './twoPole.js';
@@ -17,17 +17,18 @@ const SIZE_NEPERS_PER_VOWEL = 0.2;
 export class FormantFilter {
   constructor(sampleRate) {
     this.radiansPerHz = Math.PI / sampleRate;
+    this.highestHz = HIGHEST_CUTOFF_SHARE * sampleRate;
     this.bands = [new TwoPole(), new TwoPole(), new TwoPole()];
-    this.fromWarped = new Float64Array(3);
-    this.toWarped = new Float64Array(3);
-    this.gains = [new Ramp(), new Ramp(), new Ramp()];
+    this.gains = new Float64Array(3);
+    this.targetGains = new Float64Array(3);
+    this.targetWarped = new Float64Array(3);
   }
 
   reset() {
     for (let index = 0; index < this.bands.length; index++) this.bands[index].reset();
   }
 
-  update({ cutoffHz, resonance }, timing, jump) {
+  update({ cutoffHz, resonance }) {
     const position = Math.log(cutoffHz / FIRST_VOWEL_HZ) * VOWELS_PER_NEPER;
     const vowel = Math.max(0, Math.min(LAST_VOWEL, position));
     const size = vowel === position ? 1 : Math.exp((position - vowel) * SIZE_NEPERS_PER_VOWEL);
@@ -39,64 +40,56 @@ export class FormantFilter {
     for (let index = 0; index < this.bands.length; index++) {
       const from = VOWELS[below][index];
       const to = VOWELS[below + 1][index];
-      const band = this.bands[index];
-      this.fromWarped[index] = band.warped;
-      band.warped = Math.tan(size * (from.hz + share * (to.hz - from.hz)) * this.radiansPerHz);
-      this.toWarped[index] = band.warped;
-      band.damping = damping;
+      const hz = size * (from.hz + share * (to.hz - from.hz));
+      this.targetWarped[index] = Math.tan(Math.min(hz, this.highestHz) * this.radiansPerHz);
+      this.bands[index].damping = damping;
       // Opposite signs keep neighbouring bands from cancelling between their peaks.
-      this.gains[index].target =
+      this.targetGains[index] =
         (index === 1 ? -1.4 : 1 + 0.3 * index) *
         makeUp *
         (from.gain + share * (to.gain - from.gain));
-      this.gains[index].aim(timing, jump);
     }
   }
 
-  retune({ shareLeft }) {
-    const { bands, fromWarped, toWarped } = this;
+  retune({ share }) {
+    const { bands, gains } = this;
     for (let index = 0; index < bands.length; index++) {
-      bands[index].warped = toWarped[index] + (fromWarped[index] - toWarped[index]) * shareLeft;
+      gains[index] += share * (this.targetGains[index] - gains[index]);
+      bands[index].warped += share * (this.targetWarped[index] - bands[index].warped);
       bands[index].design();
     }
   }
 
-  /** One loop runs all three bands, because each would mostly wait on its own last sample. */
+  /**
+   * One loop runs all three bands, because each would mostly wait on its own last sample. A step
+   * is written in terms of the band's output, which leaves few enough values to stay in registers.
+   */
   process(from, to) {
     const { bands, gains } = this;
-    const { bandKeep: keep1, coupling: coupling1, lowFollow: follow1 } = bands[0];
-    const { bandKeep: keep2, coupling: coupling2, lowFollow: follow2 } = bands[1];
-    const { bandKeep: keep3, coupling: coupling3, lowFollow: follow3 } = bands[2];
-    const step1 = gains[0].step;
-    const step2 = gains[1].step;
-    const step3 = gains[2].step;
+    const { warped: warped1, coupling: coupling1 } = bands[0];
+    const { warped: warped2, coupling: coupling2 } = bands[1];
+    const { warped: warped3, coupling: coupling3 } = bands[2];
+    const keep1 = 1 + bands[0].bandKeep;
+    const keep2 = 1 + bands[1].bandKeep;
+    const keep3 = 1 + bands[2].bandKeep;
+    const gain1 = 0.5 * gains[0];
+    const gain2 = 0.5 * gains[1];
+    const gain3 = 0.5 * gains[2];
     let { band: band1, low: low1 } = bands[0];
     let { band: band2, low: low2 } = bands[1];
     let { band: band3, low: low3 } = bands[2];
-    let gain1 = gains[0].value;
-    let gain2 = gains[1].value;
-    let gain3 = gains[2].value;
     for (let frame = from; frame < to; frame++) {
       const sample = signals[frame];
-      const error1 = sample - low1;
-      const next1 = keep1 * band1 + coupling1 * error1;
-      low1 = low1 + coupling1 * band1 + follow1 * error1;
-      let sum = gain1 * (band1 + next1);
-      band1 = next1;
-      const error2 = sample - low2;
-      const next2 = keep2 * band2 + coupling2 * error2;
-      low2 = low2 + coupling2 * band2 + follow2 * error2;
-      sum += gain2 * (band2 + next2);
-      band2 = next2;
-      const error3 = sample - low3;
-      const next3 = keep3 * band3 + coupling3 * error3;
-      low3 = low3 + coupling3 * band3 + follow3 * error3;
-      sum += gain3 * (band3 + next3);
-      band3 = next3;
-      signals[frame] = 0.5 * sum;
-      gain1 += step1;
-      gain2 += step2;
-      gain3 += step3;
+      const output1 = keep1 * band1 + coupling1 * (gain1 * sample - low1);
+      const output2 = keep2 * band2 + coupling2 * (gain2 * sample - low2);
+      const output3 = keep3 * band3 + coupling3 * (gain3 * sample - low3);
+      signals[frame] = output1 + output2 + output3;
+      band1 = output1 - band1;
+      band2 = output2 - band2;
+      band3 = output3 - band3;
+      low1 += warped1 * output1;
+      low2 += warped2 * output2;
+      low3 += warped3 * output3;
     }
     bands[0].band = band1;
     bands[1].band = band2;
@@ -104,15 +97,12 @@ export class FormantFilter {
     bands[0].low = low1;
     bands[1].low = low2;
     bands[2].low = low3;
-    gains[0].value = gain1;
-    gains[1].value = gain2;
-    gains[2].value = gain3;
   }
 
   response(hz) {
     const warpedProbe = Math.tan(hz * this.radiansPerHz);
     return this.bands
-      .map((band, index) => band.response(warpedProbe, { bandGain: this.gains[index].target }))
+      .map((band, index) => band.response(warpedProbe, { bandGain: this.gains[index] }))
       .reduce(add);
   }
 }

@@ -25,5 +25,6 @@ export function filterResponse({ type, mode, cutoff, resonance }, hz) {
   // Past the point of oscillation there is no steady response, so the sharpest one stands for it.
   const shown = type === 'ladder' || type === 'diode' ? Math.min(resonance, 0.92) : resonance;
   probes[type].update({ cutoffHz: cutoff, resonance: shown, mode }, null, true);
+  probes[type].retune?.({ share: 1 });
   return probes[type].response(hz);
 }

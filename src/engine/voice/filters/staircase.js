@@ -6,17 +6,16 @@ const SHORTEST_STEP_FRAMES = 8;
 
 /**
  * Takes a filter that has too many coefficients to ramp to its next cutoff in steps: one for a
- * slow sweep, and up to eight for a fast one. The filter's `retune` reads `shareLeft`, the part of
- * the way that remains.
+ * slow sweep, and up to eight for a fast one. At each, the filter's `retune` goes `share` of the
+ * way that is left.
  */
 export class Staircase {
   constructor() {
     this.cutoffHz = 1000;
     this.stepFrames = CONTROL_FRAMES;
-    this.stepCount = 1;
     this.stepsLeft = 0;
     this.framesUntilStep = 0;
-    this.shareLeft = 0;
+    this.share = 1;
   }
 
   plan({ cutoffHz }, timing, jump) {
@@ -25,15 +24,14 @@ export class Staircase {
     for (; rise > LARGEST_RISE && stepFrames > SHORTEST_STEP_FRAMES; rise /= 2) stepFrames >>= 1;
     this.cutoffHz = cutoffHz;
     this.stepFrames = stepFrames;
-    this.stepCount = Math.ceil(timing.framesLeft / stepFrames) | 0;
-    this.stepsLeft = this.stepCount;
+    this.stepsLeft = Math.ceil(timing.framesLeft / stepFrames) | 0;
     this.framesUntilStep = 0;
   }
 
   process(filter, frames) {
     for (let from = 0; from < frames;) {
       if (this.framesUntilStep === 0) {
-        this.shareLeft = --this.stepsLeft / this.stepCount;
+        this.share = 1 / this.stepsLeft--;
         this.framesUntilStep = this.stepFrames;
         filter.retune(this);
       }
