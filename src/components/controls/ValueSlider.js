@@ -50,7 +50,7 @@ export default function ValueSlider({
   const isBipolar = field.min === -field.max;
   const lit = disabled ? palette.textMuted : accent;
   return (
-    <View style={[styles.row, { height: size }, style]}>
+    <View style={[styles.row, { height: size }, style]} testID={testID && `${testID}-fader`}>
       {showLabel ? <Legend>{label}</Legend> : null}
       <SteadyDetector gesture={gesture} touchAction="pan-y">
         <View

@@ -1,14 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/theme.js';
 import Well from '../chassis/Well.js';
-import Glyph from '../chassis/Glyph.js';
 import Readout from './Readout.js';
+import StepperSide from './StepperSide.js';
 import { stepValue } from './stepValue.js';
-import TouchSurface from './TouchSurface.js';
+import useLatest from './useLatest.js';
 import useTouchSize from './useTouchSize.js';
-
-const REPEAT_MS = 90;
 
 /** − value +. Holding a side repeats. `onStep(±1)` replaces the field's own step. */
 export default function ValueStepper({
@@ -28,22 +25,15 @@ export default function ValueStepper({
   style,
   testID,
 }) {
-  const { t } = useTranslation();
   const size = useTouchSize();
-  const renderSide = (direction, action, icon, limit) => (
-    <TouchSurface
-      label={t(`common.control.${action}`, { label: accessibilityLabel })}
-      onPress={() => (onStep ? onStep(direction) : onChange(stepValue(field, value, direction)))}
-      onPressIn={onGestureStart}
-      onPressOut={onGestureEnd}
-      repeatMs={REPEAT_MS}
-      disabled={disabled || value === limit}
-      style={[styles.side, { width: size }]}
-      testID={testID && `${testID}-${action}`}
-    >
-      <Glyph name={icon} size={16} color={accent} />
-    </TouchSurface>
-  );
+  const side = {
+    label: accessibilityLabel,
+    accent,
+    onStep: useLatest(onStep ?? ((direction) => onChange(stepValue(field, value, direction)))),
+    onPressIn: useLatest(onGestureStart),
+    onPressOut: useLatest(onGestureEnd),
+    testID,
+  };
   return (
     <View
       role="group"
@@ -52,7 +42,7 @@ export default function ValueStepper({
       testID={testID}
     >
       <Well />
-      {renderSide(-1, 'decrease', 'minus', field.min)}
+      <StepperSide {...side} direction={-1} disabled={disabled || value === field.min} />
       <Readout
         {...{ field, value, onChange, format, parse, accent, disabled }}
         label={accessibilityLabel}
@@ -63,13 +53,12 @@ export default function ValueStepper({
         style={styles.value}
         textTestID={testID && `${testID}-value`}
       />
-      {renderSide(1, 'increase', 'plus', field.max)}
+      <StepperSide {...side} direction={1} disabled={disabled || value === field.max} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  side: { alignItems: 'center', justifyContent: 'center' },
   value: { flexGrow: 1, flexShrink: 1 },
 });

@@ -47,8 +47,8 @@ export default function ValueBubble({ ref, lane, surfaceWidth, headroom }) {
     marginTop: Math.round(Math.max(0, top + headroom)),
   };
   return (
-    <View aria-hidden style={[styles.reach, { top: -headroom }]}>
-      <View style={[styles.bubble, place]} testID="value-bubble">
+    <View aria-hidden style={[styles.reach, { top: -headroom }]} testID="value-bubble">
+      <View style={[styles.bubble, place]}>
         <Value lane={lane} index={finger.index} />
       </View>
     </View>
