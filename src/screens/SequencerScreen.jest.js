@@ -6,7 +6,7 @@ import PadFace from '../components/sequencer/PadFace.js';
 import { createInitPreset } from '../preset/index.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
 import { getPatchValue, loadPatch, setPatchValues } from '../store/patchStore.js';
-import { useSequencerStore } from '../store/sequencerStore.js';
+import { beginGesture, endGesture, useSequencerStore } from '../store/sequencerStore.js';
 import SequencerScreen from './SequencerScreen.js';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
@@ -33,8 +33,8 @@ function padsRenderedBy(action) {
 beforeEach(() => {
   const preset = { ...createInitPreset(), playMode: 'seq' };
   preset.seq.steps.forEach((step, index) => (step.note = FIRST_NOTE + index));
-  loadPatch(preset);
   useSequencerStore.setState(useSequencerStore.getInitialState());
+  loadPatch(preset);
   render(
     <GestureHandlerRootView>
       <NavigationContainer>
@@ -104,6 +104,29 @@ test('the pattern settings rotate, copy and clear', () => {
   perform('pattern-clear');
   perform('pattern-settings');
   expect(screen.getByTestId('editor-hint')).toHaveTextContent(/Paint the note lane/);
+});
+
+test('a hint explains a new pattern, a page past the length and a transposition', () => {
+  const hint = () => screen.queryByTestId('editor-hint');
+  expect(hint()).toBeNull();
+  act(() => setPatchValues({ 'seq.root': 2 }));
+  tick(0, { transposition: -5 });
+  expect(hint()).toHaveTextContent('A key has moved the line by −5. D3 moves it back.');
+  perform('page-1');
+  expect(hint()).toHaveTextContent(/outside the loop/);
+  act(() => loadPatch({ ...createInitPreset(), playMode: 'seq' }));
+  expect(hint()).toHaveTextContent(/draw a line/);
+});
+
+test('what a screen reader is told of a step waits for the end of a gesture', () => {
+  act(() => {
+    beginGesture('paint');
+    setPatchValues({ 'seq.steps.3.note': 72 });
+  });
+  expect(screen.getByTestId('step-3')).toHaveTextContent('C5');
+  expect(screen.getByTestId('step-3')).toHaveAccessibleName(/G2/);
+  act(() => endGesture('paint'));
+  expect(screen.getByTestId('step-3')).toHaveAccessibleName(/C5/);
 });
 
 test('leaving the screen disarms recording', () => {

@@ -1,30 +1,61 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { gaps, palette, radii } from '../../constants/theme.js';
-import { usePatchStore } from '../../store/patchStore.js';
+import { isInitialStep } from '../../engine/playing/recorder.js';
+import { homeKey } from '../../engine/playing/scales.js';
+import { usePatchStore, usePatchValue } from '../../store/patchStore.js';
+import { onPage } from '../../store/sequencer/pages.js';
 import { isRest } from '../../store/sequencer/patternEdits.js';
-import { useSequencerStore } from '../../store/sequencerStore.js';
+import { usePage, useSequencerStore } from '../../store/sequencerStore.js';
+import { noteName } from '../../utils/noteNames.js';
 import Legend from '../chassis/Legend.js';
 
-function activityOf({ recording, heldSteps, areSettingsShown }) {
-  if (areSettingsShown) return 'settings';
-  if (recording !== 'off') return recording;
-  return heldSteps.length > 0 ? 'held' : null;
+// A tap holds a pad too, and must not make the hint blink.
+const HOLD_MS = 250;
+
+function useIsPadHeld() {
+  const isDown = useSequencerStore((state) => state.heldSteps.length > 0);
+  const [hasWaited, setWaited] = useState(false);
+  useEffect(() => {
+    if (!isDown) return undefined;
+    const timer = setTimeout(() => setWaited(true), HOLD_MS);
+    return () => {
+      clearTimeout(timer);
+      setWaited(false);
+    };
+  }, [isDown]);
+  return hasWaited;
 }
 
-const isSilent = ({ patch: { seq } }) => seq.steps.slice(0, seq.length).every(isRest);
+function patternHint({ steps, length }, page) {
+  if (onPage(0, page) >= length) return 'beyond';
+  if (steps.slice(0, length).every(isRest)) return 'empty';
+  return steps.every(isInitialStep) ? 'untouched' : null;
+}
 
-/** A line over the lane that says what the keys do now, or how to fill an empty pattern. */
+/** A line over the lane that says what the keys do now, or what to do next. */
 export default function EditorHint() {
   const { t } = useTranslation();
-  const activity = useSequencerStore(activityOf);
-  const isEmpty = usePatchStore(isSilent);
-  const hint = activity ?? (isEmpty ? 'empty' : null);
-  if (hint === null || hint === 'settings') return null;
+  const page = usePage();
+  const root = usePatchValue('seq.root');
+  const recording = useSequencerStore((state) => state.recording);
+  const transposition = useSequencerStore((state) => state.transposition);
+  const isPadHeld = useIsPadHeld();
+  const nextStep = usePatchStore(({ patch }) => patternHint(patch.seq, page));
+  const hint =
+    (recording !== 'off' && recording) ||
+    (isPadHeld && 'held') ||
+    nextStep ||
+    (transposition !== 0 && 'transposed');
+  if (!hint) return null;
   return (
     <View style={styles.plate}>
       <Legend kind="body" size={13} color={palette.textSoft} testID="editor-hint">
-        {t(`sequencer.hints.${hint}`)}
+        {t(`sequencer.hints.${hint}`, {
+          semitones: `${transposition < 0 ? '−' : '+'}${Math.abs(transposition)}`,
+          home: noteName(homeKey(root)),
+        })}
       </Legend>
     </View>
   );

@@ -35,6 +35,7 @@ export default function Lane({ lane }) {
   const { width, height } = size ?? UNMEASURED;
   const bubble = useRef(null);
   const gesture = useLanePainting({ lane, page, rows, width, height, bubble });
+  const first = onPage(0, page);
   const isNotes = lane === 'note';
 
   return (
@@ -50,8 +51,11 @@ export default function Lane({ lane }) {
           >
             {size ? (
               <>
-                <LaneGrid noteRows={isNotes ? rows : undefined} {...{ root, width, height }} />
-                <PlayheadBand first={onPage(0, page)} count={PAGE_STEPS} width={width} />
+                <LaneGrid
+                  noteRows={isNotes ? rows : undefined}
+                  {...{ first, root, width, height }}
+                />
+                <PlayheadBand first={first} count={PAGE_STEPS} width={width} />
                 {times(PAGE_STEPS, (column) => (
                   <LaneColumn
                     key={column}

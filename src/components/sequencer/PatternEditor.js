@@ -26,8 +26,7 @@ export default function PatternEditor() {
       <View style={styles.lanes}>
         {isTall ? <LaneStack showsAll={!areSettingsShown} /> : null}
         {isTall || areSettingsShown ? null : <Lane lane={lane} />}
-        {areSettingsShown ? <PatternSettings style={!isTall && styles.fill} /> : null}
-        <EditorHint />
+        {areSettingsShown ? <PatternSettings style={!isTall && styles.fill} /> : <EditorHint />}
       </View>
       <StepBar />
     </View>

@@ -15,7 +15,7 @@ const playedStep = ({ note, velocity }, tie) => ({
   tie,
 });
 
-const isInitialStep = (step) =>
+export const isInitialStep = (step) =>
   Object.entries(STEP_FIELD.children).every(([name, field]) => step[name] === field.initial);
 
 /** Writes played notes into the engine's own sequence, and reports each step that it changes. */

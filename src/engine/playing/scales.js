@@ -11,7 +11,9 @@ export const wrap = (value, size) => ((value % size) + size) % size;
 
 export const isInScale = (note, { scale, root }) => SCALES[scale].includes(wrap(note - root, 12));
 
-export const keyTransposition = (key, root) => key - HOME_KEY - root;
+export const homeKey = (root) => HOME_KEY + root;
+
+export const keyTransposition = (key, root) => key - homeKey(root);
 
 /** Moves a pitch by whole octaves into 0–127. */
 export function foldIntoRange(pitch) {
