@@ -14,6 +14,12 @@ const SILENT_LEVEL = 2 * CONTROL_FRAMES * 5e-6;
 const DENORMAL_GUARD = 1e-15;
 
 /**
+ * The first of each effect ever made. V8 discards a class's compiled code when its last instance is
+ * collected, so without these an effect would start cold each time it is chosen.
+ */
+const firstInstances = {};
+
+/**
  * Runs one effect and mixes it with the dry sound. To change effects, the old one fades out to the
  * dry sound and the new one fades in, so that they can take turns with one delay memory.
  */
@@ -70,6 +76,7 @@ export class EffectSlot {
 
     const Algorithm = ALGORITHMS[this.running];
     this.effect = new Algorithm(this.context);
+    firstInstances[this.running] ??= this.effect;
     this.mixesLinearly = Algorithm.mixesLinearly === true;
     this.controls.useRows(EFFECT_CATALOG[this.running].params);
   }

@@ -1,4 +1,4 @@
-import { smoothingPerControl } from '../dsp/rates.js';
+import { Smoother } from '../dsp/smoother.js';
 import { NO_EXPRESSION, readControllers } from '../voice/modulators.js';
 import { slotOf, SOURCE, SOURCE_COUNT } from '../voice/slots.js';
 import { CableSet } from './cableSet.js';
@@ -11,6 +11,7 @@ const PATHS = [0, 1, 2]
   .concat('morphAmount');
 const INDICES = new Map(PATHS.map((path, index) => [path, index]));
 const MORPH = PATHS.length - 1;
+const MORPH_SMOOTHING_MS = 6;
 const GLOBAL_DEPTH_SLOT = slotOf('globalLfo.depth');
 
 /** The morph and the effects' modulation, which belong to neither layer. */
@@ -22,8 +23,7 @@ export class GlobalModulation {
     this.cables = new CableSet((path) => INDICES.get(path));
     this.sources = new Float64Array(SOURCE_COUNT);
     this.offsets = new Float64Array(PATHS.length);
-    this.smoothing = smoothingPerControl(6, sampleRate);
-    this.morph = 0.5;
+    this.morph = new Smoother(MORPH_SMOOTHING_MS, sampleRate);
   }
 
   update(effectOffsets, jump) {
@@ -36,9 +36,8 @@ export class GlobalModulation {
     for (let index = 0; index < MORPH; index++) effectOffsets[index] = offsets[index];
     const position =
       (controls.morph < 0 ? this.patch.morphAmount : controls.morph) + offsets[MORPH];
-    const morph = position < 0 ? 0 : position > 1 ? 1 : position;
-    const distance = morph - this.morph;
-    this.morph = jump || Math.abs(distance) < 1e-5 ? morph : this.morph + distance * this.smoothing;
+    this.morph.target = position < 0 ? 0 : position > 1 ? 1 : position;
+    this.morph.advance(jump);
   }
 
   /** The newest voice of either layer speaks for all. Its last values stay once it has ended. */

@@ -178,8 +178,8 @@ export class Sound {
   mixLayers(jump) {
     const { modulation, tweaks } = this;
     modulation.update(this.rack.modulation, jump);
-    this.layers[0].gain = (1 - modulation.morph) * tweaks.sagGain;
-    this.layers[1].gain = modulation.morph * tweaks.sagGain;
+    this.layers[0].gain = (1 - modulation.morph.value) * tweaks.sagGain;
+    this.layers[1].gain = modulation.morph.value * tweaks.sagGain;
   }
 
   renderAudio(frames) {

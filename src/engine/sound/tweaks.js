@@ -1,5 +1,5 @@
 import { Random } from '../dsp/random.js';
-import { smoothingPerControl } from '../dsp/rates.js';
+import { Smoother } from '../dsp/smoother.js';
 import { Wear } from './wear.js';
 
 const CARD_COUNT = 32;
@@ -9,6 +9,7 @@ const MOST_CUTOFF_OCTAVES = 0.35;
 const MOST_SAG_SEMITONES = 0.4;
 const MOST_SAG_GAIN = 0.45;
 const HALF_SAG_VOICES = 8;
+const SMOOTHING_MS = 30;
 
 /** The errors of each voice's circuit board at full tolerance, sixteen to a layer. */
 export function createCards() {
@@ -25,9 +26,10 @@ export class Tweaks {
     this.layers = layers;
     this.shared = shared;
     this.wear = new Wear(sampleRate, seed);
-    this.smoothing = smoothingPerControl(30, sampleRate);
     this.cardSeed = -1;
-    this.sag = 0;
+    this.tolerance = new Smoother(SMOOTHING_MS, sampleRate);
+    this.sag = new Smoother(SMOOTHING_MS, sampleRate);
+    this.wearAmount = new Smoother(SMOOTHING_MS, sampleRate);
     this.sagGain = 1;
   }
 
@@ -43,19 +45,19 @@ export class Tweaks {
   }
 
   update(timing, jump) {
-    const { settings, shared, wear } = this;
+    const { settings, shared, tolerance, sag, wearAmount, wear } = this;
     const load = this.layers[0].load + this.layers[1].load;
-    const smoothing = jump ? 1 : this.smoothing;
-    shared.tolerance = approach(shared.tolerance, settings.tolerance, smoothing);
-    this.sag = approach(this.sag, (settings.sag * load) / (load + HALF_SAG_VOICES), smoothing);
-    shared.sagSemitones = MOST_SAG_SEMITONES * this.sag;
-    this.sagGain = 1 - MOST_SAG_GAIN * this.sag;
-    wear.amount = approach(wear.amount, settings.wear, smoothing);
+    tolerance.target = settings.tolerance;
+    sag.target = (settings.sag * load) / (load + HALF_SAG_VOICES);
+    wearAmount.target = settings.wear;
+    tolerance.advance(jump);
+    sag.advance(jump);
+    wearAmount.advance(jump);
+    shared.tolerance = tolerance.value;
+    shared.sagSemitones = MOST_SAG_SEMITONES * sag.value;
+    this.sagGain = 1 - MOST_SAG_GAIN * sag.value;
+    wear.amount = wearAmount.value;
     wear.hissGate = Math.min(1, 4 * load);
     wear.update(timing, jump);
   }
-}
-
-function approach(value, target, share) {
-  return Math.abs(target - value) < 1e-5 ? target : value + (target - value) * share;
 }
