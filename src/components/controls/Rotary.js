@@ -8,6 +8,7 @@ import usePanelScale from '../chassis/usePanelScale.js';
 import { TAP_GUARD } from './accessProps';
 import Dial from './Dial.js';
 import { CONTAINED } from './isolation.js';
+import { restingPosition } from './restingPosition.js';
 import SteadyDetector from './SteadyDetector.js';
 import useFieldAccess from './useFieldAccess.js';
 import useValueDrag from './useValueDrag.js';
@@ -80,7 +81,7 @@ export default function Rotary({
           <Dial
             size={dialSize}
             position={toNormalized(field, value)}
-            origin={field.min === -field.max ? 0.5 : 0}
+            origin={restingPosition(field)}
             accent={dimmed ? palette.textMuted : accent}
             {...{ isTouched, dimmed }}
           />

@@ -1,27 +1,18 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/theme.js';
 import { toNormalized } from '../../preset/taper.js';
+import { formatValue } from '../../utils/valueText.js';
 import Legend from '../chassis/Legend.js';
 import useMeasuredSize from '../chassis/useMeasuredSize.js';
+import { faderPosition } from './faderGeometry.js';
+import FaderPicture from './FaderPicture';
+import { CONTAINED } from './isolation.js';
 import Readout from './Readout.js';
+import { restingPosition } from './restingPosition.js';
 import SteadyDetector from './SteadyDetector.js';
 import useFieldAccess from './useFieldAccess.js';
 import useTouchSize from './useTouchSize.js';
 import useValueDrag from './useValueDrag.js';
-
-const THUMB_POINTS = 20;
-
-/** The library lights a track from its left end, and an amount with a sign starts in the middle. */
-function CentredTrack({ position, color }) {
-  const left = `${100 * Math.min(position, 0.5)}%`;
-  const width = `${100 * Math.abs(position - 0.5)}%`;
-  return (
-    <View style={styles.groove}>
-      <View style={[styles.lit, { left, width, backgroundColor: color }]} />
-    </View>
-  );
-}
 
 /** A horizontal fader in one row: label, track and value. */
 export default function ValueSlider({
@@ -31,7 +22,7 @@ export default function ValueSlider({
   field,
   value,
   onChange,
-  format,
+  format = (shown) => formatValue(field, shown),
   parse,
   accent = palette.violet,
   disabled = false,
@@ -44,11 +35,8 @@ export default function ValueSlider({
   const [track, onLayout] = useMeasuredSize();
   const [gesture, isTouched] = useValueDrag({
     ...control,
-    positionAt: (x) => (x - THUMB_POINTS / 2) / (track.width - THUMB_POINTS),
+    positionAt: (x) => faderPosition(x, track.width),
   });
-  const position = toNormalized(field, value);
-  const isBipolar = field.min === -field.max;
-  const lit = disabled ? palette.textMuted : accent;
   return (
     <View style={[styles.row, { height: size }, style]} testID={testID && `${testID}-fader`}>
       {showLabel ? <Legend>{label}</Legend> : null}
@@ -60,17 +48,15 @@ export default function ValueSlider({
           style={styles.track}
           testID={testID}
         >
-          {/* The slider only draws: on the web its own touches follow any finger, even one on a key. */}
-          <View aria-hidden style={styles.picture}>
-            {isBipolar ? <CentredTrack position={position} color={lit} /> : null}
-            <Slider
-              value={position}
-              minimumTrackTintColor={isBipolar ? 'transparent' : lit}
-              maximumTrackTintColor={isBipolar ? 'transparent' : palette.chassisDeep}
-              thumbTintColor={isTouched ? accent : palette.text}
-              style={{ height: size }}
-            />
-          </View>
+          <FaderPicture
+            position={toNormalized(field, value)}
+            origin={restingPosition(field)}
+            color={disabled ? palette.textMuted : accent}
+            thumbColor={isTouched ? accent : palette.text}
+            isTouched={isTouched}
+            width={track?.width}
+            height={size}
+          />
         </View>
       </SteadyDetector>
       <Readout
@@ -79,22 +65,25 @@ export default function ValueSlider({
         accent={accent}
         style={{ height: size, width: size + 12 }}
         testID={testID && `${testID}-value`}
-      />
+      >
+        <Legend kind="readout" numberOfLines={0} style={[styles.value, { lineHeight: size }]}>
+          {format(value)}
+        </Legend>
+      </Readout>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  track: { flex: 1, cursor: 'pointer' },
-  picture: { justifyContent: 'center', pointerEvents: 'none' },
-  groove: {
+  track: { flex: 1, alignSelf: 'stretch', cursor: 'pointer' },
+  value: {
+    ...CONTAINED,
     position: 'absolute',
-    left: THUMB_POINTS / 2,
-    right: THUMB_POINTS / 2,
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: palette.chassisDeep,
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    textAlign: 'center',
   },
-  lit: { height: '100%', borderRadius: 2 },
 });

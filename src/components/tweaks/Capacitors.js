@@ -1,6 +1,5 @@
-import { Circle, G, Path } from 'react-native-svg';
-
 import { palette } from '../../constants/theme.js';
+import { Circle, G, Path } from '../graphs/liveShapes';
 import { board } from './boardColors.js';
 
 const PARTS = [

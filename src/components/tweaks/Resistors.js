@@ -1,6 +1,5 @@
-import { G, Path, Rect } from 'react-native-svg';
-
 import { palette } from '../../constants/theme.js';
+import { G, Path, Rect } from '../graphs/liveShapes';
 import { board } from './boardColors.js';
 
 // How far each one strays, in degrees and grid units, at full tolerance.

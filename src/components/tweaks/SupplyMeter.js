@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
-import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '../../constants/theme.js';
+import { Circle, G, Path, Rect } from '../graphs/liveShapes';
 import { board } from './boardColors.js';
 
 const FULL_DEGREES = 40;

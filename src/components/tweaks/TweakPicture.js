@@ -1,6 +1,5 @@
-import Svg from 'react-native-svg';
-
 import { usePatchValue } from '../../store/patchStore.js';
+import { LiveSvg } from '../graphs/liveShapes';
 import Capacitors from './Capacitors.js';
 import Resistors from './Resistors.js';
 import SupplyMeter from './SupplyMeter.js';
@@ -13,8 +12,8 @@ export const TWEAKS = Object.keys(DRAWINGS);
 export default function TweakPicture({ name }) {
   const Drawing = DRAWINGS[name];
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 160 100" aria-hidden>
+    <LiveSvg width="100%" height="100%" viewBox="0 0 160 100" aria-hidden>
       <Drawing amount={usePatchValue(`tweaks.${name}`)} />
-    </Svg>
+    </LiveSvg>
   );
 }
