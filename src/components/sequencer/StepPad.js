@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/theme.js';
-import { useStep, useStepViews } from '../../store/sequencer/stepViews.js';
+import { useStep } from '../../store/sequencer/stepViews.js';
 import { selectStep, useSequencerStore } from '../../store/sequencerStore.js';
 import { pressAccess } from '../controls/accessProps';
 import PadFace from './PadFace.js';
@@ -21,15 +21,14 @@ function ringColorOf({ selected, recording }, index) {
 const LiveFace = memo(function LiveFace({ index, ringColor }) {
   const step = useStep('heard', index);
   const visit = useSequencerStore((state) => visitOf(state.playhead, index));
-  const isHeld = useSequencerStore((state) => state.heldSteps.includes(index));
-  return <PadFace {...{ step, visit, ringColor, isHeld }} />;
+  return <PadFace {...{ step, visit, ringColor }} />;
 });
 
 /** One step. The playhead and a moving finger re-render only its face. */
 function StepPad({ index }) {
   const { t } = useTranslation();
   const step = useStep('settledHeard', index);
-  const isTied = useStepViews(({ heard }) => heard[index].tie);
+  const isHeld = useSequencerStore((state) => state.heldSteps.includes(index));
   const ringColor = useSequencerStore((state) => ringColorOf(state, index));
   return (
     <View
@@ -37,7 +36,7 @@ function StepPad({ index }) {
       aria-label={describeStep(t, index, step)}
       aria-checked={ringColor !== null}
       {...pressAccess({ onPress: () => selectStep(index) })}
-      style={[styles.pad, isTied && styles.bridged]}
+      style={[styles.pad, step.tie && styles.bridged, isHeld && styles.held]}
       testID={`step-${index}`}
     >
       <LiveFace index={index} ringColor={ringColor} />
@@ -48,6 +47,13 @@ function StepPad({ index }) {
 export default memo(StepPad);
 
 const styles = StyleSheet.create({
-  pad: { flex: 1, cursor: 'pointer', pointerEvents: 'box-only' },
+  pad: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+    pointerEvents: 'box-only',
+  },
+  held: { transform: [{ scale: 0.92 }] },
   bridged: { zIndex: 1 },
 });
