@@ -24,16 +24,16 @@ test('a drag renders only its control and that control’s displays', async ({ a
   const takeRenders = () => page.evaluate(() => window.takeRenders());
 
   for (const [control, displays] of Object.entries(DISPLAYS)) {
-    const { taps } = DRAGS.find((drag) => drag.control === control);
+    const { kind, taps } = DRAGS.find((drag) => drag.control === control);
     // Where the playhead is on show, it renders too. The Jest tests count that.
     if (control === 'seq.swing') await app.tap('play');
     for (const button of taps) await app.tap(button);
-    if (control === 'lane-note') await app.tap('page-0');
+    if (kind === 'lane') await app.tap('page-0');
     await expect(page.getByTestId('tile-layers')).toBeHidden();
 
     // The first moves light the control and mark the patch as edited.
     const finger = await app.down(control, { x: 0.53 });
-    const [dx, dy] = control === 'matrix.0.amount' ? [-15, 0] : [0, -15];
+    const [dx, dy] = kind === 'fader' ? [-15, 0] : [0, -15];
     await finger.moveBy(dx, dy, { steps: 2 });
     await takeRenders();
     await finger.moveBy(dx, dy, { steps: 2 });
