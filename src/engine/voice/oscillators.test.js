@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { METHODS, WAVES } from '../../preset/enumerations.js';
 import { assertNear } from '../effects/testing/assertNear.js';
-import { BARE_SINE, createLayerRig, steadyNote, UNFILTERED } from '../testing/layerRig.js';
+import { BARE_SINE, cable, createLayerRig, steadyNote, UNFILTERED } from '../testing/layerRig.js';
 import {
   amplitudeAt,
   centsBetween,
@@ -200,4 +200,12 @@ test('a note of the initial patch peaks between −20 and −9 dBFS', (t) => {
     t.diagnostic(`note ${note}: ${peakDb.toFixed(1)} dBFS`);
     assertNear(peakDb, -14.5, 5.5, `the peak of note ${note}`);
   }
+});
+
+test('vibrato across the limit of a table stays on the poorer one', () => {
+  // Just above note 87 the saw drops from 22 harmonics to 16, which end near 20 kHz.
+  const layer = { ...UNFILTERED, voiceLfo: { shape: 'sine', rateHz: 5.5 } };
+  const topAmplitude = (patch) =>
+    strongestPartial(spectrum(steadyNote(layer, { note: 87, patch })), 22000, 24000).amplitude;
+  assert.ok(decibels(topAmplitude(cable('voiceLfo', 'pitch', 0.012)) / topAmplitude({})) < -50);
 });

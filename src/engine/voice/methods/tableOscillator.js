@@ -11,6 +11,9 @@ const phaseCycle = PHASE_CYCLE;
 
 // The analog tables have 2¹² samples. `renderSteadyAnalog` has this number written in, for speed.
 const ANALOG_FRACTION_BITS = 20;
+// A change of table ticks faintly. Going back to a richer one only two semitones past its limit
+// keeps vibrato from crossing that limit at every swing.
+const LEVEL_MARGIN = 2 ** (2 / 12);
 
 /**
  * Plays a bank of band-limited tables: one table, a blend of two frames, or a pulse.
@@ -70,7 +73,7 @@ export class TableOscillator {
     const retunes = wakes || this.hz !== this.tunedHz;
     const reshapes =
       wakes || (timing.onGrid && (this.tablePos !== this.shapedPos || this.shape.step !== 0));
-    if (retunes) this.tune();
+    if (retunes) this.tune(wakes);
     if (reshapes) {
       this.shapedPos = this.tablePos;
       if (this.isPulse) this.aimPulse(timing, wakes);
@@ -86,14 +89,15 @@ export class TableOscillator {
       gain.step === 0;
   }
 
-  tune() {
+  tune(jump) {
     const { hz, copies } = this;
     this.tunedHz = hz;
     for (let copy = 0; copy < copies; copy++)
       this.increments[copy] = hz * COPY_RATIOS[copy] * this.phasePerHz;
     const harmonics = this.highestHz / (copies === 1 ? hz : hz * COPY_RATIOS[1]);
-    this.bandLevel =
-      LEVEL_FOR_HARMONICS[harmonics < MOST_HARMONICS ? harmonics | 0 : MOST_HARMONICS];
+    const richest = LEVEL_FOR_HARMONICS[Math.min(harmonics, MOST_HARMONICS) | 0];
+    const withMargin = LEVEL_FOR_HARMONICS[Math.min(harmonics / LEVEL_MARGIN, MOST_HARMONICS) | 0];
+    if (jump || richest < this.bandLevel || withMargin > this.bandLevel) this.bandLevel = richest;
   }
 
   aimPulse(timing, jump) {
