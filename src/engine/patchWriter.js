@@ -25,9 +25,10 @@ export function writePath(patch, path, value) {
   return true;
 }
 
-// A filter that doesn't say whether it is enabled is enabled, as in the schema.
 const FALLBACKS = createInitPreset();
-for (const layer of FALLBACKS.layers) for (const filter of layer.filters) filter.enabled = true;
+for (const [path, { whenAbsent }] of PARAMETERS) {
+  if (whenAbsent !== undefined) writePath(FALLBACKS, path, whenAbsent);
+}
 
 /** Copies a preset in. Whatever is missing or invalid in it takes its default. */
 export function writePreset(patch, preset) {

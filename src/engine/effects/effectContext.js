@@ -1,6 +1,6 @@
 import { Random } from '../dsp/random.js';
 import { CONTROL_FRAMES } from '../dsp/rates.js';
-import { Ramp } from './parts/ramp.js';
+import { PeriodRamp } from './parts/periodRamp.js';
 
 /** A slot's memory holds three delay lines of this length. */
 const LONGEST_LINE_SECONDS = 2.7;
@@ -44,7 +44,7 @@ export class EffectContext {
 
   /** A ramp that the slot advances after each call to the effect's control(). */
   createRamp(maxStep) {
-    const ramp = new Ramp(maxStep);
+    const ramp = new PeriodRamp(maxStep);
     this.ramps.push(ramp);
     return ramp;
   }

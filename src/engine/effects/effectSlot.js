@@ -1,7 +1,7 @@
 import { EFFECT_CATALOG } from '../../preset/effectCatalog.js';
 import { CONTROL_FRAMES } from '../dsp/rates.js';
 import { EffectContext } from './effectContext.js';
-import { Ramp } from './parts/ramp.js';
+import { PeriodRamp } from './parts/periodRamp.js';
 import { ALGORITHMS } from './registry.js';
 import { SlotControls } from './slotControls.js';
 
@@ -36,9 +36,9 @@ export class EffectSlot {
 
     this.presence = 0;
     this.fadeStep = CONTROL_FRAMES / (FADE_SECONDS * sampleRate);
-    this.sendGain = new Ramp();
-    this.dryGain = new Ramp();
-    this.wetGain = new Ramp();
+    this.sendGain = new PeriodRamp();
+    this.dryGain = new PeriodRamp();
+    this.wetGain = new PeriodRamp();
     this.wetLeft = new Float64Array(CONTROL_FRAMES);
     this.wetRight = new Float64Array(CONTROL_FRAMES);
     this.guard = DENORMAL_GUARD;

@@ -1,7 +1,7 @@
 import { BucketLine, BUCKETS } from '../parts/bucketLine.js';
 import { EchoLoop } from '../parts/echoLoop.js';
 import { Lfo } from '../parts/lfo.js';
-import { Ramp } from '../parts/ramp.js';
+import { PeriodRamp } from '../parts/periodRamp.js';
 import { MAX_DELAY_STEP } from '../parts/stereoDelay.js';
 import { createLowPass } from '../parts/stereoFilter.js';
 
@@ -17,7 +17,7 @@ export class BbdDelay {
   constructor(context) {
     this.context = context;
     this.lines = [new BucketLine(context, LONGEST_MS), new BucketLine(context, LONGEST_MS)];
-    this.frames = new Ramp(MAX_DELAY_STEP);
+    this.frames = new PeriodRamp(MAX_DELAY_STEP);
     this.loop = new EchoLoop(context, CHIP_CEILING);
     this.lfo = new Lfo(context);
     this.inputFilter = createLowPass(context);

@@ -16,7 +16,7 @@ export function readCubic(samples, mask, position) {
 export const MIN_DELAY_FRAMES = 3;
 
 /**
- * One channel of delay. Delays are Ramps, in frames. A line that is read before it is written, as
+ * One channel of delay. Delays are PeriodRamps, in frames. A line that is read before it is written, as
  * in a feedback loop, needs a delay of a control period plus MIN_DELAY_FRAMES.
  */
 export class DelayLine {
@@ -49,7 +49,7 @@ export class DelayLine {
     for (let i = from; i < to; i++) output[i] = readCubic(samples, mask, start + speed * i);
   }
 
-  /** Like read(), but scaled by a Ramp and added to `output`. */
+  /** Like read(), but scaled by a PeriodRamp and added to `output`. */
   addTo(output, delay, gain, from, to) {
     const { samples, mask } = this;
     const start = this.origin() - delay.start;

@@ -1,6 +1,6 @@
 import { CONTROL_FRAMES } from '../../dsp/rates.js';
 import { silence } from './buffers.js';
-import { Ramp } from './ramp.js';
+import { PeriodRamp } from './periodRamp.js';
 
 /**
  * A read head that plays one stretch of a delay line at its own speed, fading in and out.
@@ -11,8 +11,8 @@ export class Grain {
   constructor(inPhase, level = 1) {
     this.inPhase = inPhase;
     this.level = level;
-    this.frames = new Ramp();
-    this.gain = new Ramp();
+    this.frames = new PeriodRamp();
+    this.gain = new PeriodRamp();
     this.startFrames = 0;
     this.speed = 1;
     this.periods = 0;

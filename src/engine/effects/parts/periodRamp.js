@@ -4,7 +4,7 @@ import { CONTROL_FRAMES } from '../../dsp/rates.js';
  * A straight line to `target` over one control period. At frame `i` of the period its value is
  * `start + step * i`, which does not depend on how the period is cut into blocks.
  */
-export class Ramp {
+export class PeriodRamp {
   /** `maxStep` limits the change per frame. On a delay time, that limits the bend in pitch. */
   constructor(maxStep = Infinity) {
     this.maxChange = maxStep * CONTROL_FRAMES;
