@@ -37,6 +37,10 @@ test('a rotary is typed, dragged, stepped by keys and reset', async ({ app, page
   await knob.press('ArrowUp');
   await expect(knob).toHaveAttribute('aria-valuetext', '21.4 Hz');
 
+  await knob.press('Enter');
+  await input.press('Enter');
+  await expect(knob).toBeFocused();
+
   const centre = await app.pointOf(knob);
   await app.tap(centre);
   await expect(input).toHaveValue('21.4 Hz');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { gaps, palette, radii, textStyles } from '../../constants/theme.js';
@@ -7,6 +7,7 @@ import { refusalHaptic } from '../../services/haptics.js';
 import { readValue } from '../../utils/valueText.js';
 import Dialog from '../chassis/Dialog.js';
 import Legend from '../chassis/Legend.js';
+import { rememberFocus } from './accessProps';
 import { TEXT_FIELD_PROPS } from './textFieldProps.js';
 import PanelButton from './PanelButton.js';
 
@@ -34,6 +35,8 @@ export default function ValueEntry({
   const [shown] = useState(() => format(value));
   const [text, setText] = useState(shown);
   const [refusal, setRefusal] = useState(null);
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
 
   const submit = () => {
     // The readout is rounded, so reading it back could move a value that nobody edited.

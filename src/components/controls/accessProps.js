@@ -3,6 +3,9 @@
 /** Only a browser follows a tap with mouse events. */
 export const TAP_GUARD = {};
 
+/** A phone gives the focus back by itself when a dialog closes. */
+export const rememberFocus = () => () => {};
+
 /** Props for something that is pressed. `longPressLabel` names the long press's action. */
 export function pressAccess({ onPress, onLongPress, longPressLabel }) {
   return {

@@ -28,6 +28,12 @@ export const TAP_GUARD = {
   },
 };
 
+/** Returns a function that gives the focus back. A modal forgets it if a field focuses itself. */
+export function rememberFocus() {
+  const focused = document.activeElement;
+  return () => focused?.focus({ preventScroll: true });
+}
+
 /** Props for something that is pressed. Shift with Enter is its long press. */
 export function pressAccess({ onPress, onLongPress }) {
   return {
