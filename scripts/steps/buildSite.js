@@ -9,7 +9,7 @@ import { exportApp } from './exportApp.js';
 import { generateAudioScripts } from './generate.js';
 
 const SOURCE_FILES = ['App.js', 'index.js', 'app.json', 'app.config.js', 'package-lock.json'];
-const SOURCE_FOLDERS = ['src', 'assets', 'scripts/steps'];
+const SOURCE_FOLDERS = ['src', 'assets', 'public', 'scripts/steps'];
 
 // Only these are cleared, so that a mistyped `--out` costs nobody their files.
 const BUILT_FOLDERS = ['_expo', 'plugin', 'plugin-host'];
