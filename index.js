@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from './App.js';
+import { skipTouchMoves } from './src/services/touchMoves';
 
+skipTouchMoves();
 registerRootComponent(App);

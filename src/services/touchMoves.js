@@ -1,0 +1,2 @@
+/** Only a browser reports a move twice. */
+export function skipTouchMoves() {}
