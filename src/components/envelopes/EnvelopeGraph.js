@@ -1,44 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
-import { palette } from '../../constants/theme.js';
-import { usePatchValue } from '../../store/patchStore.js';
-import GraphHandle, { HANDLE_INSET } from '../graphs/GraphHandle.js';
+import { getPatchValue } from '../../store/patchStore.js';
+import { HANDLE_INSET } from '../graphs/GraphHandle.js';
 import GraphSurface from '../graphs/GraphSurface.js';
-import { LiveSvg, Path } from '../graphs/liveShapes';
 import { setDraggedValues } from '../graphs/setDraggedValues.js';
-import Trace from '../graphs/Trace.js';
+import EnvelopeCurve from './EnvelopeCurve.js';
 import { dragStage, layOutEnvelope, nearestStage } from './envelopeGeometry.js';
-
-const LEVEL_LINES = [0, 0.25, 0.5, 0.75, 1];
 
 /** The envelope at `path`. A drag anywhere moves the nearest handle. */
 export default function EnvelopeGraph({ path, accent, width, height }) {
   const { t } = useTranslation();
-  const envelope = usePatchValue(path);
   const size = { width, height };
-  const { points, handles, keyUp, floorY } = layOutEnvelope(envelope, size, HANDLE_INSET);
-  const levels = LEVEL_LINES.map(
-    (level) => `M0 ${floorY - level * (floorY - HANDLE_INSET)}H${width}`
-  );
-  const stages = [handles.attack, handles.decay, keyUp].map(({ x, y }) => `M${x} ${y}V${floorY}`);
+  const grab = (point) => {
+    const envelope = getPatchValue(path);
+    const { handles } = layOutEnvelope(envelope, size, HANDLE_INSET);
+    return { envelope, stage: nearestStage(handles, point) };
+  };
 
   return (
     <GraphSurface
       label={t('sound.envelopes.graph')}
       testID="envelope-graph"
-      onGrab={(point) => ({ envelope, stage: nearestStage(handles, point) })}
-      onMove={(start, movement) =>
-        setDraggedValues(path, dragStage(start.envelope, start.stage, movement, size, HANDLE_INSET))
+      onGrab={grab}
+      onMove={({ envelope, stage }, movement) =>
+        setDraggedValues(path, dragStage(envelope, stage, movement, size, HANDLE_INSET))
       }
     >
-      <LiveSvg width={width} height={height}>
-        <Path d={levels.join('')} stroke={palette.hairline} />
-        <Path d={stages.join('')} stroke={accent} strokeOpacity={0.4} strokeDasharray="2 4" />
-        <Trace points={points} color={accent} baselineY={floorY} />
-        {Object.entries(handles).map(([stage, point]) => (
-          <GraphHandle key={stage} {...point} color={accent} testID={`envelope-handle-${stage}`} />
-        ))}
-      </LiveSvg>
+      <EnvelopeCurve {...{ path, accent }} {...size} />
     </GraphSurface>
   );
 }

@@ -56,11 +56,18 @@ export function responsePoints(filters, routing, size, inset) {
 
 const resonanceTravel = ({ height }, inset) => height * RESTING_SHARE - inset;
 
-export function handlePoint(filter, size, inset) {
+function handlePoint(filter, size, inset) {
   return {
     x: hertzToX(filter.cutoff, size, inset),
     y: inset + (1 - filter.resonance) * resonanceTravel(size, inset),
   };
+}
+
+/** Each filter that is on, as `{ filter, index, x, y }`. */
+export function filterHandles(filters, size, inset) {
+  return filters
+    .map((filter, index) => ({ filter, index, ...handlePoint(filter, size, inset) }))
+    .filter(({ filter }) => filter.enabled);
 }
 
 /** The cutoff and resonance after a filter's handle is moved. */

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
-import SteadyDetector from '../controls/SteadyDetector.js';
 import useGraphDrag from './useGraphDrag.js';
 
 /** Makes a display's picture draggable. Its knobs are the way in for a screen reader. */
 export default function GraphSurface({ label, testID, children, ...dragHandlers }) {
   const gesture = useGraphDrag(dragHandlers);
   return (
-    <SteadyDetector gesture={gesture}>
+    <GestureDetector gesture={gesture}>
       <View
         role="img"
         aria-label={label}
@@ -17,7 +17,7 @@ export default function GraphSurface({ label, testID, children, ...dragHandlers 
       >
         {children}
       </View>
-    </SteadyDetector>
+    </GestureDetector>
   );
 }
 
