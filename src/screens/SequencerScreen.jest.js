@@ -6,6 +6,7 @@ import PadFace from '../components/sequencer/PadFace.js';
 import { createInitPreset } from '../preset/index.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
 import { getPatchValue, loadPatch, setPatchValues } from '../store/patchStore.js';
+import { setPlaying } from '../store/performanceStore.js';
 import { beginGesture, endGesture, useSequencerStore } from '../store/sequencerStore.js';
 import SequencerScreen from './SequencerScreen.js';
 
@@ -34,6 +35,7 @@ beforeEach(() => {
   const preset = { ...createInitPreset(), playMode: 'seq' };
   preset.seq.steps.forEach((step, index) => (step.note = FIRST_NOTE + index));
   useSequencerStore.setState(useSequencerStore.getInitialState());
+  setPlaying(false);
   loadPatch(preset);
   render(
     <GestureHandlerRootView>
@@ -115,7 +117,9 @@ test('a hint explains a new pattern, a page past the length and a transposition'
   perform('page-1');
   expect(hint()).toHaveTextContent(/outside the loop/);
   act(() => loadPatch({ ...createInitPreset(), playMode: 'seq' }));
-  expect(hint()).toHaveTextContent(/draw a line/);
+  expect(hint()).toHaveTextContent(/draw a line, and press Play$/);
+  act(() => setPlaying(true));
+  expect(hint()).toHaveTextContent(/draw a line$/);
 });
 
 test('what a screen reader is told of a step waits for the end of a gesture', () => {

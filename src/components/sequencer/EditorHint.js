@@ -5,6 +5,7 @@ import { gaps, palette, radii } from '../../constants/theme.js';
 import { isInitialStep } from '../../engine/playing/recorder.js';
 import { homeKey } from '../../engine/playing/scales.js';
 import { usePatchStore, usePatchValue } from '../../store/patchStore.js';
+import { usePerformanceStore } from '../../store/performanceStore.js';
 import { onPage } from '../../store/sequencer/pages.js';
 import { isRest } from '../../store/sequencer/patternEdits.js';
 import { usePage, useSequencerStore } from '../../store/sequencerStore.js';
@@ -41,6 +42,7 @@ export default function EditorHint() {
   const root = usePatchValue('seq.root');
   const recording = useSequencerStore((state) => state.recording);
   const transposition = useSequencerStore((state) => state.transposition);
+  const isPlaying = usePerformanceStore((state) => state.playing);
   const isPadHeld = useIsPadHeld();
   const nextStep = usePatchStore(({ patch }) => patternHint(patch.seq, page));
   const hint =
@@ -53,6 +55,7 @@ export default function EditorHint() {
     <View style={styles.plate}>
       <Legend kind="body" size={13} color={palette.textSoft} testID="editor-hint">
         {t(`sequencer.hints.${hint}`, {
+          context: isPlaying ? undefined : 'stopped',
           semitones: `${transposition < 0 ? '−' : '+'}${Math.abs(transposition)}`,
           home: noteName(homeKey(root)),
         })}
