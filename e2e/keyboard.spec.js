@@ -1,5 +1,6 @@
 import { rms } from '../src/engine/testing/measure.js';
 import { expect, test } from './support/fixtures.js';
+import { loadInitialPatch } from './support/library.js';
 import { AUDIBLE_LEVEL, findNote, noteAmplitude, SILENT_LEVEL } from './support/listen.js';
 
 const expectNote = (app, note) =>
@@ -9,11 +10,7 @@ const expectSilence = (app) => expect.poll(() => app.audio.level()).toBeLessThan
 
 test.beforeEach(async ({ app }) => {
   await app.launch();
-  await app.tap('browse');
-  await app.tap('new');
-  await expect(app.page.getByTestId('preset-name')).toHaveText('Init');
-  if (await app.page.getByTestId('back').isVisible()) await app.tap('back');
-  await expect(app.page.getByTestId('screen-Browser')).toBeHidden();
+  await loadInitialPatch(app);
 });
 
 test('fingers play chords, dynamics and slides, and a cancel ends them', async ({ app, page }) => {

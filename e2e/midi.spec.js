@@ -1,5 +1,5 @@
 import { expect, test as base } from './support/fixtures.js';
-import { leaveBrowser } from './support/library.js';
+import { loadInitialPatch } from './support/library.js';
 import { AUDIBLE_LEVEL, findNote, noteAmplitude } from './support/listen.js';
 import { attachMidi } from './support/midi.js';
 
@@ -12,10 +12,7 @@ async function startWithController(app, midi) {
   await midi.allow();
   await app.launch();
   await midi.plug('keys', 'Stage Keys');
-  await app.tap('browse');
-  await app.tap('new');
-  await expect(app.page.getByTestId('preset-name')).toHaveText('Init');
-  await leaveBrowser(app);
+  await loadInitialPatch(app);
 }
 
 const expectSilence = (app) => expect.poll(app.audio.level).toBe(0);

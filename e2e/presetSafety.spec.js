@@ -4,7 +4,6 @@ import {
   CUTOFF,
   cutoffOf,
   launchWith,
-  leaveBrowser,
   openUserTab,
   readStoredPresets,
   relaunch,
@@ -34,7 +33,7 @@ test('an unsaved patch survives a relaunch, and asks before it is replaced', asy
   await expect(page.getByTestId('preset-name')).toHaveText('Init');
   expect(cutoffOf((await readStoredPresets(page))['preset:dark'])).toBe(640);
 
-  await leaveBrowser(app);
+  await expect(page.getByTestId('browser')).toHaveCount(0);
   await typeCutoff(app, 300);
   await app.tap('preset-next');
   await app.tap('prompt-discard');

@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures.js';
 import {
   launchWith,
   leaveBrowser,
+  loadInitialPatch,
   openUserTab,
   presetRow,
   readStoredPresets,
@@ -34,9 +35,7 @@ test('acceptance 2: Save and reload', async ({ app, page }) => {
     navigator.storage.persist = async () => (window.hasAskedToPersist = true);
   });
   await app.launch();
-  await app.tap('browse');
-  await app.tap('new');
-  await leaveBrowser(app);
+  await loadInitialPatch(app);
   await app.tap('tile-filters');
   await app.tap(CUTOFF_READOUT);
   await page.getByTestId('value-input').fill('800');
@@ -48,10 +47,8 @@ test('acceptance 2: Save and reload', async ({ app, page }) => {
 
   await app.relaunch();
   await expect(page.getByTestId('preset-name')).toHaveText('Dark Pad');
-  await app.tap('browse');
-  await app.tap('new');
-  await expect(page.getByTestId('preset-name')).toHaveText('Init');
-  await app.tap('tab-user');
+  await loadInitialPatch(app);
+  await openUserTab(app);
   await app.tap('category-bass');
   await expect(page.getByTestId('library-empty')).toContainText('No presets match');
   await app.tap('category-pad');

@@ -1,14 +1,18 @@
 import { centroidHz, spectrum } from '../src/engine/testing/measure.js';
 import { FACTORY_INDEX } from '../src/preset/factory.js';
 import { expect, test } from './support/fixtures.js';
-import { leaveBrowser, openUserTab, presetRow, saveAs } from './support/library.js';
+import {
+  leaveBrowser,
+  loadInitialPatch,
+  openUserTab,
+  presetRow,
+  saveAs,
+} from './support/library.js';
 import { AUDIBLE_LEVEL, SILENT_LEVEL } from './support/listen.js';
 
 async function openOnInitialPatch(app, tile) {
   await app.launch();
-  await app.tap('browse');
-  await app.tap('new');
-  await leaveBrowser(app);
+  await loadInitialPatch(app);
   await app.tap(`tile-${tile}`);
 }
 

@@ -45,6 +45,14 @@ export async function leaveBrowser(app) {
   await expect(app.page.getByTestId('browser')).toHaveCount(0);
 }
 
+/** Presses New, which leads to the main panel. */
+export async function loadInitialPatch(app) {
+  await app.tap('browse');
+  await app.tap('new');
+  await expect(app.page.getByTestId('preset-name')).toHaveText('Init');
+  await expect(app.page.getByTestId('browser')).toHaveCount(0);
+}
+
 export async function submitSave(app, name) {
   await app.page.getByTestId('save-name').fill(name);
   await app.tap('save-confirm');

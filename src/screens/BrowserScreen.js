@@ -17,6 +17,7 @@ import {
   useLibraryStore,
 } from '../store/libraryStore.js';
 import { usePatchStore } from '../store/patchStore.js';
+import { onNewPreset } from '../store/presetFlow.js';
 
 const MIN_COLUMN_POINTS = { factory: 208, user: 260 };
 const MAX_COLUMNS = 3;
@@ -33,6 +34,7 @@ export default function BrowserScreen({ navigation }) {
 
   useEffect(() => void refreshLibrary(), []);
   useEffect(revealPatch, [loadCount]);
+  useEffect(() => onNewPreset(() => navigation.popToTop()), [navigation]);
 
   const renderGrid = ({ width, height }) => {
     const columns = clamp(Math.floor(width / MIN_COLUMN_POINTS[shown.origin]), 1, MAX_COLUMNS);

@@ -75,6 +75,13 @@ export function requestNewPreset() {
   return requestPreset(INITIAL_ID);
 }
 
+/** Calls `listener` once New has loaded, which a prompt may delay. Returns how to stop. */
+export function onNewPreset(listener) {
+  return usePatchStore.subscribe(({ patch, loadCount }, before) => {
+    if (loadCount !== before.loadCount && patch.id === INITIAL_ID) listener();
+  });
+}
+
 /** Loads the previous (−1) or next (1) preset of the browser's list, wrapping at its ends. */
 export function stepPreset(direction) {
   return unlessPrompting(async () => {
