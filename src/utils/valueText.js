@@ -111,8 +111,3 @@ export function readValue(field, typed) {
   const value = clamp(reading.value, field.min, field.max);
   return { value: round(value, field.integer ? 0 : 6) + 0 };
 }
-
-/** The typed value, clamped to the field, or null if the text is not one. */
-export function parseValue(field, text) {
-  return readValue(field, text).value ?? null;
-}

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { PARAMETERS, TEMPO } from '../preset/parameters.js';
 import { fromNormalized } from '../preset/taper.js';
-import { formatValue, parseValue, readValue, roundValue } from './valueText.js';
+import { formatValue, readValue, roundValue } from './valueText.js';
 
+const parseValue = (field, text) => readValue(field, text).value ?? null;
 const inLayer = (path) => PARAMETERS.get(`layers.0.${path}`);
 const CUTOFF = inLayer('filters.0.cutoff');
 const ATTACK = inLayer('ampEnv.attack');

@@ -20,7 +20,7 @@ export function decibelsToY(decibels, { height }) {
 }
 
 /** The gain of the enabled filters together. In parallel their phases matter, and can cancel. */
-export function combinedGain(filters, routing, hz) {
+function combinedGain(filters, routing, hz) {
   const responses = filters
     .filter((filter) => filter.enabled)
     .map((filter) => filterResponse(filter, hz));

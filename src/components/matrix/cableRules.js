@@ -25,7 +25,7 @@ export const isSlotFree = (slot) => slot.source === 'none' && slot.destination =
 export const hasBothEnds = (slot) => slot.source !== 'none' && slot.destination !== null;
 
 /** An amount that is heard at once: it pushes the destination toward the side with more room. */
-export function audibleAmount(patch, destination) {
+function audibleAmount(patch, destination) {
   if (isPitch(destination)) return FIRST_PITCH_SEMITONES / SEMITONES_PER_AMOUNT;
   if (destination.endsWith('.volume')) return FIRST_VOLUME_AMOUNT;
   const position = toNormalized(DESTINATIONS.get(destination), get(patch, destination));

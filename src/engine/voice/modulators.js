@@ -7,7 +7,7 @@ const GLOBAL_DEPTH_SLOT = slotOf('globalLfo.depth');
 const { velocity, releaseVelocity, key, random, modWheel, pressure, slide, bend } = SOURCE;
 const { ampEnv, filterEnv, modEnv, voiceLfo, globalLfo } = SOURCE;
 
-export const CONTROLLER_SMOOTHING_MS = 4;
+const CONTROLLER_SMOOTHING_MS = 4;
 
 export const NO_EXPRESSION = { bendSemitones: 0, bend: 0, pressure: 0, slide: 0 };
 

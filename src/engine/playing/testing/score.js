@@ -54,7 +54,7 @@ export function playSequence(steps, frames, settings) {
 }
 
 /** The pitches left on after `events`, ascending. Fails on a note-off that nothing started. */
-export function soundingNotes(events) {
+function soundingNotes(events) {
   const open = [];
   for (const { type, layer, note } of events) {
     if (type === 'noteOn') open.push({ layer, note });
