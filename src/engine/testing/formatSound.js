@@ -1,6 +1,4 @@
-// What the records of a stored format sound like. Run this file to rewrite the reference.
-import { readFileSync, writeFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+// What a stored record sounds like, in a form that can be kept and compared.
 import { parsePreset } from '../../preset/index.js';
 import { decibels, spectrum } from './measure.js';
 import { createRig } from './rig.js';
@@ -11,16 +9,6 @@ const WINDOW_FRAMES = 16384;
 const HELD_WINDOWS = 4;
 const RELEASED_WINDOWS = 2;
 const CHORD = [48, 55, 64];
-
-const fixture = (name) => new URL(`../../preset/fixtures/format-1/${name}.json`, import.meta.url);
-
-export const readFixture = (name) => JSON.parse(readFileSync(fixture(name), 'utf8'));
-
-export const STORED_PATCHES = {
-  preset: readFixture('preset'),
-  draft: readFixture('draft').patch,
-  hostState: readFixture('hostState'),
-};
 
 function bandLevels({ left, right }) {
   const spectra = [left, right].map((side) => spectrum(side));
@@ -33,19 +21,11 @@ function bandLevels({ left, right }) {
 }
 
 /** The level of each band, in dB, for each third of a second of a chord and its release. */
-export function measureStoredPatch(record) {
-  const { engine, playFrames } = createRig({}, { preset: parsePreset(record).preset });
+export function measureStoredPatch(record, edits = {}) {
+  const { engine, playFrames } = createRig(edits, { preset: parsePreset(record).preset });
   const listen = (length) => Array.from({ length }, () => bandLevels(playFrames(WINDOW_FRAMES)));
   for (const note of CHORD) engine.noteOn(null, note, 100, 1);
   const held = listen(HELD_WINDOWS);
   for (const note of CHORD) engine.noteOff(null, note, 64, 1);
   return [...held, ...listen(RELEASED_WINDOWS)];
-}
-
-if (process.argv[1] === fileURLToPath(import.meta.url)) {
-  const levels = Object.entries(STORED_PATCHES).map(([name, record]) => [
-    name,
-    measureStoredPatch(record),
-  ]);
-  writeFileSync(fixture('bandLevels'), `${JSON.stringify(Object.fromEntries(levels))}\n`);
 }
