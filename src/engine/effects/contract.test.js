@@ -11,7 +11,11 @@ import { createRackRig, fillSlots, sawChord, signal, sine } from './testing/rack
 
 const AUDIBLE = 0.03;
 const LOW_RATE = 22050;
+const LOWEST_RATE = 8000;
 const CLICK_DB = -54;
+const CORNERS = Array.from({ length: 16 }, (_, corner) =>
+  [0, 1, 2, 3].map((bit) => (corner >> bit) & 1)
+);
 
 const chord = signal(sawChord(), 1.25, 0.8);
 const shortChord = chord.subarray(0, 30000);
@@ -71,11 +75,20 @@ for (const algorithm of EFFECT_ALGORITHMS) {
       assert.deepEqual(cut.right, right.subarray(0, shortChord.length));
     });
 
+    test('does so too at the corners of its range, where delays span the fewest frames', () => {
+      const input = signal(sawChord(), 0.3, 0.3, LOWEST_RATE);
+      for (const params of CORNERS) {
+        const [whole, cut] = [{}, { blockFrames: 7 }].map((options) =>
+          createRackRig([{ ...slot, params }], LOWEST_RATE).play(input, options)
+        );
+        assert.equal(difference(cut, whole), 0, `at ${params}`);
+      }
+    });
+
     test('stays bounded at every corner of its range, on a +6 dBFS input', () => {
       const loud = signal(sawChord(undefined, 0.5), 0.25, 0.25, LOW_RATE);
       const { rack, play } = createRackRig([slot], LOW_RATE);
-      for (let corner = 0; corner < 16; corner++) {
-        const params = [0, 1, 2, 3].map((bit) => (corner >> bit) & 1);
+      for (const params of CORNERS) {
         rack.setSlots(fillSlots({ ...slot, mix: 1, params }), true);
         const highest = peak(play(loud).left);
         assert.ok(highest < 16, `peak ${highest} at ${params}`);

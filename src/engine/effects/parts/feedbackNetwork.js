@@ -1,5 +1,6 @@
 import { CONTROL_FRAMES } from '../../dsp/rates.js';
 import { DECAY_EXPONENT } from './decay.js';
+import { MIN_DELAY_FRAMES } from './delayLine.js';
 import { ReverbBranch } from './reverbBranch.js';
 
 // No two lengths are in a simple ratio, so that the resonances spread evenly.
@@ -23,11 +24,15 @@ export class FeedbackNetwork {
   constructor(context, longestMs, maxSwayMs) {
     this.framesPerMs = context.framesPerMs;
     this.longestFrames = longestMs * context.framesPerMs;
+    const swayRoomMs = 1.1 * maxSwayMs;
+    // The branches are read a whole period before they are written, even the shortest at full sway.
+    this.leastPathFrames =
+      (CONTROL_FRAMES + MIN_DELAY_FRAMES + swayRoomMs * context.framesPerMs) / LINE_SHARES[0];
     this.branches = LINE_SHARES.map(
       (share, index) =>
         new ReverbBranch(
           context,
-          share * longestMs + 1.1 * maxSwayMs,
+          share * longestMs + swayRoomMs,
           ALL_PASS_SHARES[index] * longestMs,
           index % 2 === 0 ? ALL_PASS_GAIN : -ALL_PASS_GAIN,
           SWAY_HZ[index],
@@ -69,10 +74,11 @@ export class FeedbackNetwork {
       this.longestFrames,
       LONGEST_PATH_PER_DECAY * this.decayMs * this.framesPerMs
     );
+    const pathFrames = Math.max(this.leastPathFrames, longestFrames * this.scale);
     let keptPower = 0;
     for (let index = 0; index < branches.length; index++) {
       const branch = branches[index];
-      branch.frames = LINE_SHARES[index] * longestFrames * this.scale;
+      branch.frames = LINE_SHARES[index] * pathFrames;
       branch.tune(this);
       keptPower += Math.exp(2 * exponentPerFrame * (branch.frames + branch.allPass.frames)) / 8;
     }
