@@ -48,6 +48,19 @@ const edit = fc
   .constantFrom(...PARAMETERS.keys())
   .chain((path) => call('setParam', fc.constant(path), valueOf(PARAMETERS.get(path))));
 
+const tempo = fc.constantFrom(20, 133.3, 300);
+const hostBeat = fc.constantFrom(-1, 0, 0.249, 3.999, 100_000);
+
+const rareCall = fc.oneof(
+  call('stopAll'),
+  call('silence'),
+  { weight: 3, arbitrary: call('resume') },
+  call('setLearning', fc.boolean()),
+  call('setRecordCursor', fc.constantFrom(0, 15, 31)),
+  call('setOutputLatency', fraction),
+  call('handleMidi', fc.constant({ type: 'deviceRemoved', deviceId: DEVICE }))
+);
+
 const anyCall = fc.oneof(
   { weight: 6, arbitrary: call('noteOn', layer, note, dataByte, fc.constant(1)) },
   { weight: 2, arbitrary: call('noteOff', layer, note, dataByte, fc.constant(1)) },
@@ -61,10 +74,13 @@ const anyCall = fc.oneof(
   },
   call('loadPreset', anyPatch),
   call('configure', fc.record({ mpeEnabled: fc.boolean(), midiChannel: channel })),
-  call('setTempo', fc.constantFrom(20, 133.3, 300)),
+  call('setTempo', tempo),
   call('setHold', fc.boolean()),
   call('setPlaying', fc.boolean()),
-  call('setModWheel', fraction)
+  call('setModWheel', fraction),
+  call('setTransport', fc.record({ playing: fc.boolean(), beat: hostBeat, bpm: tempo })),
+  call('setRecording', fc.constantFrom('off', 'step', 'realtime', 'audition')),
+  { weight: 2, arbitrary: rareCall }
 );
 
 /** Calls as `[name, ...arguments]`, each with the frames to render after it. */
