@@ -27,23 +27,24 @@ async function stage(name, work) {
   return !error;
 }
 
-async function checkSources() {
-  await stage('Prettier', () => runTool('prettier/bin/prettier.cjs', ['--check', '.'], QUIET));
-  await stage('ESLint', () => runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.'], QUIET));
+async function testSources() {
   await stage('Node tests', () =>
     run(process.execPath, ['--test', '--test-reporter=spec', ...nodeTests], QUIET)
   );
   await stage('Jest as iOS and Android', () => runTool('jest/bin/jest.js', [], QUIET));
 }
 
-async function buildEverything() {
+async function lintAndBuild() {
+  await stage('Prettier', () => runTool('prettier/bin/prettier.cjs', ['--check', '.'], QUIET));
+  await stage('ESLint', () => runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.'], QUIET));
   const isBuilt = await stage('Web and plug-in build', () => buildSite(DIST));
   await stage('iOS and Android export', () => exportApp(['ios', 'android']));
   return isBuilt;
 }
 
 await generateAudioScripts();
-const [isBuilt] = await Promise.all([buildEverything(), checkSources()]);
+// On two cores, these take about as long as each other.
+const [isBuilt] = await Promise.all([lintAndBuild(), testSources()]);
 
 // These play audio in real time, so they get the machine to themselves.
 if (isBuilt) await stage('Browser tests', () => runTool('@playwright/test/cli.js', ['test']));
