@@ -8,6 +8,7 @@ import {
 } from '../src/engine/testing/measure.js';
 import { createInitPreset } from '../src/preset/index.js';
 import { expect, test } from './support/fixtures.js';
+import { loadInitialPatch } from './support/library.js';
 import { AUDIBLE_LEVEL, findNotes, findOnsets, findPitchHz } from './support/listen.js';
 import { connectPhone } from './support/phone.js';
 
@@ -33,8 +34,7 @@ function playShortNotes(synth, playMode) {
 
 test('the WebView page makes the same sound as the web app', async ({ app, page, guard }) => {
   await app.launch();
-  await app.tap('browse');
-  await app.tap('new');
+  await loadInitialPatch(app);
   const lift = await app.holdKeys([60]);
   const inBrowser = harmonicLevels(await steadyNote(app.audio));
   const [{ velocity }] = await app.audio.events('noteOn');

@@ -7,6 +7,7 @@ import { ARP_MODES, DIRECTIONS, PATTERN_DIVISIONS, SCALES } from '../../preset/e
 import { PERFORMER_CALLS } from '../calls.js';
 import { decodeMidi } from '../index.js';
 import { peak } from '../testing/measure.js';
+import { RECORDING_MODE } from './inputs.js';
 import { createBarePerformer } from './testing/barePerformer.js';
 import { createPlayingRig, sequenceOf } from './testing/score.js';
 
@@ -70,7 +71,7 @@ const anyCall = fc.oneof(
   ),
   call('setHold', fc.boolean()),
   call('setPlaying', fc.boolean()),
-  call('setRecording', oneOf(['off', 'step', 'realtime', 'audition'])),
+  call('setRecording', oneOf(RECORDING_MODE.options)),
   call('configure', plainRecord({ midiChannel: oneOf(['omni', 1, 2]), mpeEnabled: fc.boolean() })),
   call(
     'setTransport',

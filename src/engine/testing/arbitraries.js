@@ -4,6 +4,7 @@ import { mapChildren } from '../../preset/fields.js';
 import { PARAMETERS, PATCH_FIELDS } from '../../preset/parameters.js';
 import { fromNormalized } from '../../preset/taper.js';
 import { decodeMidi } from '../index.js';
+import { RECORDING_MODE } from '../playing/inputs.js';
 
 const fraction = fc.integer({ min: 0, max: 1000 }).map((thousandths) => thousandths / 1000);
 
@@ -79,7 +80,7 @@ const anyCall = fc.oneof(
   call('setPlaying', fc.boolean()),
   call('setModWheel', fraction),
   call('setTransport', fc.record({ playing: fc.boolean(), beat: hostBeat, bpm: tempo })),
-  call('setRecording', fc.constantFrom('off', 'step', 'realtime', 'audition')),
+  call('setRecording', valueOf(RECORDING_MODE)),
   { weight: 2, arbitrary: rareCall }
 );
 
