@@ -180,7 +180,7 @@ test('a newer state opens with a notice, and a bad one is refused with a notice'
 }) => {
   const kept = patchWith({ name: 'Kept', [CUTOFF]: 900 });
   await page.getByRole('button', { name: 'Close panel' }).click();
-  await host.setState({ ...kept, schemaVersion: 2, hologram: true });
+  await host.setState({ ...kept, schemaVersion: 3, hologram: true });
   await page.getByRole('button', { name: 'Open panel' }).click();
   await expect(host.panel.getByText('saved by a newer Twinlayer')).toBeVisible();
 

@@ -1,6 +1,7 @@
 // The engine's patch is changed in place, so that its parts can keep references into it.
 import { coerceValue } from '../preset/coerce.js';
 import { createInitPreset } from '../preset/initialPreset.js';
+import { migratePreset } from '../preset/migrate.js';
 import { PARAMETERS, PATCH_FIELDS } from '../preset/parameters.js';
 
 function writeField(parent, key, field, value, fallback) {
@@ -26,11 +27,8 @@ export function writePath(patch, path, value) {
 }
 
 const FALLBACKS = createInitPreset();
-for (const [path, { whenAbsent }] of PARAMETERS) {
-  if (whenAbsent !== undefined) writePath(FALLBACKS, path, whenAbsent);
-}
 
 /** Copies a preset in. Whatever is missing or invalid in it takes its default. */
 export function writePreset(patch, preset) {
-  writeBranch(patch, PATCH_FIELDS, preset, FALLBACKS);
+  writeBranch(patch, PATCH_FIELDS, migratePreset(preset), FALLBACKS);
 }

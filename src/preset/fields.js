@@ -23,12 +23,12 @@ export function whole(min, max, initial, unit, options) {
   return continuous(min, max, initial, unit, { integer: true, modulatable: false, ...options });
 }
 
-export function choice(options, initial = options[0], extra) {
-  return { kind: 'choice', options, initial, ...extra };
+export function choice(options, initial = options[0]) {
+  return { kind: 'choice', options, initial };
 }
 
-export function toggle(initial, extra) {
-  return choice([false, true], initial, { kind: 'toggle', ...extra });
+export function toggle(initial) {
+  return { ...choice([false, true], initial), kind: 'toggle' };
 }
 
 /** A list of numbers whose length can change. */

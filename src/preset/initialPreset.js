@@ -1,7 +1,6 @@
 import { initialValue } from './fields.js';
+import { SCHEMA_VERSION } from './migrate.js';
 import { PATCH_FIELDS } from './parameters.js';
-
-export const SCHEMA_VERSION = 1;
 
 const EPOCH = '2027-01-01T00:00:00.000Z';
 
@@ -15,6 +14,7 @@ export function createInitPreset() {
     origin: 'factory',
     createdAt: EPOCH,
     updatedAt: EPOCH,
+    tempo: null,
     ...initialValue(PATCH_FIELDS),
   };
 }

@@ -27,7 +27,6 @@ import {
 } from './fields.js';
 
 const FIXED = { modulatable: false };
-const OPTIONAL = { optional: true };
 
 const fraction = (initial, options) => continuous(0, 1, initial, 'fraction', options);
 const bipolar = (initial, options) => continuous(-1, 1, initial, 'fraction', options);
@@ -62,14 +61,15 @@ const operator = (index) =>
 
 const filter = (index) =>
   group({
-    enabled: toggle(index === 0, { ...OPTIONAL, whenAbsent: true }),
+    enabled: toggle(index === 0),
     type: choice(FILTER_TYPES),
-    mode: choice(['lp', 'bp', 'hp', 'notch'], 'lp', OPTIONAL),
+    mode: choice(['lp', 'bp', 'hp', 'notch']),
     cutoff: logarithmic(20, 20000, 20000, 'hertz'),
     resonance: fraction(0),
     drive: fraction(0),
     keyTrack: fraction(0),
     envAmount: bipolar(0),
+    squelch: fraction(1),
   });
 
 const lfo = (rateHz, retrigger) =>
@@ -109,6 +109,8 @@ const layer = (index) =>
     voices: whole(1, 16, 16, 'count'),
     voiceMode: choice(['poly', 'mono', 'legato']),
     unison: choice(['off', 'three']),
+    unisonDetune: continuous(0, 50, 12, 'cents'),
+    unisonWidth: fraction(0.7),
     glide: logarithmic(0, 2000, 0, 'ms'),
     volume: continuous(-48, 12, 0, 'decibels'),
     pan: continuous(-1, 1, 0, 'pan'),
@@ -130,6 +132,7 @@ const effectSlot = () =>
     bypass: toggle(false),
     mix: fraction(0.5),
     params: list(4, () => fraction(0.5)),
+    sync: choice([null, ...LFO_DIVISIONS]),
   });
 
 const SOUND_FIELDS = {
@@ -139,6 +142,7 @@ const SOUND_FIELDS = {
   morphAmount: fraction(0.5),
   morphSource: choice([null, ...MORPH_SOURCES]),
   playMode: choice(['off', 'arp', 'seq']),
+  patternLayer: choice(['both', 'a', 'b']),
   arp: group({
     mode: choice(ARP_MODES),
     octaves: whole(1, 4, 1, 'count'),
@@ -159,7 +163,7 @@ const SOUND_FIELDS = {
     tolerance: fraction(0, FIXED),
     wear: fraction(0, FIXED),
     sag: fraction(0, FIXED),
-    seed: whole(0, 2 ** 32 - 1, 1, 'count', OPTIONAL),
+    seed: whole(0, 2 ** 32 - 1, 1, 'count'),
   }),
 };
 
@@ -190,5 +194,5 @@ export const PATCH_FIELDS = group({ ...SOUND_FIELDS, matrix: list(16, matrixSlot
 /** The same tree by dotted path, such as `layers.0.filters.0.cutoff` or `seq.steps.3`. */
 export const PARAMETERS = new Map(flattenFields(PATCH_FIELDS));
 
-/** Tempo belongs to the settings, not to a preset. */
+/** A preset may be saved with a tempo, but that is the app's business and no part of the patch. */
 export const TEMPO = continuous(20, 300, 120, 'bpm', FIXED);

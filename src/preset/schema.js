@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { CATEGORIES } from './enumerations.js';
-import { mapChildren } from './fields.js';
-import { SCHEMA_VERSION } from './initialPreset.js';
-import { PATCH_FIELDS } from './parameters.js';
+import { choice, initialValue, mapChildren } from './fields.js';
+import { migratePreset, SCHEMA_VERSION } from './migrate.js';
+import { PATCH_FIELDS, TEMPO } from './parameters.js';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_RECORD_BYTES = 1_000_000;
@@ -17,7 +17,7 @@ export class PresetError extends Error {
   }
 }
 
-function requiredSchema(field) {
+function valueSchema(field) {
   switch (field.kind) {
     case 'group':
       return v.object(mapChildren(field, fieldSchema));
@@ -43,8 +43,14 @@ function requiredSchema(field) {
 
 /** The schema of one row, or one branch, of the parameter table. */
 export function fieldSchema(field) {
-  const schema = field.nullable ? v.nullable(requiredSchema(field)) : requiredSchema(field);
-  return field.optional ? v.optional(schema, field.whenAbsent ?? field.initial) : schema;
+  return field.nullable ? v.nullable(valueSchema(field)) : valueSchema(field);
+}
+
+/** A newer version may have values, and longer lists, that are unknown here. */
+function forgivingSchema(field) {
+  if (field.kind === 'group') return v.object(mapChildren(field, forgivingSchema));
+  if (field.kind === 'list') return v.tuple(mapChildren(field, forgivingSchema));
+  return v.fallback(fieldSchema(field), () => initialValue(field));
 }
 
 /** One trimmed line. Pasted tabs, line breaks and no-break spaces become the spaces they look like. */
@@ -64,20 +70,25 @@ export function findNameFault(name) {
 
 const timestamp = v.pipe(v.string(), v.isoTimestamp());
 
-const presetSchema = v.object({
-  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  id: v.pipe(v.string(), v.nonEmpty(), v.maxLength(200)),
-  name: v.pipe(
-    v.string(),
-    v.transform(cleanName),
-    v.check((name) => !findNameFault(name), `must be 1–${MAX_NAME_LENGTH} characters`)
-  ),
-  category: v.picklist(CATEGORIES),
-  origin: v.picklist(['factory', 'user']),
-  createdAt: timestamp,
-  updatedAt: timestamp,
-  ...mapChildren(PATCH_FIELDS, fieldSchema),
-});
+const describePreset = (schemaOf) =>
+  v.object({
+    schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
+    id: v.pipe(v.string(), v.nonEmpty(), v.maxLength(200)),
+    name: v.pipe(
+      v.string(),
+      v.transform(cleanName),
+      v.check((name) => !findNameFault(name), `must be 1–${MAX_NAME_LENGTH} characters`)
+    ),
+    category: schemaOf(choice(CATEGORIES, 'lead')),
+    origin: v.picklist(['factory', 'user']),
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    tempo: schemaOf({ ...TEMPO, nullable: true, initial: null }),
+    ...mapChildren(PATCH_FIELDS, schemaOf),
+  });
+
+const presetSchema = describePreset(fieldSchema);
+const newerPresetSchema = describePreset(forgivingSchema);
 
 const sizeSchema = v.pipe(v.string(), v.maxLength(MAX_RECORD_BYTES), v.maxBytes(MAX_RECORD_BYTES));
 
@@ -103,17 +114,20 @@ function toText(value) {
   }
 }
 
-/** Validates a preset or its JSON. Returns a fresh copy without unknown fields, or throws. */
+/** Validates a preset or its JSON. Returns a fresh copy in today's format, or throws. */
 export function parsePreset(value) {
-  const record = readRecord(toText(value));
-  const result = v.safeParse(presetSchema, record, { abortEarly: true });
+  const record = migratePreset(readRecord(toText(value)));
+  const isNewer = record?.schemaVersion > SCHEMA_VERSION;
+  const result = v.safeParse(isNewer ? newerPresetSchema : presetSchema, record, {
+    abortEarly: true,
+  });
   if (!result.success) {
     const [issue] = result.issues;
     const field = v.getDotPath(issue);
     throw new PresetError('invalidField', `${field ?? 'preset'}: ${issue.message}`, field);
   }
   const notices = [];
-  if (result.output.schemaVersion > SCHEMA_VERSION) {
+  if (isNewer) {
     notices.push({
       code: 'newerVersion',
       message: 'This preset was made by a newer version. Settings unknown here were dropped.',

@@ -8,17 +8,35 @@ import { createInitPreset } from './initialPreset.js';
 import { PARAMETERS } from './parameters.js';
 import { MAX_RECORD_BYTES, parsePreset, PresetError } from './schema.js';
 
-const readFixture = (name) =>
-  readFileSync(new URL(`fixtures/format-1/${name}.json`, import.meta.url), 'utf8');
+const readFixture = (name, format = 2) =>
+  readFileSync(new URL(`fixtures/format-${format}/${name}.json`, import.meta.url), 'utf8');
 
 const presetWith = (path, value) => set(createInitPreset(), path, value);
 
+test('a preset of format 2 opens whole', () => {
+  const text = readFixture('preset');
+  assert.deepEqual(parsePreset(text), { preset: JSON.parse(text), notices: [] });
+});
+
 for (const name of ['preset', 'hostState']) {
-  test(`the ${name} of format 1 opens whole`, () => {
-    const text = readFixture(name);
-    assert.deepEqual(parsePreset(text), { preset: JSON.parse(text), notices: [] });
+  test(`the ${name} of format 1 opens whole, with the new fields at their neutral values`, () => {
+    const text = readFixture(name, 1);
+    const expected = { ...JSON.parse(text), schemaVersion: 2, tempo: null, patternLayer: 'both' };
+    for (const layer of expected.layers) {
+      Object.assign(layer, { unisonDetune: 12, unisonWidth: 0 });
+      for (const filter of layer.filters) filter.squelch = 0;
+    }
+    for (const effect of expected.effects) effect.sync = null;
+    assert.deepEqual(parsePreset(text), { preset: expected, notices: [] });
   });
 }
+
+test('a damaged preset of format 1 is refused by the field at fault', () => {
+  for (const path of ['layers', 'layers.1', 'layers.0.filters', 'effects.2', 'tweaks']) {
+    const preset = set(JSON.parse(readFixture('preset', 1)), path, null);
+    assert.throws(() => parsePreset(preset), { code: 'invalidField', field: path });
+  }
+});
 
 test('an object is copied, not shared', () => {
   const original = createInitPreset();
@@ -60,6 +78,8 @@ test('a wrong value is refused with the name of its field', () => {
     ['category', 'noise'],
     ['createdAt', 'yesterday'],
     ['schemaVersion', 0],
+    ['tempo', 500],
+    ['effects.0.sync', '1/5'],
   ]) {
     assert.throws(() => parsePreset(presetWith(path, value)), {
       code: 'invalidField',
@@ -69,8 +89,8 @@ test('a wrong value is refused with the name of its field', () => {
   }
 });
 
-test('the three optional fields have defaults', () => {
-  const preset = createInitPreset();
+test('the three fields that format 1 let be absent have defaults', () => {
+  const preset = JSON.parse(readFixture('preset', 1));
   for (const path of ['layers.0.filters.1.enabled', 'layers.0.filters.1.mode', 'tweaks.seed']) {
     unset(preset, path);
   }
@@ -90,10 +110,21 @@ test('names are trimmed, composed and counted in code points', () => {
   }
 });
 
-test('a newer version opens with its unknown fields dropped, and a notice', () => {
-  const newer = presetWith('layers.0.osc.0.warp', 0.3);
-  const { preset, notices } = parsePreset({ ...newer, schemaVersion: 2, macros: [1] });
-  assert.deepEqual(preset, createInitPreset());
+test('a newer version opens with what is unknown dropped or at its default, and a notice', () => {
+  const newer = presetWith('layers.0.filters.0.cutoff', 800);
+  set(newer, 'layers.0.osc.0.warp', 0.3);
+  set(newer, 'layers.0.osc.0.wave', 'supersaw');
+  set(newer, 'layers.0.voices', 32);
+  set(newer, 'effects.1.algorithm', 'granular');
+  set(newer, 'matrix.3.destination', 'macros.0');
+  newer.effects.push(newer.effects[0]);
+  const { preset, notices } = parsePreset({
+    ...newer,
+    schemaVersion: 3,
+    category: 'x',
+    macros: [1],
+  });
+  assert.deepEqual(preset, presetWith('layers.0.filters.0.cutoff', 800));
   assert.deepEqual(
     notices.map((notice) => notice.code),
     ['newerVersion']

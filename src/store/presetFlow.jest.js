@@ -118,7 +118,7 @@ describe('saving', () => {
   });
 
   test('a newer version’s preset opens with a notice, and is not saved over unasked', async () => {
-    disk.records['preset:new'] = userRecord('new', 'Future', { schemaVersion: 2, macros: [1] });
+    disk.records['preset:new'] = userRecord('new', 'Future', { schemaVersion: 3, macros: [1] });
     await tab.requestPreset('new');
     expect(tab.toast()).toBe('library.notices.newerVersion');
     expect((await tab.save('Future')).reason).toBe('newerVersion');
