@@ -50,7 +50,7 @@ class Engine {
   }
 }
 
-/** The synthesizer. docs/engine.md lists its calls and events. */
+/** The synthesizer. docs/developers/engine.md lists its calls and events. */
 export function createEngine({ sampleRate, seed = 1, onEvent } = {}) {
   if (!(sampleRate >= 8000 && sampleRate <= 384000)) {
     throw new RangeError(`sampleRate must be from 8000 to 384000, not ${sampleRate}`);
