@@ -33,8 +33,11 @@ export const radii = { control: 8, panel: 12, sheet: 24 };
 
 export const TOUCH_POINTS = 44;
 
-/** The height between the header and the keyboard that every screen must fit. */
-export const SMALLEST_STAGE_POINTS = 259;
+/** The height between the header and the keyboard that screens are drawn for. */
+export const FULL_STAGE_POINTS = 259;
+
+/** What a phone browser's toolbars leave of that. Every screen must fit it, with no scrolling. */
+export const SMALLEST_STAGE_POINTS = 212;
 
 export const typefaces = {
   label: 'BarlowSemiCondensed_800ExtraBold',

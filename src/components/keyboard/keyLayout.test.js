@@ -33,3 +33,7 @@ test('white and black keys both reach the softest and the loudest velocity', () 
 test('the keyboard gives way to a home bar, and grows on a tablet', () => {
   assert.deepEqual([375 - 21, 390 - 21, 375, 390, 820].map(deckHeight), [51, 66, 72, 72, 188]);
 });
+
+test('under a browser’s toolbars the keyboard stays as tall as a button', () => {
+  assert.deepEqual([280, 300, 331].map(deckHeight), [44, 44, 50]);
+});
