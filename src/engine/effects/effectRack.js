@@ -33,6 +33,11 @@ export class EffectRack {
     for (let index = 0; index < SLOT_COUNT; index++) this.slots[index].mustRestart = true;
   }
 
+  /** Fades out every tail as fast as a stolen voice, and then starts the same effects clean. */
+  cut() {
+    for (let index = 0; index < SLOT_COUNT; index++) this.slots[index].cut();
+  }
+
   /** Drops all tails at once. */
   clear() {
     for (let index = 0; index < SLOT_COUNT; index++) {

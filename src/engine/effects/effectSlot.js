@@ -6,6 +6,9 @@ import { ALGORITHMS } from './registry.js';
 import { SlotControls } from './slotControls.js';
 
 const FADE_SECONDS = 0.02;
+const CUT_FADE_SECONDS = 0.006;
+/** After a cut, the effect stays shut until the voices that were cut have faded too. */
+const CUT_SHUT_SECONDS = 0.01;
 
 /** A period's summed magnitudes at about −105 dBFS. */
 const SILENT_LEVEL = 2 * CONTROL_FRAMES * 5e-6;
@@ -36,6 +39,8 @@ export class EffectSlot {
 
     this.presence = 0;
     this.fadeStep = CONTROL_FRAMES / (FADE_SECONDS * sampleRate);
+    this.cutFadeStep = CONTROL_FRAMES / (CUT_FADE_SECONDS * sampleRate);
+    this.shutPeriodsLeft = 0;
     this.sendGain = new PeriodRamp();
     this.dryGain = new PeriodRamp();
     this.wetGain = new PeriodRamp();
@@ -55,10 +60,16 @@ export class EffectSlot {
     this.controls.store(slot);
   }
 
+  cut() {
+    this.mustRestart = true;
+    this.shutPeriodsLeft = Math.ceil(CUT_SHUT_SECONDS / this.context.periodSeconds) + 1;
+  }
+
   /** Takes on what was set with no fade or glide. */
   settle() {
     if (this.mustRestart || this.wanted !== this.running) this.swap();
     this.presence = 1;
+    this.shutPeriodsLeft = 0;
     this.mustJump = true;
   }
 
@@ -83,7 +94,8 @@ export class EffectSlot {
 
   control() {
     let isLeaving = this.mustRestart || this.wanted !== this.running;
-    if (isLeaving && (this.effect === null || this.presence === 0)) {
+    if (this.shutPeriodsLeft > 0) this.shutPeriodsLeft--;
+    if (isLeaving && this.shutPeriodsLeft === 0 && (this.effect === null || this.presence === 0)) {
       this.swap();
       isLeaving = false;
     }
@@ -114,7 +126,8 @@ export class EffectSlot {
 
   updateGains(isLeaving, jump) {
     if (!jump) {
-      const next = this.presence + (isLeaving ? -this.fadeStep : this.fadeStep);
+      const step = this.shutPeriodsLeft > 0 ? this.cutFadeStep : this.fadeStep;
+      const next = this.presence + (isLeaving ? -step : step);
       this.presence = Math.max(0, Math.min(1, next));
     }
     const fade = this.presence * this.presence * (3 - 2 * this.presence);

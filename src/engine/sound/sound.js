@@ -48,7 +48,7 @@ export class Sound {
     this.router = new NoteRouter(patch, this.layers, emit);
     this.modulation = new GlobalModulation(patch, this.layers, this.controls, sampleRate);
     this.tweaks = new Tweaks({ patch, layers: this.layers, shared, sampleRate, seed });
-    this.rack = new EffectRack({ sampleRate, seed });
+    this.rack = new EffectRack({ sampleRate, seed, timing });
     this.metronome = new Metronome(sampleRate);
     this.limiter = new Limiter(sampleRate);
     this.mute = new Mute(sampleRate);
@@ -98,6 +98,12 @@ export class Sound {
     const hasController = this.controls.morph >= 0 || this.patch.morphSource !== null;
     this.controls.morph = -1;
     if (hasController) this.emit?.({ type: 'morph', position: null });
+  }
+
+  /** Ends every note, release and effect tail within 10 ms. A note that follows is unharmed. */
+  cutAll() {
+    this.router.endAll();
+    if (!this.isSilent) this.rack.cut();
   }
 
   silence() {
