@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import PadFace from '../components/sequencer/PadFace.js';
+import PadFace from '../components/sequencer/pads/PadFace.js';
 import { createInitPreset } from '../preset/index.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
 import { getPatchValue, loadPatch, setPatchValues } from '../store/patchStore.js';
@@ -11,9 +11,9 @@ import { beginGesture, endGesture, useSequencerStore } from '../store/sequencerS
 import SequencerScreen from './SequencerScreen.js';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
-jest.mock('../components/sequencer/PadFace.js', () => ({
+jest.mock('../components/sequencer/pads/PadFace.js', () => ({
   __esModule: true,
-  default: jest.fn(jest.requireActual('../components/sequencer/PadFace.js').default),
+  default: jest.fn(jest.requireActual('../components/sequencer/pads/PadFace.js').default),
 }));
 
 const FIRST_NOTE = 40;

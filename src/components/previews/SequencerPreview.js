@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { gaps, palette } from '../../constants/theme.js';
 import { usePatchValue } from '../../store/patchStore.js';
-import { ARP_FIGURES } from '../sequencer/arpFigures.js';
-import FigurePicture from '../sequencer/FigurePicture.js';
-import PatternPicture from '../sequencer/PatternPicture.js';
+import { ARP_FIGURES } from '../sequencer/pictures/arpFigures.js';
+import FigurePicture from '../sequencer/pictures/FigurePicture.js';
+import PatternPicture from '../sequencer/pictures/PatternPicture.js';
 
 /** The arpeggio's figure, or the pattern with its playhead. It is dim in Off mode. */
 export default function SequencerPreview({ width, height }) {

@@ -3,11 +3,11 @@ import { gaps, TOUCH_POINTS } from '../../constants/theme.js';
 import { useSequencerStore } from '../../store/sequencerStore.js';
 import useMeasuredSize from '../chassis/useMeasuredSize.js';
 import EditorHint from './EditorHint.js';
-import Lane from './Lane.js';
-import LaneStack, { LANE_NAME_POINTS } from './LaneStack.js';
-import PadRow from './PadRow.js';
-import PatternSettings from './PatternSettings.js';
-import StepBar from './StepBar.js';
+import Lane from './lanes/Lane.js';
+import LaneStack, { LANE_NAME_POINTS } from './lanes/LaneStack.js';
+import PadRow from './pads/PadRow.js';
+import PatternSettings from './settings/PatternSettings.js';
+import StepBar from './bars/StepBar.js';
 
 const ALL_LANES_POINTS = 480;
 const PAD_SHARE = 0.14;

@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, radii } from '../../../constants/theme.js';
+import { noteName } from '../../../utils/noteNames.js';
+import Legend from '../../chassis/Legend.js';
+import { CONTAINED } from '../../controls/isolation.js';
+import { padLight } from './padLight.js';
+import PadMarks from './PadMarks.js';
+import { isJoined, stepColor } from '../stepColors.js';
+import TieBridge from './TieBridge.js';
+
+const NAME_POINTS = 22;
+
+const Cap = memo(function Cap({ light, playhead }) {
+  return <View style={[styles.cap, light, playhead]} />;
+});
+
+const Name = memo(function Name({ pitch, ink, isStruck }) {
+  const style = [styles.name, isStruck && styles.struck];
+  return (
+    <Legend kind="readout" size={12} color={ink} numberOfLines={0} style={style}>
+      {noteName(pitch)}
+    </Legend>
+  );
+});
+
+function playheadStyle(visit, sounds) {
+  if (!visit) return null;
+  if (!sounds) return styles.passed;
+  return visit === 'fired' ? styles.fired : styles.skipped;
+}
+
+/** What a pad shows, in parts that render apart. `visit` is 'fired', 'passed' or null. */
+export default function PadFace({ step, visit, ringColor }) {
+  const { pitch, probability, ratchet } = step;
+  const sounds = step.kind !== 'rest';
+  const isSkipped = visit === 'passed';
+  const isDim = isSkipped || stepColor(step) === palette.textMuted;
+  const restingInk = isDim ? palette.textMuted : palette.text;
+  const ink = visit === 'fired' ? palette.textOnLight : restingInk;
+  return (
+    <>
+      <Cap light={padLight(step)} playhead={playheadStyle(visit, sounds)} />
+      {sounds ? <PadMarks {...{ probability, ratchet, ink }} /> : null}
+      {sounds ? <Name {...{ pitch, ink }} isStruck={isSkipped} /> : <View style={styles.dash} />}
+      {ringColor ? <View style={[styles.ring, { borderColor: ringColor }]} /> : null}
+      {step.tie ? (
+        <TieBridge
+          side={step.tiesToRight ? 'right' : 'left'}
+          slant={step.kind === 'slide' && (step.rises === step.tiesToRight ? 'down' : 'up')}
+          isLoose={!(isJoined(step) && step.isInLoop)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const PASSED = {
+  backgroundColor: palette.chassisDeep,
+  borderColor: palette.amber,
+  borderTopColor: palette.amber,
+  boxShadow: [],
+};
+
+const styles = StyleSheet.create({
+  cap: { position: 'absolute', inset: 2, borderRadius: radii.control, borderWidth: 1 },
+  fired: {
+    backgroundColor: palette.amber,
+    borderColor: palette.amber,
+    boxShadow: `0 0 12px ${palette.amber}`,
+  },
+  passed: PASSED,
+  skipped: { ...PASSED, borderStyle: 'dashed' },
+  name: {
+    ...CONTAINED,
+    position: 'absolute',
+    top: '50%',
+    left: 0,
+    width: '100%',
+    height: NAME_POINTS,
+    marginTop: -NAME_POINTS / 2,
+    lineHeight: NAME_POINTS,
+    textAlign: 'center',
+  },
+  struck: { textDecorationLine: 'line-through' },
+  dash: { width: 10, height: 2, borderRadius: 1, backgroundColor: palette.panelLight },
+  ring: { position: 'absolute', inset: 0, borderRadius: radii.control + 2, borderWidth: 2 },
+});
