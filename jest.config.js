@@ -13,9 +13,9 @@ const project = (platform) => ({
   transform: {
     [SCRIPTS]: [transformer, { ...babelOptions, caller: { ...babelOptions.caller, platform } }],
   },
-  // The iOS MIDI library ships ES modules.
+  // The iOS MIDI library and the text decoder ship ES modules.
   transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@motiz88|')
+    pattern.replace('(?!(', '(?!(@motiz88|@exodus|')
   ),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
