@@ -14,6 +14,7 @@ export class FilterStage {
   constructor(index, sampleRate) {
     this.cutoffSlot = slotOf(`filters.${index}.cutoff`);
     this.resonanceSlot = slotOf(`filters.${index}.resonance`);
+    this.squelchSlot = slotOf(`filters.${index}.squelch`);
     this.driveSlot = slotOf(`filters.${index}.drive`);
     this.keyTrackSlot = slotOf(`filters.${index}.keyTrack`);
     this.envAmountSlot = slotOf(`filters.${index}.envAmount`);
@@ -26,6 +27,7 @@ export class FilterStage {
     this.mode = 'lp';
     this.cutoffHz = HIGHEST_HZ;
     this.resonance = 0;
+    this.squelch = 0;
     this.drive = 0;
   }
 
@@ -48,6 +50,7 @@ export class FilterStage {
     this.cutoffHz =
       cutoffHz < LOWEST_HZ ? LOWEST_HZ : cutoffHz > this.highestHz ? this.highestHz : cutoffHz;
     this.resonance = values[this.resonanceSlot];
+    this.squelch = values[this.squelchSlot];
     this.drive = values[this.driveSlot];
     this.filter.update(this, timing, jump);
     if (this.isStepped) this.staircase.plan(this, timing, jump);
