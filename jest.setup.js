@@ -12,3 +12,11 @@ jest.mock(
 jest.mock('./src/services/audio/synthEngine.js', () =>
   require('./src/services/audio/testing/recordingEngine.js')
 );
+// Seeing Node's Buffer, which no phone has, the decoder would take Expo's TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const decoder = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return decoder;
+});

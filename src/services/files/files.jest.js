@@ -23,6 +23,11 @@ test('text and bytes go to the share sheet, and come back through the picker', a
   expect([...(await bytes.readBytes())]).toEqual([0, 255, 7]);
 });
 
+test('UTF-16 is decoded, and bytes that are no text are refused', () => {
+  expect(decodeText(Uint8Array.of(0xff, 0xfe, 0xe9, 0))).toBe('é');
+  expect(() => decodeText(Uint8Array.of(0x4d, 0xe9, 0x65))).toThrow();
+});
+
 test('Cancel picks nothing', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await pickFiles()).toEqual([]);
