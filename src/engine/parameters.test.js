@@ -22,6 +22,7 @@ const LAYER_NEEDS = [
   [/^(.*[eE]nv)\.sustain/, (envelope) => ({ [`${envelope}.decay`]: 30 })],
   [/^(.*[eE]nv)\.release/, (envelope) => ({ [`${envelope}.sustain`]: 1 })],
   [/^filters\.(\d)/, (index) => ({ [`filters.${index}`]: { enabled: true, cutoff: 600 } })],
+  [/^(.*)\.squelch/, (filter) => ({ [`${filter}.type`]: 'diode', [`${filter}.resonance`]: 0.7 })],
   [/^filterRouting/, () => ({ 'filters.1': { enabled: true, cutoff: 600 } })],
   [/^filterEnv/, () => ({ 'filters.0': { cutoff: 150, envAmount: 0.6 } })],
   [/^(\w+Lfo)\./, (lfo) => ({ [`${lfo}.rateHz`]: 9 })],

@@ -3,7 +3,6 @@ import { HIGHEST_CUTOFF_SHARE } from '../../dsp/rates.js';
 import { slotOf } from '../slots.js';
 import { Drive } from './drive.js';
 import { createFilters } from './index.js';
-import { Staircase } from './staircase.js';
 
 const { min: LOWEST_HZ, max: HIGHEST_HZ } = PARAMETERS.get('layers.0.filters.0.cutoff');
 const RANGE_NEPERS = Math.log(HIGHEST_HZ / LOWEST_HZ);
@@ -21,8 +20,6 @@ export class FilterStage {
     this.highestHz = Math.min(HIGHEST_HZ, HIGHEST_CUTOFF_SHARE * sampleRate);
     this.filters = createFilters(sampleRate);
     this.filter = this.filters.svf;
-    this.isStepped = false;
-    this.staircase = new Staircase();
     this.saturator = new Drive();
     this.mode = 'lp';
     this.cutoffHz = HIGHEST_HZ;
@@ -33,7 +30,6 @@ export class FilterStage {
 
   reset({ type, mode }) {
     this.filter = this.filters[type];
-    this.isStepped = 'retune' in this.filter;
     this.mode = mode;
     this.filter.reset();
     this.saturator.reset();
@@ -53,13 +49,11 @@ export class FilterStage {
     this.squelch = values[this.squelchSlot];
     this.drive = values[this.driveSlot];
     this.filter.update(this, timing, jump);
-    if (this.isStepped) this.staircase.plan(this, timing, jump);
     if (this.drive > 0 || this.saturator.isActive) this.saturator.update(this, timing, jump);
   }
 
   process(frames) {
     if (this.saturator.isActive) this.saturator.process(frames);
-    if (this.isStepped) this.staircase.process(this.filter, frames);
-    else this.filter.process(0, frames);
+    this.filter.process(0, frames);
   }
 }

@@ -76,7 +76,10 @@ test('the five types differ in the shape of their response, not just in level', 
 
 for (const type of ['ladder', 'diode']) {
   const ring = (cutoff, resonance) =>
-    steadyNote({ 'osc.0.level': 0, 'filters.0': { type, cutoff, resonance } }, { frames: 48000 });
+    steadyNote(
+      { 'osc.0.level': 0, 'filters.0': { type, cutoff, resonance, squelch: 0 } },
+      { frames: 48000 }
+    );
 
   test(`the ${type} sings a steady tone at its cutoff at full resonance, with no input`, () => {
     for (const cutoff of [220, 1000, 5000, 12000]) {

@@ -1,4 +1,5 @@
 import { add } from '../../dsp/complex.js';
+import { Ramp } from '../../dsp/ramp.js';
 import { HIGHEST_CUTOFF_SHARE } from '../../dsp/rates.js';
 import { SIGNALS } from '../scratch.js';
 import { VOWELS } from '../vowels.js';
@@ -19,16 +20,14 @@ export class FormantFilter {
     this.radiansPerHz = Math.PI / sampleRate;
     this.highestHz = HIGHEST_CUTOFF_SHARE * sampleRate;
     this.bands = [new TwoPole(), new TwoPole(), new TwoPole()];
-    this.gains = new Float64Array(3);
-    this.targetGains = new Float64Array(3);
-    this.targetWarped = new Float64Array(3);
+    this.gains = [new Ramp(), new Ramp(), new Ramp()];
   }
 
   reset() {
     for (let index = 0; index < this.bands.length; index++) this.bands[index].reset();
   }
 
-  update({ cutoffHz, resonance }) {
+  update({ cutoffHz, resonance }, timing, jump) {
     const position = Math.log(cutoffHz / FIRST_VOWEL_HZ) * VOWELS_PER_NEPER;
     const vowel = Math.max(0, Math.min(LAST_VOWEL, position));
     const size = vowel === position ? 1 : Math.exp((position - vowel) * SIZE_NEPERS_PER_VOWEL);
@@ -41,68 +40,102 @@ export class FormantFilter {
       const from = VOWELS[below][index];
       const to = VOWELS[below + 1][index];
       const hz = size * (from.hz + share * (to.hz - from.hz));
-      this.targetWarped[index] = Math.tan(Math.min(hz, this.highestHz) * this.radiansPerHz);
-      this.bands[index].damping = damping;
+      const band = this.bands[index];
+      band.warped = Math.tan(Math.min(hz, this.highestHz) * this.radiansPerHz);
+      band.damping = damping;
+      band.aim(timing, jump);
       // Opposite signs keep neighbouring bands from cancelling between their peaks.
-      this.targetGains[index] =
+      this.gains[index].target =
         (index === 1 ? -1.4 : 1 + 0.3 * index) *
         makeUp *
         (from.gain + share * (to.gain - from.gain));
+      this.gains[index].aim(timing, jump);
     }
   }
 
-  retune({ share }) {
-    const { bands, gains } = this;
-    for (let index = 0; index < bands.length; index++) {
-      gains[index] += share * (this.targetGains[index] - gains[index]);
-      bands[index].warped += share * (this.targetWarped[index] - bands[index].warped);
-      bands[index].design();
-    }
-  }
-
-  /**
-   * One loop runs all three bands, because each would mostly wait on its own last sample. A step
-   * is written in terms of the band's output, which leaves few enough values to stay in registers.
-   */
+  /** One loop runs all three bands, because each would mostly wait on its own last sample. */
   process(from, to) {
-    const { bands, gains } = this;
-    const { warped: warped1, coupling: coupling1 } = bands[0];
-    const { warped: warped2, coupling: coupling2 } = bands[1];
-    const { warped: warped3, coupling: coupling3 } = bands[2];
-    const keep1 = 1 + bands[0].bandKeep;
-    const keep2 = 1 + bands[1].bandKeep;
-    const keep3 = 1 + bands[2].bandKeep;
-    const gain1 = 0.5 * gains[0];
-    const gain2 = 0.5 * gains[1];
-    const gain3 = 0.5 * gains[2];
-    let { band: band1, low: low1 } = bands[0];
-    let { band: band2, low: low2 } = bands[1];
-    let { band: band3, low: low3 } = bands[2];
+    const { 0: poles1, 1: poles2, 2: poles3 } = this.bands;
+    const { 0: level1, 1: level2, 2: level3 } = this.gains;
+    const keepStep1 = poles1.bandKeep.step;
+    const couplingStep1 = poles1.coupling.step;
+    const followStep1 = poles1.lowFollow.step;
+    const gainStep1 = level1.step;
+    const keepStep2 = poles2.bandKeep.step;
+    const couplingStep2 = poles2.coupling.step;
+    const followStep2 = poles2.lowFollow.step;
+    const gainStep2 = level2.step;
+    const keepStep3 = poles3.bandKeep.step;
+    const couplingStep3 = poles3.coupling.step;
+    const followStep3 = poles3.lowFollow.step;
+    const gainStep3 = level3.step;
+    let keep1 = poles1.bandKeep.value;
+    let coupling1 = poles1.coupling.value;
+    let follow1 = poles1.lowFollow.value;
+    let gain1 = level1.value;
+    let { band: band1, low: low1 } = poles1;
+    let keep2 = poles2.bandKeep.value;
+    let coupling2 = poles2.coupling.value;
+    let follow2 = poles2.lowFollow.value;
+    let gain2 = level2.value;
+    let { band: band2, low: low2 } = poles2;
+    let keep3 = poles3.bandKeep.value;
+    let coupling3 = poles3.coupling.value;
+    let follow3 = poles3.lowFollow.value;
+    let gain3 = level3.value;
+    let { band: band3, low: low3 } = poles3;
     for (let frame = from; frame < to; frame++) {
-      const sample = signals[frame];
-      const output1 = keep1 * band1 + coupling1 * (gain1 * sample - low1);
-      const output2 = keep2 * band2 + coupling2 * (gain2 * sample - low2);
-      const output3 = keep3 * band3 + coupling3 * (gain3 * sample - low3);
-      signals[frame] = output1 + output2 + output3;
-      band1 = output1 - band1;
-      band2 = output2 - band2;
-      band3 = output3 - band3;
-      low1 += warped1 * output1;
-      low2 += warped2 * output2;
-      low3 += warped3 * output3;
+      const sample = 0.5 * signals[frame];
+      const error1 = gain1 * sample - low1;
+      const next1 = keep1 * band1 + coupling1 * error1;
+      low1 += coupling1 * band1 + follow1 * error1;
+      const error2 = gain2 * sample - low2;
+      const next2 = keep2 * band2 + coupling2 * error2;
+      low2 += coupling2 * band2 + follow2 * error2;
+      const error3 = gain3 * sample - low3;
+      const next3 = keep3 * band3 + coupling3 * error3;
+      low3 += coupling3 * band3 + follow3 * error3;
+      signals[frame] = band1 + next1 + (band2 + next2) + (band3 + next3);
+      band1 = next1;
+      keep1 += keepStep1;
+      coupling1 += couplingStep1;
+      follow1 += followStep1;
+      gain1 += gainStep1;
+      band2 = next2;
+      keep2 += keepStep2;
+      coupling2 += couplingStep2;
+      follow2 += followStep2;
+      gain2 += gainStep2;
+      band3 = next3;
+      keep3 += keepStep3;
+      coupling3 += couplingStep3;
+      follow3 += followStep3;
+      gain3 += gainStep3;
     }
-    bands[0].band = band1;
-    bands[1].band = band2;
-    bands[2].band = band3;
-    bands[0].low = low1;
-    bands[1].low = low2;
-    bands[2].low = low3;
+    poles1.bandKeep.value = keep1;
+    poles1.coupling.value = coupling1;
+    poles1.lowFollow.value = follow1;
+    level1.value = gain1;
+    poles1.band = band1;
+    poles1.low = low1;
+    poles2.bandKeep.value = keep2;
+    poles2.coupling.value = coupling2;
+    poles2.lowFollow.value = follow2;
+    level2.value = gain2;
+    poles2.band = band2;
+    poles2.low = low2;
+    poles3.bandKeep.value = keep3;
+    poles3.coupling.value = coupling3;
+    poles3.lowFollow.value = follow3;
+    level3.value = gain3;
+    poles3.band = band3;
+    poles3.low = low3;
   }
 
   response(hz) {
     const warpedProbe = Math.tan(hz * this.radiansPerHz);
     return this.bands
-      .map((band, index) => band.response(warpedProbe, { bandGain: this.gains[index] }))
+      .map((band, index) => band.response(warpedProbe, { bandGain: this.gains[index].target }))
       .reduce(add);
   }
 }

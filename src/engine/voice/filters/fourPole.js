@@ -1,9 +1,13 @@
-import { complex, divide, polynomial } from '../../dsp/complex.js';
+import { add, complex, divide, polynomial } from '../../dsp/complex.js';
+import { Ramp } from '../../dsp/ramp.js';
 import { SIGNALS } from '../scratch.js';
 import { FeedbackLoop } from './feedbackLoop.js';
 import { TwoPole } from './twoPole.js';
 
 const signals = SIGNALS;
+
+// Half of the excess feedback has given way at this output power.
+const KNEE_POWER = 2 / 3;
 
 /**
  * Four one-pole stages inside a zero-delay feedback loop, wired as a `circuit`, which has:
@@ -11,19 +15,20 @@ const signals = SIGNALS;
  *   oscillatingGain  the feedback at which it rings by itself
  *   bassMakeUp       the share given back of the bass that resonance takes away
  *   cornerRatio      the stages' corner, over the frequency at which it rings
+ *   squelches        whether its feedback has the high-pass that `squelch` brings in
  *
- * The closed loop is run as its two pairs of poles, one that rings and one that is damped. That
- * has the same response as solving the stages at each sample, in half the time.
+ * The stages are fed with input + feedback × (bassMakeUp × input − output). With the plain part of
+ * the feedback, they are run as two pairs of poles, one that rings and one that is damped. That has
+ * the same response as solving the stages at each sample, in half the time.
  */
 export class FourPoleFilter {
   constructor(sampleRate, circuit) {
     this.radiansPerHz = Math.PI / sampleRate;
     this.circuit = circuit;
-    this.loop = new FeedbackLoop(circuit.oscillatingGain);
+    this.loop = new FeedbackLoop(sampleRate, circuit);
     this.warped = 1;
-    this.targetWarped = 1;
     this.factoredGain = -1;
-    this.inputGain = 1;
+    this.inputGain = new Ramp();
     this.ringing = new TwoPole();
     this.damped = new TwoPole();
     // Each pair's frequency, over the stages' corner.
@@ -37,72 +42,111 @@ export class FourPoleFilter {
     this.loop.reset();
   }
 
-  update(settings) {
-    const { circuit, loop } = this;
-    this.targetWarped = circuit.cornerRatio * Math.tan(settings.cutoffHz * this.radiansPerHz);
-    loop.update(this, settings);
-    this.ringing.band += loop.kick;
-    if (loop.gain !== this.factoredGain) this.factor();
+  update(settings, timing, jump) {
+    const { loop, ringing, damped } = this;
+    this.warped = this.circuit.cornerRatio * Math.tan(settings.cutoffHz * this.radiansPerHz);
+    loop.update(this, settings, timing, jump);
+    if (loop.linearGain !== this.factoredGain) this.factor();
+    ringing.band += loop.kick;
+    ringing.warped = this.warped * this.ringingRatio;
+    damped.warped = this.warped * this.dampedRatio;
+    ringing.aim(timing, jump);
+    damped.aim(timing, jump);
+    this.inputGain.aim(timing, jump);
   }
 
   /** Splits the chain plus the feedback into (u² − spread u + product)(u² + spread u + product). */
   factor() {
     const { chain, bassMakeUp } = this.circuit;
-    const { gain } = this.loop;
+    const gain = this.loop.linearGain;
     const product = Math.sqrt((chain.constant + gain) / chain.quartic);
     const spread = Math.sqrt(2 * product - chain.quadratic / chain.quartic);
     this.ringingRatio = Math.sqrt(1 - spread + product);
     this.dampedRatio = Math.sqrt(1 + spread + product);
     this.ringing.damping = (2 - spread) / this.ringingRatio;
     this.damped.damping = (2 + spread) / this.dampedRatio;
-    this.inputGain = (1 + bassMakeUp * gain) / (1 + gain);
+    this.inputGain.target = (1 + bassMakeUp * gain) / (1 + gain);
     this.factoredGain = gain;
-  }
-
-  retune({ share }) {
-    const { ringing, damped } = this;
-    this.warped += share * (this.targetWarped - this.warped);
-    ringing.warped = this.warped * this.ringingRatio;
-    damped.warped = this.warped * this.dampedRatio;
-    ringing.design();
-    damped.design();
   }
 
   process(from, to) {
     const { ringing, damped, loop } = this;
-    const { bandKeep: keep1, coupling: coupling1, lowFollow: follow1 } = ringing;
-    const { bandKeep: keep2, coupling: coupling2, lowFollow: follow2 } = damped;
-    // Each pair passes on the sum of two states, which is twice their mean.
-    const inputGain = 0.25 * this.inputGain;
+    const { isNeeded, bassFollowing, powerFollowing } = loop;
+    const { bassMakeUp } = this.circuit;
+    const perLostBass = 1 / (1 - bassMakeUp);
+    const keepStep1 = ringing.bandKeep.step;
+    const couplingStep1 = ringing.coupling.step;
+    const followStep1 = ringing.lowFollow.step;
+    const keepStep2 = damped.bandKeep.step;
+    const couplingStep2 = damped.coupling.step;
+    const followStep2 = damped.lowFollow.step;
+    const inputStep = this.inputGain.step;
+    let keep1 = ringing.bandKeep.value;
+    let coupling1 = ringing.coupling.value;
+    let follow1 = ringing.lowFollow.value;
+    let keep2 = damped.bandKeep.value;
+    let coupling2 = damped.coupling.value;
+    let follow2 = damped.lowFollow.value;
+    let inputGain = this.inputGain.value;
     let { band: band1, low: low1 } = ringing;
     let { band: band2, low: low2 } = damped;
-    let { energy } = loop;
     for (let frame = from; frame < to; frame++) {
-      const error1 = inputGain * signals[frame] - low1;
+      let input = inputGain * signals[frame];
+      if (isNeeded) {
+        const { excess, squelch, power, bass } = loop;
+        const extra = (excess.value * KNEE_POWER) / (KNEE_POWER + power);
+        const bassGain = squelch.value * ((1 - inputGain) * perLostBass + extra);
+        const loopGain = extra - bassGain * bassFollowing;
+        input -= bassGain * (1 - bassFollowing) * bass;
+        // The output is coasting + through × input, which lets the loop be solved with no delay.
+        const coasting1 = (2 - follow1) * low1 + coupling1 * band1;
+        const coasting = (2 - follow2) * low2 + coupling2 * band2 + follow2 * coasting1;
+        const through = 0.25 * follow1 * follow2;
+        const wanted = bassMakeUp * signals[frame];
+        const shortfall = (wanted - coasting - through * input) * (1 / (1 + through * loopGain));
+        input += loopGain * shortfall;
+        loop.bass = bass + 2 * bassFollowing * (shortfall - bass);
+        loop.power = power + powerFollowing * ((wanted - shortfall) * (wanted - shortfall) - power);
+        excess.value += excess.step;
+        squelch.value += squelch.step;
+      }
+      // Each pair passes on the sum of two states, which is twice their mean.
+      const error1 = 0.25 * input - low1;
       const next1 = low1 + coupling1 * band1 + follow1 * error1;
       band1 = keep1 * band1 + coupling1 * error1;
       const error2 = low1 + next1 - low2;
       const next2 = low2 + coupling2 * band2 + follow2 * error2;
       band2 = keep2 * band2 + coupling2 * error2;
-      const output = low2 + next2;
-      signals[frame] = output;
-      energy += output * output;
+      signals[frame] = low2 + next2;
       low1 = next1;
       low2 = next2;
+      keep1 += keepStep1;
+      coupling1 += couplingStep1;
+      follow1 += followStep1;
+      keep2 += keepStep2;
+      coupling2 += couplingStep2;
+      follow2 += followStep2;
+      inputGain += inputStep;
     }
+    ringing.bandKeep.value = keep1;
+    ringing.coupling.value = coupling1;
+    ringing.lowFollow.value = follow1;
+    damped.bandKeep.value = keep2;
+    damped.coupling.value = coupling2;
+    damped.lowFollow.value = follow2;
+    this.inputGain.value = inputGain;
     ringing.band = band1;
     ringing.low = low1;
     damped.band = band2;
     damped.low = low2;
-    loop.energy = energy;
-    loop.frames += to - from;
   }
 
   response(hz) {
     const { bassMakeUp, chain } = this.circuit;
-    const { gain } = this.loop;
-    const u = complex(1, Math.tan(hz * this.radiansPerHz) / this.warped);
-    const closedLoop = [chain.quartic, 0, chain.quadratic, 0, chain.constant + gain];
-    return divide(complex(1 + bassMakeUp * gain), polynomial(closedLoop, u));
+    const warpedProbe = Math.tan(hz * this.radiansPerHz);
+    const feedback = this.loop.response(warpedProbe);
+    const u = complex(1, warpedProbe / this.warped);
+    const stages = polynomial([chain.quartic, 0, chain.quadratic, 0, chain.constant], u);
+    return divide(polynomial([bassMakeUp, 1], feedback), add(stages, feedback));
   }
 }

@@ -8,4 +8,5 @@ export const LADDER = {
   oscillatingGain: 4,
   bassMakeUp: 0.5,
   cornerRatio: 1,
+  squelches: false,
 };

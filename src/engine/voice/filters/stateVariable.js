@@ -16,9 +16,6 @@ export class StateVariableFilter {
     this.inputGain = 0;
     this.lowGain = 0;
     this.bandGain = new Ramp();
-    this.bandKeep = new Ramp();
-    this.coupling = new Ramp();
-    this.lowFollow = new Ramp();
   }
 
   reset() {
@@ -32,32 +29,26 @@ export class StateVariableFilter {
       poles.damping = Math.SQRT2 * Math.exp(-Q_RANGE_NEPERS * resonance);
     }
     poles.warped = Math.tan(cutoffHz * this.radiansPerHz);
-    poles.design();
+    poles.aim(timing, jump);
     // High-pass and notch are what is left of the input once other outputs are taken from it.
     const subtracts = mode === 'hp' || mode === 'notch';
     this.inputGain = subtracts ? 1 : 0;
     this.lowGain = mode === 'lp' ? 1 : mode === 'hp' ? -1 : 0;
     this.bandGain.target = subtracts ? -poles.damping : mode === 'bp' ? 1 : 0;
-    this.bandKeep.target = poles.bandKeep;
-    this.coupling.target = poles.coupling;
-    this.lowFollow.target = poles.lowFollow;
     this.bandGain.aim(timing, jump);
-    this.bandKeep.aim(timing, jump);
-    this.coupling.aim(timing, jump);
-    this.lowFollow.aim(timing, jump);
   }
 
   process(from, to) {
     const { poles, inputGain } = this;
     const lowMix = 0.5 * this.lowGain;
     const bandMixStep = 0.5 * this.bandGain.step;
-    const bandKeepStep = this.bandKeep.step;
-    const couplingStep = this.coupling.step;
-    const lowFollowStep = this.lowFollow.step;
+    const bandKeepStep = poles.bandKeep.step;
+    const couplingStep = poles.coupling.step;
+    const lowFollowStep = poles.lowFollow.step;
     let bandMix = 0.5 * this.bandGain.value;
-    let bandKeep = this.bandKeep.value;
-    let coupling = this.coupling.value;
-    let lowFollow = this.lowFollow.value;
+    let bandKeep = poles.bandKeep.value;
+    let coupling = poles.coupling.value;
+    let lowFollow = poles.lowFollow.value;
     let { band, low } = poles;
     for (let frame = from; frame < to; frame++) {
       const sample = signals[frame];
@@ -73,9 +64,9 @@ export class StateVariableFilter {
       lowFollow += lowFollowStep;
     }
     this.bandGain.value = 2 * bandMix;
-    this.bandKeep.value = bandKeep;
-    this.coupling.value = coupling;
-    this.lowFollow.value = lowFollow;
+    poles.bandKeep.value = bandKeep;
+    poles.coupling.value = coupling;
+    poles.lowFollow.value = lowFollow;
     poles.band = band;
     poles.low = low;
   }
