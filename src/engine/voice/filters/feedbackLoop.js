@@ -36,12 +36,14 @@ export class FeedbackLoop {
     this.squelch = new Ramp();
     this.powerFollowing = 0;
     this.isNeeded = false;
+    this.square = 0;
     this.power = 0;
     this.bass = 0;
     this.kick = 0;
   }
 
   reset() {
+    this.square = 0;
     this.power = 0;
     this.bass = 0;
   }

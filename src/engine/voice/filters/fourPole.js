@@ -8,6 +8,8 @@ const signals = SIGNALS;
 
 // Half of the excess feedback has given way at this output power.
 const KNEE_POWER = 2 / 3;
+// The output's square is smoothed twice, first at this speed, as its top ripple would fold back.
+const SQUARE_FOLLOWING = 1 / 6;
 
 /**
  * Four one-pole stages inside a zero-delay feedback loop, wired as a `circuit`, which has:
@@ -93,7 +95,7 @@ export class FourPoleFilter {
     for (let frame = from; frame < to; frame++) {
       let input = inputGain * signals[frame];
       if (isNeeded) {
-        const { excess, squelch, power, bass } = loop;
+        const { excess, squelch, square, power, bass } = loop;
         const extra = (excess.value * KNEE_POWER) / (KNEE_POWER + power);
         const bassGain = squelch.value * ((1 - inputGain) * perLostBass + extra);
         const loopGain = extra - bassGain * bassFollowing;
@@ -106,7 +108,9 @@ export class FourPoleFilter {
         const shortfall = (wanted - coasting - through * input) * (1 / (1 + through * loopGain));
         input += loopGain * shortfall;
         loop.bass = bass + 2 * bassFollowing * (shortfall - bass);
-        loop.power = power + powerFollowing * ((wanted - shortfall) * (wanted - shortfall) - power);
+        const output = wanted - shortfall;
+        loop.square = square + SQUARE_FOLLOWING * (output * output - square);
+        loop.power = power + powerFollowing * (square - power);
         excess.value += excess.step;
         squelch.value += squelch.step;
       }
