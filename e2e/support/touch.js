@@ -6,6 +6,7 @@ export async function attachTouch(page) {
   const session = await page.context().newCDPSession(page);
   const fingers = new Map();
   let nextId = 0;
+  let lastSpot = null;
 
   const dispatch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -24,6 +25,12 @@ export async function attachTouch(page) {
   async function down(target, at) {
     const point = { ...(await pointOf(target, at)), id: nextId++ };
     fingers.set(point.id, point);
+    // A hand takes a moment to aim at what a tap has uncovered. A bare point is tapped at once.
+    const isNearLast = lastSpot && Math.hypot(point.x - lastSpot.x, point.y - lastSpot.y) < 40;
+    if (isNearLast && typeof target.x !== 'number') {
+      await page.waitForFunction(() => !document.querySelector('[data-testid=tap-shield]'));
+    }
+    lastSpot = { ...point };
     await dispatch('touchStart', [...fingers.values()]);
 
     async function moveTo(destination, { steps = 8, at: spot } = {}) {

@@ -33,6 +33,9 @@ export const radii = { control: 8, panel: 12, sheet: 24 };
 
 export const TOUCH_POINTS = 44;
 
+/** The longest gap between the two halves of a double tap. */
+export const DOUBLE_TAP_MS = 350;
+
 /** The height between the header and the keyboard that screens are drawn for. */
 export const FULL_STAGE_POINTS = 259;
 

@@ -29,7 +29,7 @@ export default function TourScreen({ navigation }) {
 
   const end = () => {
     updateSettings({ tourDone: true });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   // The stack keeps a closing screen for a moment, in which it would swallow the first note.

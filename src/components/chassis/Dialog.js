@@ -5,6 +5,7 @@ import { gaps, palette, radii } from '../../constants/theme.js';
 import { TAP_GUARD } from '../controls/accessProps';
 import Legend from './Legend.js';
 import Panel from './Panel.js';
+import { noteTouch } from './tapShieldStore.js';
 import WindowOverlay from './WindowOverlay.js';
 
 /**
@@ -24,6 +25,7 @@ export default function Dialog({
   if (!visible) return null;
   const scrimTap = Gesture.Tap()
     .runOnJS(true)
+    .onBegin(noteTouch)
     .onStart(() => onClose?.());
   return (
     <WindowOverlay label={label} onClose={onClose}>

@@ -10,6 +10,7 @@ import Display from './Display.js';
 import Led from './Led.js';
 import Legend from './Legend.js';
 import Shading from './Shading.js';
+import { shieldSecondTap } from './tapShieldStore.js';
 import usePanelScale from './usePanelScale.js';
 
 const SIDE_POINTS = 4;
@@ -29,6 +30,7 @@ export default function SectionTile({ section, frame, onPress }) {
       label={title}
       onPress={() => {
         tapHaptic();
+        shieldSecondTap();
         onPress();
       }}
       style={[styles.tile, frame]}

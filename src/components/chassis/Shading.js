@@ -2,7 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-/** A gradient that fills its parent, behind the parent's other children. */
+/**
+ * A gradient that fills its parent, behind the parent's other children. Shadows go on that parent,
+ * since iOS clips a gradient's layer to its bounds.
+ */
 function Shading({ colors, radius = 0 }) {
   return <LinearGradient colors={colors} style={[styles.fill, { borderRadius: radius }]} />;
 }

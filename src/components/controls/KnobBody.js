@@ -1,16 +1,21 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { palette, shading } from '../../constants/theme.js';
+import Shading from '../chassis/Shading.js';
+
+const CAP_SHARE = 0.8;
 
 const disc = (diameter) => ({ width: diameter, height: diameter, borderRadius: diameter / 2 });
 
 /** The turned metal of a rotary. The light falls from above, so it never rotates. */
 function KnobBody({ diameter }) {
   return (
-    <LinearGradient colors={shading.knobSkirt} style={[styles.skirt, disc(diameter)]}>
-      <LinearGradient colors={shading.knobCap} style={[styles.cap, disc(diameter * 0.8)]} />
-    </LinearGradient>
+    <View style={[styles.skirt, disc(diameter)]}>
+      <Shading colors={shading.knobSkirt} radius={diameter / 2} />
+      <View style={[styles.cap, disc(diameter * CAP_SHARE)]}>
+        <Shading colors={shading.knobCap} radius={(diameter * CAP_SHARE) / 2} />
+      </View>
+    </View>
   );
 }
 

@@ -35,8 +35,6 @@ export default function Rotary({
   field,
   value,
   onChange,
-  onGestureStart,
-  onGestureEnd,
   format = (shown) => formatValue(field, shown),
   parse,
   accent = palette.violet,
@@ -57,11 +55,10 @@ export default function Rotary({
   const control = { label: accessibilityLabel, field, value, onChange, format, disabled };
   const [gesture, isTouched] = useValueDrag({
     ...control,
-    onGestureStart,
-    onGestureEnd,
     onTap: startTyping,
     sweepPoints: Math.min(SWEEP_POINTS * scale, detentPoints),
     resetPoints: knobHeight,
+    testID,
   });
   const access = useFieldAccess({ ...control, onPress: startTyping });
   const valueColor = dimmed ? palette.textMuted : palette.text;

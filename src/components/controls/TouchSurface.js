@@ -1,8 +1,11 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
+import { noteTouch } from '../chassis/tapShieldStore.js';
 import { pressAccess } from './accessProps';
+import { isKeyStroke } from './isKeyStroke.js';
 import SteadyDetector from './SteadyDetector.js';
+import useGestureLife from './useGestureLife.js';
 import useLatest from './useLatest.js';
 
 const LONG_PRESS_MS = 500;
@@ -12,7 +15,7 @@ const SLIP_POINTS = 20;
 /**
  * The bare pressable. Unlike React Native's own, it works while other fingers hold keys.
  * `style` and `children` may be functions of `{ pressed }`; otherwise a press dims it.
- * With `repeatMs`, holding it repeats `onPress`.
+ * With `repeatMs`, holding it repeats `onPress`, and all of that is one undo.
  */
 export default function TouchSurface({
   label,
@@ -29,32 +32,35 @@ export default function TouchSurface({
   ...viewProps
 }) {
   const [pressed, setPressed] = useState(false);
-  const hold = useRef({ isDown: false, hasFired: false, timer: null });
+  const hold = useRef(null);
+  const startGesture = useGestureLife();
 
   const press = useLatest(() => disabled || onPress?.());
   const longPress = useLatest(() => disabled || onLongPress?.());
+  const finish = useLatest((event, isTap) => {
+    if (!hold.current) return;
+    const { hasFired, timer, end } = hold.current;
+    hold.current = null;
+    clearTimeout(timer);
+    setPressed(false);
+    if (isTap && !hasFired) press();
+    onPressOut?.();
+    end();
+  });
   const begin = useLatest((event) => {
-    // Keys are answered by pressAccess.
-    if (disabled || event.pointerType === PointerType.KEY) return;
+    if (disabled || hold.current || isKeyStroke(event)) return;
+    noteTouch(event);
     const fire = () => {
       hold.current.hasFired = true;
       if (repeatMs) hold.current.timer = setTimeout(fire, repeatMs);
       (repeatMs ? press : longPress)();
     };
     const timer = onLongPress || repeatMs ? setTimeout(fire, LONG_PRESS_MS) : null;
-    hold.current = { isDown: true, hasFired: false, timer };
+    const end = startGesture({ editsPatch: Boolean(repeatMs), onInterrupt: finish });
+    hold.current = { hasFired: false, timer, end };
     setPressed(true);
     onPressIn?.();
   });
-  const finish = useLatest((event, isTap) => {
-    if (!hold.current.isDown) return;
-    hold.current.isDown = false;
-    clearTimeout(hold.current.timer);
-    setPressed(false);
-    if (isTap && !hold.current.hasFired) press();
-    onPressOut?.();
-  });
-  useEffect(() => () => clearTimeout(hold.current.timer), []);
 
   const tap = useMemo(
     () =>

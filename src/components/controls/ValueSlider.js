@@ -36,6 +36,7 @@ export default function ValueSlider({
   const [gesture, isTouched] = useValueDrag({
     ...control,
     positionAt: (x) => faderPosition(x, track.width),
+    testID,
   });
   return (
     <View style={[styles.row, { height: size }, style]} testID={testID && `${testID}-fader`}>

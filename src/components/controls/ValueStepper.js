@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/theme.js';
 import Well from '../chassis/Well.js';
@@ -16,8 +17,6 @@ export default function ValueStepper({
   value,
   onChange,
   onStep,
-  onGestureStart,
-  onGestureEnd,
   format,
   parse,
   accent = palette.violet,
@@ -26,12 +25,19 @@ export default function ValueStepper({
   testID,
 }) {
   const size = useTouchSize();
+  // A held side keeps the target that it was pressed on, even if the stepper then shows another.
+  const held = useRef(null);
+  const step = (direction) => {
+    const target = held.current ?? { value, onChange };
+    target.value = stepValue(field, target.value, direction);
+    target.onChange(target.value);
+  };
   const side = {
     label: accessibilityLabel,
     accent,
-    onStep: useLatest(onStep ?? ((direction) => onChange(stepValue(field, value, direction)))),
-    onPressIn: useLatest(onGestureStart),
-    onPressOut: useLatest(onGestureEnd),
+    onStep: useLatest(onStep ?? step),
+    onPressIn: useLatest(() => (held.current = { value, onChange })),
+    onPressOut: useLatest(() => (held.current = null)),
     testID,
   };
   return (

@@ -16,6 +16,9 @@ export function stepValue(field, value, steps) {
   for (let taken = steps; ; taken += Math.sign(steps)) {
     const position = start + taken / STEPS_PER_SWEEP;
     const next = roundValue(field, fromNormalized(field, position));
+    // The whole numbers are the ratios that are wanted, so a single step stops at each.
+    const whole = steps > 0 ? Math.floor(from) + 1 : Math.ceil(from) - 1;
+    if (field.unit === 'ratio' && Math.abs(steps) === 1 && (next - whole) * steps > 0) return whole;
     if (next !== from || position <= 0 || position >= 1) return next;
   }
 }

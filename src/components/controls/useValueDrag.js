@@ -1,13 +1,24 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { Gesture, PointerType } from 'react-native-gesture-handler';
-import { clamp, fromNormalized, toNormalized } from '../../preset/taper.js';
+import { useRef, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { DOUBLE_TAP_MS } from '../../constants/theme.js';
+import { clamp, fromNormalized } from '../../preset/taper.js';
 import { tapHaptic } from '../../services/haptics.js';
 import { roundValue } from '../../utils/valueText.js';
-import useLatest from './useLatest.js';
+import { startTurning } from './dragScale.js';
+import useFingers from './useFingers.js';
 
-const START_POINTS = 3;
+const TURN_START_POINTS = 3;
 const TAP_SLIP_POINTS = 5;
-const DOUBLE_TAP_MS = 350;
+// A fader may lie in a list, so it waits to see which way the finger goes.
+const SLIDE_START_POINTS = 8;
+// A list can still take a finger that has gone no further than this.
+const SCROLL_START_POINTS = 24;
+
+const claimTurn = () => Gesture.Pan().activeOffsetY([-TURN_START_POINTS, TURN_START_POINTS]);
+const claimSlide = () =>
+  Gesture.Pan()
+    .activeOffsetX([-SLIDE_START_POINTS, SLIDE_START_POINTS])
+    .failOffsetY([-SLIDE_START_POINTS, SLIDE_START_POINTS]);
 
 /**
  * A vertical drag that moves a field through its range in `sweepPoints`, from wherever it stands.
@@ -19,79 +30,81 @@ export default function useValueDrag({
   field,
   value,
   onChange,
-  onGestureStart,
-  onGestureEnd,
   onTap,
   sweepPoints,
   positionAt,
   resetPoints = Infinity,
+  editsPatch = true,
   disabled = false,
+  testID,
 }) {
   const [isTouched, setTouched] = useState(false);
-  const drag = useRef({ position: 0, sent: null, start: null, isTap: false, tappedAt: -Infinity });
-  const singleTap = useRef(null);
-  useEffect(() => () => clearTimeout(singleTap.current), []);
+  // Stops the wait for a second tap, while there is one.
+  const stopWaiting = useRef(null);
 
-  const moveTo = (wanted) => {
-    const position = clamp(wanted, 0, 1);
-    if (position === drag.current.position) return;
-    drag.current.position = position;
-    const next = roundValue(field, fromNormalized(field, position));
-    if (next === drag.current.sent) return;
-    drag.current.sent = next;
-    onChange(next);
+  // The wait is a gesture too, so that both taps are one undo.
+  const awaitSecondTap = (startGesture, onNone) => {
+    const timer = setTimeout(() => {
+      stop();
+      onNone?.();
+    }, DOUBLE_TAP_MS);
+    const end = startGesture({ editsPatch, isWaiting: true, onInterrupt: stop });
+    function stop() {
+      clearTimeout(timer);
+      stopWaiting.current = null;
+      end();
+    }
+    stopWaiting.current = stop;
   };
 
-  const begin = useLatest((event) => {
-    clearTimeout(singleTap.current);
-    drag.current.landedAt = Date.now();
-    drag.current.canReset = event.y < resetPoints;
-    drag.current.isTap = event.pointerType !== PointerType.KEY;
-    drag.current.position = toNormalized(field, value);
-    drag.current.sent = value;
-    setTouched(true);
-    onGestureStart?.();
-  });
-  const move = useLatest((event) => {
-    moveTo(positionAt ? positionAt(event.x) : drag.current.position - event.changeY / sweepPoints);
-  });
-  const watch = useLatest(({ changedTouches: [touch] }) => {
-    drag.current.start ??= touch;
-    const { absoluteX, absoluteY } = drag.current.start;
-    const slip = Math.hypot(touch.absoluteX - absoluteX, touch.absoluteY - absoluteY);
-    if (slip > TAP_SLIP_POINTS) drag.current.isTap = false;
-  });
-  const lift = useLatest(({ changedTouches: [touch] }) => {
-    const { isTap, canReset, landedAt, tappedAt } = drag.current;
-    drag.current.tappedAt = -Infinity;
-    if (!isTap) return;
-    if (!canReset) return onTap?.();
-    if (landedAt - tappedAt < DOUBLE_TAP_MS) {
-      tapHaptic();
-      return onChange(field.initial);
-    }
-    drag.current.tappedAt = Date.now();
-    if (positionAt) moveTo(positionAt(touch.x));
-    // A finger that rested on the knob meant to turn it.
-    const isBrief = Date.now() - landedAt < DOUBLE_TAP_MS;
-    if (onTap && isBrief) singleTap.current = setTimeout(onTap, DOUBLE_TAP_MS);
-  });
-  const finish = useLatest(() => {
-    drag.current.start = null;
-    setTouched(false);
-    onGestureEnd?.();
-  });
+  const follow = (landing, startGesture) => {
+    const isSecondTap = stopWaiting.current !== null;
+    stopWaiting.current?.();
+    const landedAt = Date.now();
+    const turn = positionAt ? null : startTurning(field, value, sweepPoints);
+    let [sent, lastY, slip, axis] = [value, landing.absoluteY, 0, null];
 
-  const activeOffset = positionAt ? 'activeOffsetX' : 'activeOffsetY';
-  const gesture = useMemo(() => {
-    const pan = Gesture.Pan().runOnJS(true).enabled(!disabled);
-    return pan[activeOffset]([-START_POINTS, START_POINTS])
-      .onBegin(begin)
-      .onChange(move)
-      .onTouchesDown(watch)
-      .onTouchesMove(watch)
-      .onTouchesUp(lift)
-      .onFinalize(finish);
-  }, [activeOffset, disabled, begin, move, watch, lift, finish]);
-  return [gesture, isTouched];
+    const send = (wanted) => {
+      const next = roundValue(field, wanted);
+      if (next !== sent) onChange(next);
+      sent = next;
+    };
+    const slideTo = ({ x }) => send(fromNormalized(field, clamp(positionAt(x), 0, 1)));
+    const tap = (touch) => {
+      if (landing.y >= resetPoints) return onTap?.();
+      if (isSecondTap) {
+        tapHaptic();
+        return onChange(field.initial);
+      }
+      if (positionAt) slideTo(touch);
+      // A finger that rested on the knob meant to turn it.
+      awaitSecondTap(startGesture, Date.now() - landedAt < DOUBLE_TAP_MS ? onTap : null);
+    };
+
+    setTouched(true);
+    return {
+      move(touch) {
+        const across = Math.abs(touch.absoluteX - landing.absoluteX);
+        const along = Math.abs(touch.absoluteY - landing.absoluteY);
+        slip = Math.max(slip, Math.hypot(across, along));
+        if (positionAt) {
+          if (Math.max(across, along) >= SLIDE_START_POINTS) axis ??= across > along ? 'x' : 'y';
+          if (axis === 'x') slideTo(touch);
+        } else if (axis || along > TURN_START_POINTS) {
+          axis = 'y';
+          if (touch.absoluteY !== lastY) send(turn(lastY - touch.absoluteY));
+          lastY = touch.absoluteY;
+        }
+      },
+      lift(touch) {
+        setTouched(false);
+        if (touch && slip <= TAP_SLIP_POINTS) tap(touch);
+        const wasScroll = !touch && positionAt && slip < SCROLL_START_POINTS;
+        if (wasScroll && sent !== value) onChange(value);
+      },
+    };
+  };
+
+  const claim = positionAt ? claimSlide : claimTurn;
+  return [useFingers(follow, { isSingle: true, claim, editsPatch, disabled, testID }), isTouched];
 }

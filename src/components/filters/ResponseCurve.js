@@ -9,8 +9,7 @@ import ResponseGrid from './ResponseGrid.js';
 export default function ResponseCurve({ layerPath, accent, ...size }) {
   const filters = usePatchValue(`${layerPath}.filters`);
   const routing = usePatchValue(`${layerPath}.filterRouting`);
-  // Where they coincide the first is picked up, so it is drawn on top.
-  const handles = filterHandles(filters, size, HANDLE_INSET).reverse();
+  const handles = filterHandles(filters, size, HANDLE_INSET);
   return (
     <LiveSvg {...size}>
       <ResponseGrid {...size} />

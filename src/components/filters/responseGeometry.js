@@ -10,6 +10,7 @@ const TOP_DECIBELS = 30;
 const BOTTOM_DECIBELS = -42;
 // A handle rests this far down the graph at no resonance, and rises to the top at full.
 const RESTING_SHARE = 0.7;
+const HANDLE_SPACING_POINTS = 26;
 
 export function hertzToX(hz, { width }, inset) {
   return inset + toNormalized(CUTOFF, hz) * (width - 2 * inset);
@@ -63,11 +64,22 @@ function handlePoint(filter, size, inset) {
   };
 }
 
+/** Moves a handle sideways until it no longer hides `other`, or is hidden by it. */
+function stepAside(handle, other, size, inset) {
+  const gap = Math.sqrt(Math.max(0, HANDLE_SPACING_POINTS ** 2 - (handle.y - other.y) ** 2));
+  if (Math.abs(handle.x - other.x) >= gap) return handle;
+  const side = handle.x >= other.x ? gap : -gap;
+  const hasRoom = other.x + side >= inset && other.x + side <= size.width - inset;
+  return { ...handle, x: other.x + (hasRoom ? side : -side) };
+}
+
 /** Each filter that is on, as `{ filter, index, x, y }`. */
 export function filterHandles(filters, size, inset) {
-  return filters
+  const handles = filters
     .map((filter, index) => ({ filter, index, ...handlePoint(filter, size, inset) }))
     .filter(({ filter }) => filter.enabled);
+  const [first, second] = handles;
+  return second ? [first, stepAside(second, first, size, inset)] : handles;
 }
 
 /** The cutoff and resonance after a filter's handle is moved. */

@@ -21,7 +21,7 @@ export default function ModWheel({ height }) {
   const value = usePerformanceStore((state) => state.modWheel);
   const control = { field: WHEEL, value, onChange: setModWheel };
   const travel = height - 30;
-  const [gesture] = useValueDrag({ ...control, sweepPoints: height * 0.8 });
+  const [gesture] = useValueDrag({ ...control, sweepPoints: height * 0.8, editsPatch: false });
   const access = useFieldAccess({ ...control, label: t('common.keyboard.wheel') });
   const ridges = Math.ceil(height / RIDGE_POINTS);
   return (

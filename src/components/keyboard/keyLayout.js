@@ -9,6 +9,7 @@ const BLACK_LENGTH = 0.58;
 // As on a piano, the black keys of a group lean away from its middle, in white key widths.
 const BLACK_LEAN = { 1: -0.07, 3: 0.07, 6: -0.09, 8: 0, 10: 0.09 };
 const COMFORTABLE_WHITE_POINTS = 42;
+const GRIP_POINTS = 6;
 const SOFTEST_VELOCITY = 40;
 
 /** Two octaves and a key, or three if they fit. Each key is `{ offset, isBlack, frame }`. */
@@ -35,6 +36,14 @@ export function findKey(keys, { x, y }) {
   const black = keys.findLast((key) => key.isBlack && startsBefore(key));
   if (black && x < black.frame.left + black.frame.width && y < black.frame.height) return black;
   return keys.findLast((key) => !key.isBlack && startsBefore(key)) ?? keys[0];
+}
+
+/** Whether a finger on `key` is still on it. It must be well over the edge, as a resting one trembles. */
+export function isNearKey(keys, key, { x, y }) {
+  const reaches = [0, -GRIP_POINTS, GRIP_POINTS];
+  return reaches.some((across) =>
+    reaches.some((along) => findKey(keys, { x: x + across, y: y + along }) === key)
+  );
 }
 
 /** Soft at the back of a key, and full from just short of its front edge. */
