@@ -1,5 +1,6 @@
 // What each effect's four stored 0–1 values mean. The DSP and the controls both map them through
 // these rows, so changing a range or an order changes the sound of saved presets.
+import { LFO_DIVISIONS } from './enumerations.js';
 import { continuous, initialValue, logarithmic, whole } from './fields.js';
 import { PARAMETERS } from './parameters.js';
 import { toNormalized } from './taper.js';
@@ -18,7 +19,16 @@ const effect = (mix, rows) => ({
   params: Object.entries(rows).map(([name, field]) => ({ name, ...field })),
 });
 
-/** For each algorithm, its default `mix` and its `params`: rows of the table, each with a `name`. */
+/** An effect whose first parameter, a time or a rate, gives way to the slot's `sync`. */
+function syncable(mix, rows) {
+  const entry = effect(mix, rows);
+  return { ...entry, synced: entry.params[0] };
+}
+
+/**
+ * For each algorithm, its default `mix` and its `params`: rows of the table, each with a `name`.
+ * One that can follow the tempo has `synced`, the row that a division stands in for.
+ */
 export const EFFECT_CATALOG = {
   chorus: effect(0.5, {
     rate: hertz(0.05, 8, 0.6),
@@ -50,7 +60,7 @@ export const EFFECT_CATALOG = {
     drive: fraction(0.2),
     balance: bipolar(0),
   }),
-  tremolo: effect(1, {
+  tremolo: syncable(1, {
     rate: hertz(0.1, 20, 5),
     depth: fraction(0.6),
     shape: fraction(0),
@@ -68,31 +78,31 @@ export const EFFECT_CATALOG = {
     delay: milliseconds(2, 30, 11),
     monoBelow: hertz(20, 1000, 140),
   }),
-  tapeDelay: effect(0.3, {
+  tapeDelay: syncable(0.3, {
     time: milliseconds(20, 1500, 375),
     feedback: feedback(0.45),
     tone: tone(4500),
     wow: fraction(0.3),
   }),
-  bbdDelay: effect(0.3, {
+  bbdDelay: syncable(0.3, {
     time: milliseconds(30, 800, 250),
     feedback: feedback(0.45),
     rate: hertz(0.1, 8, 0.9),
     depth: fraction(0.3),
   }),
-  multitap: effect(0.35, {
+  multitap: syncable(0.35, {
     time: milliseconds(80, 1500, 500),
     feedback: feedback(0.3),
     skew: bipolar(0),
     width: fraction(0.8),
   }),
-  reverseEcho: effect(0.4, {
+  reverseEcho: syncable(0.4, {
     time: milliseconds(80, 1000, 500),
     feedback: feedback(0.3),
     tone: tone(7000),
     smooth: fraction(0.5),
   }),
-  pitchEcho: effect(0.3, {
+  pitchEcho: syncable(0.3, {
     time: milliseconds(60, 1500, 375),
     feedback: feedback(0.4),
     shift: semitones(-12, 12, 7),
@@ -156,7 +166,8 @@ export const EFFECT_CATALOG = {
 
 /**
  * A slot with an effect's audible defaults. `settings` overrides `mix` and any parameter by name,
- * in its own unit: `createEffectSlot('tapeDelay', { mix: 0.2, time: 250 })`.
+ * in its own unit: `createEffectSlot('tapeDelay', { mix: 0.2, time: 250 })`. `sync` is a division,
+ * such as '1/8D', for an echo or the tremolo.
  */
 export function createEffectSlot(algorithm, settings = {}) {
   const slot = initialValue(PARAMETERS.get('effects.0'));
@@ -164,7 +175,11 @@ export function createEffectSlot(algorithm, settings = {}) {
   if (!Object.hasOwn(EFFECT_CATALOG, algorithm)) throw new Error(`Unknown effect: ${algorithm}`);
 
   const entry = EFFECT_CATALOG[algorithm];
-  const { mix = entry.mix, ...values } = settings;
+  const { mix = entry.mix, sync = null, ...values } = settings;
+  if (sync !== null) {
+    if (!entry.synced) throw new Error(`${algorithm} cannot follow the tempo`);
+    if (!LFO_DIVISIONS.includes(sync)) throw new RangeError(`Unknown division: ${sync}`);
+  }
   for (const [name, value] of Object.entries(values)) {
     const field = entry.params.find((row) => row.name === name);
     if (!field) throw new Error(`${algorithm} has no parameter named ${name}`);
@@ -173,5 +188,5 @@ export function createEffectSlot(algorithm, settings = {}) {
     }
   }
   const params = entry.params.map((row) => toNormalized(row, values[row.name] ?? row.initial));
-  return { ...slot, algorithm, mix, params };
+  return { ...slot, algorithm, mix, params, sync };
 }

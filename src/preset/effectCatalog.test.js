@@ -21,6 +21,13 @@ test('settings are given by name in real units, and a bad one is named', () => {
   assert.throws(() => createEffectSlot('hall', { decay: 3 }), /decay must be from 500 to 20000/);
 });
 
+test('a division is taken only by an effect that can follow it', () => {
+  assert.equal(createEffectSlot('tremolo', { sync: '1/8D' }).sync, '1/8D');
+  assert.equal(createEffectSlot('tremolo').sync, null);
+  assert.throws(() => createEffectSlot('hall', { sync: '1/4' }), /hall cannot follow the tempo/);
+  assert.throws(() => createEffectSlot('multitap', { sync: '1/5' }), /Unknown division: 1\/5/);
+});
+
 test('every effect and parameter has a name in each language', () => {
   for (const language of ['en', 'es']) {
     const file = new URL(`../constants/translations/${language}/effects.json`, import.meta.url);

@@ -1,6 +1,7 @@
 import { Random } from '../dsp/random.js';
 import { CONTROL_FRAMES } from '../dsp/rates.js';
 import { PeriodRamp } from './parts/periodRamp.js';
+import { TempoSync } from './tempoSync.js';
 
 /** A slot's memory holds three delay lines of this length. */
 const LONGEST_LINE_SECONDS = 2.7;
@@ -13,9 +14,9 @@ const LINE_MARGIN_FRAMES = CONTROL_FRAMES + 4;
 
 const nextPowerOfTwo = (value) => 2 ** Math.ceil(Math.log2(value));
 
-/** What a slot lends to the effect that runs in it: rates, a clock, noise, memory and ramps. */
+/** What a slot lends to the effect that runs in it: rates, clocks, noise, memory and ramps. */
 export class EffectContext {
-  constructor(sampleRate, seed) {
+  constructor(sampleRate, seed, timing) {
     this.sampleRate = sampleRate;
     this.framesPerMs = sampleRate / 1000;
     this.periodSeconds = CONTROL_FRAMES / sampleRate;
@@ -30,6 +31,8 @@ export class EffectContext {
     this.lentFrames = 0;
     this.longestDelayFrames = CONTROL_FRAMES;
     this.ramps = [];
+    this.heads = [];
+    this.sync = new TempoSync(sampleRate, timing);
   }
 
   /** Zeroed memory for a delay of up to `maxMs`. Its length is a power of two. */
@@ -61,7 +64,8 @@ export class EffectContext {
   }
 
   advanceRamps() {
-    const { ramps, jump } = this;
+    const { ramps, heads, jump } = this;
+    if (this.sync.isLeaping) for (let index = 0; index < heads.length; index++) heads[index].leap();
     for (let index = 0; index < ramps.length; index++) ramps[index].advance(jump);
   }
 
@@ -71,6 +75,7 @@ export class EffectContext {
     this.lentFrames = 0;
     this.longestDelayFrames = CONTROL_FRAMES;
     this.ramps.length = 0;
+    this.heads.length = 0;
     this.frame = 0;
     this.random.reseed(this.seed);
   }

@@ -6,12 +6,13 @@ const SLOT_COUNT = 3;
 
 /** The three effect slots, in series. */
 export class EffectRack {
-  constructor({ sampleRate, seed = 1 }) {
+  /** `timing` gives synced effects the clock, as TempoSync describes. */
+  constructor({ sampleRate, seed = 1, timing }) {
     /** The matrix's offsets: for each slot, its mix and then its four parameters. */
     this.modulation = new Float64Array(SLOT_COUNT * SLOT_CONTROLS);
     this.slots = Array.from({ length: SLOT_COUNT }, (_, index) => {
       const offsets = this.modulation.subarray(index * SLOT_CONTROLS, (index + 1) * SLOT_CONTROLS);
-      return new EffectSlot(sampleRate, seed + index, offsets);
+      return new EffectSlot(sampleRate, seed + index, offsets, timing);
     });
     /** No tail is left, so the rack need not run until there is input again. */
     this.isSilent = true;

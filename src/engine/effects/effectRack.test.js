@@ -36,8 +36,8 @@ test('the DSP reads the same values that the controls show', () => {
     for (const position of [0, 0.31, 0.77, 1]) {
       controls.store({ mix: 1, params: rows.map(() => position) });
       controls.update(true);
-      rows.forEach((row, index) =>
-        assertNear(controls.settings[index], fromNormalized(row, position), 1e-9, row.name)
+      rows.forEach((row) =>
+        assertNear(controls.settings[row.name], fromNormalized(row, position), 1e-9, row.name)
       );
     }
   }

@@ -1,9 +1,10 @@
 import { EFFECT_CATALOG } from '../../preset/effectCatalog.js';
+import { DIVISION_BEATS } from '../../preset/enumerations.js';
 import { CONTROL_FRAMES } from '../dsp/rates.js';
 import { EffectContext } from './effectContext.js';
 import { PeriodRamp } from './parts/periodRamp.js';
 import { ALGORITHMS } from './registry.js';
-import { SlotControls } from './slotControls.js';
+import { MIX, SlotControls } from './slotControls.js';
 
 const FADE_SECONDS = 0.02;
 const CUT_FADE_SECONDS = 0.006;
@@ -27,11 +28,12 @@ const firstInstances = {};
  * dry sound and the new one fades in, so that they can take turns with one delay memory.
  */
 export class EffectSlot {
-  constructor(sampleRate, seed, offsets) {
-    this.context = new EffectContext(sampleRate, seed);
+  constructor(sampleRate, seed, offsets, timing) {
+    this.context = new EffectContext(sampleRate, seed, timing);
     this.controls = new SlotControls(sampleRate, offsets);
     this.wanted = 'empty';
     this.running = 'empty';
+    this.wantsSync = false;
     this.effect = null;
     this.mixesLinearly = false;
     this.mustRestart = false;
@@ -57,7 +59,15 @@ export class EffectSlot {
 
   set(slot) {
     this.wanted = slot.bypass ? 'empty' : slot.algorithm;
+    this.wantsSync = slot.sync !== null && EFFECT_CATALOG[this.wanted]?.synced !== undefined;
+    if (this.wantsSync) this.context.sync.wantedBeats = DIVISION_BEATS[slot.sync];
     this.controls.store(slot);
+  }
+
+  isOutdated() {
+    return (
+      this.mustRestart || this.wanted !== this.running || this.wantsSync !== this.context.sync.isOn
+    );
   }
 
   cut() {
@@ -67,7 +77,7 @@ export class EffectSlot {
 
   /** Takes on what was set with no fade or glide. */
   settle() {
-    if (this.mustRestart || this.wanted !== this.running) this.swap();
+    if (this.isOutdated()) this.swap();
     this.presence = 1;
     this.shutPeriodsLeft = 0;
     this.mustJump = true;
@@ -75,6 +85,7 @@ export class EffectSlot {
 
   swap() {
     this.context.reset();
+    this.context.sync.start(this.wantsSync ? EFFECT_CATALOG[this.wanted].synced : null);
     this.running = this.wanted;
     this.effect = null;
     this.mustRestart = false;
@@ -93,7 +104,7 @@ export class EffectSlot {
   }
 
   control() {
-    let isLeaving = this.mustRestart || this.wanted !== this.running;
+    let isLeaving = this.isOutdated();
     if (this.shutPeriodsLeft > 0) this.shutPeriodsLeft--;
     if (isLeaving && this.shutPeriodsLeft === 0 && (this.effect === null || this.presence === 0)) {
       this.swap();
@@ -116,6 +127,11 @@ export class EffectSlot {
     // The stored values already belong to the next effect, so a leaving one keeps its last.
     const jump = this.mustJump;
     if (!isLeaving) this.controls.update(jump);
+    const { sync } = this.context;
+    if (sync.isOn) {
+      sync.control(jump || this.isSilent, isLeaving);
+      this.controls.followSync(sync);
+    }
     this.context.beginPeriod(this.cursor, jump);
     this.effect.control(this.controls.settings);
     this.context.advanceRamps();
@@ -131,7 +147,7 @@ export class EffectSlot {
       this.presence = Math.max(0, Math.min(1, next));
     }
     const fade = this.presence * this.presence * (3 - 2 * this.presence);
-    const mix = this.controls.values[0];
+    const mix = this.controls.positions[MIX];
     // A wet sound in phase with the dry adds by amplitude; any other adds by power.
     const wet = this.mixesLinearly ? mix : Math.sin(0.5 * Math.PI * mix);
     const dry = this.mixesLinearly ? 1 - mix : Math.sqrt(1 - wet * wet);

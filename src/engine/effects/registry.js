@@ -24,7 +24,7 @@ import { Tremolo } from './algorithms/tremolo.js';
 /**
  * Each algorithm is a class of one shape:
  * - `constructor(context)` takes its memory and ramps from an EffectContext;
- * - `control(settings)` gets its catalog's four parameters, in real units, once per control period;
+ * - `control(settings)` gets its catalog's four parameters by name, in real units, once per period;
  * - `process(left, right, from, to)` replaces those frames of the period with the wet sound;
  * - `static mixesLinearly = true` if the wet sound is in phase with the dry.
  */

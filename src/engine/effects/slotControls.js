@@ -1,10 +1,13 @@
 import { taperFloor } from '../../preset/taper.js';
 import { CONTROL_FRAMES } from '../dsp/rates.js';
+import { SETTING_NAMES, Settings } from './settings.js';
 
 export const SLOT_CONTROLS = 5;
+export const MIX = 0;
 
 const SMOOTHING_SECONDS = 0.01;
 const SETTLED = 1e-6;
+const TIME = SETTING_NAMES.indexOf('time');
 
 /** A slot's mix and four parameters: stored value plus modulation, smoothed, in real units. */
 export class SlotControls {
@@ -13,11 +16,10 @@ export class SlotControls {
     this.smoothing = 1 - Math.exp(-CONTROL_FRAMES / (SMOOTHING_SECONDS * sampleRate));
     this.stored = new Float64Array(SLOT_CONTROLS);
     this.positions = new Float64Array(SLOT_CONTROLS);
-    this.values = new Float64Array(SLOT_CONTROLS);
-    /** The four parameters alone, in the catalog's order. */
-    this.settings = this.values.subarray(1);
+    this.settings = new Settings();
 
     // The rows are unpacked, as fromNormalized() would box a number at each modulated step.
+    this.places = new Uint8Array(SLOT_CONTROLS);
     this.floors = new Float64Array(SLOT_CONTROLS);
     this.spans = new Float64Array(SLOT_CONTROLS).fill(1);
     this.isLogarithmic = new Uint8Array(SLOT_CONTROLS);
@@ -25,7 +27,7 @@ export class SlotControls {
   }
 
   store(slot) {
-    this.stored[0] = slot.mix;
+    this.stored[MIX] = slot.mix;
     this.stored.set(slot.params, 1);
   }
 
@@ -34,6 +36,7 @@ export class SlotControls {
       const row = rows[index - 1];
       const isLogarithmic = row.taper === 'logarithmic';
       const floor = isLogarithmic ? taperFloor(row) : row.min;
+      this.places[index] = SETTING_NAMES.indexOf(row.name);
       this.floors[index] = floor;
       this.spans[index] = isLogarithmic ? Math.log(row.max / floor) : row.max - floor;
       this.isLogarithmic[index] = Number(isLogarithmic);
@@ -42,6 +45,8 @@ export class SlotControls {
   }
 
   update(jump) {
+    const { settings } = this;
+    settings.haveChanged = false;
     for (let index = 0; index < SLOT_CONTROLS; index++) {
       const span = this.spans[index];
       const sum = this.stored[index] + this.offsets[index];
@@ -54,10 +59,17 @@ export class SlotControls {
       const position =
         jump || Math.abs(gap) < SETTLED ? target : this.positions[index] + gap * this.smoothing;
       this.positions[index] = position;
-      this.values[index] =
+      if (index === MIX) continue;
+      settings.haveChanged = true;
+      settings.values[this.places[index]] =
         this.isLogarithmic[index] === 1
           ? this.floors[index] * Math.exp(position * span)
           : this.floors[index] + position * span;
     }
+  }
+
+  /** A synced echo's time is the division's, whatever its knob and cables say. */
+  followSync(sync) {
+    this.settings.values[TIME] = sync.ms;
   }
 }

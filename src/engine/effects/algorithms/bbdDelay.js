@@ -2,10 +2,11 @@ import { BucketLine, BUCKETS } from '../parts/bucketLine.js';
 import { EchoLoop } from '../parts/echoLoop.js';
 import { Lfo } from '../parts/lfo.js';
 import { PeriodRamp } from '../parts/periodRamp.js';
-import { MAX_DELAY_STEP } from '../parts/stereoDelay.js';
+import { MAX_DELAY_STEP } from '../parts/readHead.js';
 import { createLowPass } from '../parts/stereoFilter.js';
+import { longestTimeMs } from '../tempoSync.js';
 
-const LONGEST_MS = 820;
+const LONGEST_MS = longestTimeMs('bbdDelay');
 const CHIP_CEILING = 1.3;
 const CLOCK_SWING = 0.012;
 const STEREO_RADIANS = 1.2;
@@ -26,21 +27,24 @@ export class BbdDelay {
 
   control(settings) {
     const { context, frames, lfo } = this;
-    frames.target = settings[0] * context.framesPerMs;
+    frames.target = settings.time * context.framesPerMs;
     frames.advance(context.jump);
-    this.loop.feedback.target = settings[1];
-    lfo.hz = settings[2];
+    this.loop.feedback.target = settings.feedback;
+    lfo.hz = settings.rate;
     lfo.advance();
-    const swing = CLOCK_SWING * settings[3];
+    const swing = CLOCK_SWING * settings.depth;
 
     const bucketsPerFrame = BUCKETS / frames.end;
     const clockHz = bucketsPerFrame * context.sampleRate;
     this.inputFilter.hz = Math.min(HIGHEST_CUTOFF_HZ, CUTOFF_PER_CLOCK * clockHz);
     this.outputFilter.hz = this.inputFilter.hz;
+    // A change of clock would retune the echoes in the line, so a synced one moves its tap instead.
+    const { isOn: isSynced } = context.sync;
     for (let side = 0; side < 2; side++) {
       const line = this.lines[side];
       const wave = Math.sin(lfo.phase + side * STEREO_RADIANS);
-      line.bucketsPerFrame = bucketsPerFrame * (1 + swing * wave);
+      line.tapBuckets = isSynced ? frames.target : BUCKETS;
+      line.bucketsPerFrame = (isSynced ? 1 : bucketsPerFrame) * (1 + swing * wave);
       line.control();
     }
   }

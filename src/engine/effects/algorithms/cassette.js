@@ -24,21 +24,21 @@ export class Cassette {
     this.wobble = new TapeWobble(context);
     this.contact = new Wander(context, 6);
     this.contactGain = context.createRamp();
-    this.governor = new Governor(context, HISS_POWER_RATIO);
+    // The same hiss per hertz at any sample rate, so its whole power grows with the rate.
+    const bandwidth = context.sampleRate / 48000;
+    this.governor = new Governor(context, HISS_POWER_RATIO * bandwidth);
     this.hissLeft = context.createBuffer();
     this.hissRight = context.createBuffer();
     this.hissGain = context.createRamp();
     this.noise = Int32Array.of(context.random.state);
-    // The same hiss per hertz at any sample rate.
-    this.noiseScale = HISS_LEVEL * NOISE_SCALE * Math.sqrt(context.sampleRate / 48000);
+    this.noiseScale = HISS_LEVEL * NOISE_SCALE * Math.sqrt(bandwidth);
     this.tone = createLowPass(context);
     this.headBump = createHighPass(context, HEAD_BUMP_HZ, 1);
   }
 
   control(settings) {
-    const wow = settings[0];
-    const age = settings[3];
-    this.saturator.drive = 1 + 15 * settings[1] * settings[1];
+    const { wow, age } = settings;
+    this.saturator.drive = 1 + 15 * settings.drive * settings.drive;
     this.saturator.control();
     this.governor.control();
     this.wobble.advance();
@@ -52,7 +52,7 @@ export class Cassette {
     const lift = 0.5 + 0.5 * this.contact.value;
     const dropout = age * lift * lift;
     this.contactGain.target = 1 + 0.2 * age - 0.7 * dropout;
-    this.tone.hz = settings[2] * (1 - 0.6 * dropout);
+    this.tone.hz = settings.tone * (1 - 0.6 * dropout);
     this.hissGain.target = age * Math.sqrt(age);
   }
 

@@ -12,10 +12,7 @@ export class Chorus {
   }
 
   control(settings) {
-    const rateHz = settings[0];
-    const depth = settings[1];
-    const delayMs = settings[2];
-    const width = settings[3];
+    const { rate: rateHz, depth, delay: delayMs, width } = settings;
     const { delay, lfo, framesPerMs } = this;
     lfo.hz = rateHz;
     lfo.advance();

@@ -86,3 +86,20 @@ test('the resonator does not blast on a note held at its own pitch', () => {
   const held = steady('resonator', { pitch: 69, decay: 8000 }, 440, 0.2);
   assertNear(peak(held), 0.2, 0.06);
 });
+
+test('cassette hiss is as loud at any sample rate, under soft playing as under loud', () => {
+  for (const level of [0.01, 0.3]) {
+    const [reference, ...others] = [48000, 22050, 44100, 96000, 192000].map((sampleRate) => {
+      const input = signal(sine(100, level), 1.2, 1.2, sampleRate);
+      const { left, right } = renderWet(
+        'cassette',
+        { age: 1, wow: 0, tone: 3000 },
+        input,
+        sampleRate
+      );
+      // The two sides differ only by their hiss.
+      return rms(left.map((sample, index) => sample - right[index]));
+    });
+    for (const hiss of others) assertNear(decibels(hiss / reference), 0, 0.5, `dB at ${level}`);
+  }
+});

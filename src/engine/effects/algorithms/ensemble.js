@@ -27,10 +27,10 @@ export class Ensemble {
 
   control(settings) {
     const { slow, fast, taps } = this;
-    slow.hz = settings[0];
-    const sweepMs = (SWEEP_MS * settings[1]) / (1 + slow.hz);
-    const vibratoMs = VIBRATO_MS * settings[2];
-    this.tone.hz = settings[3];
+    slow.hz = settings.rate;
+    const sweepMs = (SWEEP_MS * settings.depth) / (1 + slow.hz);
+    const vibratoMs = VIBRATO_MS * settings.vibrato;
+    this.tone.hz = settings.tone;
     slow.advance();
     fast.advance();
     for (let index = 0; index < taps.length; index++) {

@@ -16,11 +16,11 @@ export class Hall {
 
   control(settings) {
     const { input, network } = this;
-    network.decayMs = settings[0];
-    network.scale = SMALLEST_SCALE + (1 - SMALLEST_SCALE) * settings[1];
-    network.dampingHz = settings[2];
-    input.highCut.hz = 1.5 * settings[2];
-    input.preDelayMs = settings[3];
+    network.decayMs = settings.decay;
+    network.scale = SMALLEST_SCALE + (1 - SMALLEST_SCALE) * settings.size;
+    network.dampingHz = settings.tone;
+    input.highCut.hz = 1.5 * settings.tone;
+    input.preDelayMs = settings.preDelay;
     input.control();
     network.control();
   }

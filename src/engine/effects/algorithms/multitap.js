@@ -2,7 +2,9 @@ import { CLEAN_CEILING, EchoLoop } from '../parts/echoLoop.js';
 import { StereoDelay } from '../parts/stereoDelay.js';
 import { createLowPass } from '../parts/stereoFilter.js';
 import { sumTaps, Tap } from '../parts/tap.js';
+import { longestTimeMs } from '../tempoSync.js';
 
+const LONGEST_MS = longestTimeMs('multitap');
 const LEVELS = [0.62, 0.52, 0.44, 0.38];
 const PANS = [-1, 1, -0.6, 0.6];
 
@@ -10,7 +12,7 @@ const PANS = [-1, 1, -0.6, 0.6];
 export class Multitap {
   constructor(context) {
     this.framesPerMs = context.framesPerMs;
-    this.delay = new StereoDelay(context, 1501);
+    this.delay = new StereoDelay(context, LONGEST_MS);
     this.loop = new EchoLoop(context, CLEAN_CEILING);
     this.damping = createLowPass(context, 7000, 0.6);
     this.leftTaps = LEVELS.map(() => new Tap(context, this.delay.left));
@@ -18,10 +20,10 @@ export class Multitap {
   }
 
   control(settings) {
-    const timeFrames = settings[0] * this.framesPerMs;
-    const curve = Math.exp(-Math.LN2 * settings[2]);
-    const width = settings[3];
-    this.loop.feedback.target = settings[1];
+    const timeFrames = settings.time * this.framesPerMs;
+    const curve = Math.exp(-Math.LN2 * settings.skew);
+    const { width } = settings;
+    this.loop.feedback.target = settings.feedback;
     this.delay.leftFrames.target = Math.round(timeFrames);
     this.delay.rightFrames.target = Math.round(timeFrames);
     for (let index = 0; index < LEVELS.length; index++) {

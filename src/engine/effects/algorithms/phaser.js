@@ -18,10 +18,8 @@ export class Phaser {
   }
 
   control(settings) {
-    const depth = settings[1];
-    const centerHz = settings[2];
-    const feedback = settings[3];
-    this.lfo.hz = settings[0];
+    const { depth, center: centerHz, feedback } = settings;
+    this.lfo.hz = settings.rate;
     this.lfo.advance();
     this.feedback.target = feedback;
     this.inputGain.target = Math.sqrt(1 - feedback * feedback);

@@ -1,12 +1,16 @@
 import { CLEAN_CEILING, EchoLoop } from '../parts/echoLoop.js';
 import { PitchShifter } from '../parts/pitchShifter.js';
 import { createHighPass, createLowPass } from '../parts/stereoFilter.js';
+import { longestTimeMs } from '../tempoSync.js';
+
+const LONGEST_MS = longestTimeMs('pitchEcho');
+const GRAIN_ROOM_MS = 50;
 
 /** An echo with a pitch shifter in its loop, so that each repeat is another Shift away. */
 export class PitchEcho {
   constructor(context) {
     this.context = context;
-    this.shifter = new PitchShifter(context, 1550);
+    this.shifter = new PitchShifter(context, LONGEST_MS + GRAIN_ROOM_MS);
     this.loop = new EchoLoop(context, CLEAN_CEILING);
     this.tone = createLowPass(context);
     this.lowCut = createHighPass(context, 50);
@@ -14,11 +18,11 @@ export class PitchEcho {
 
   control(settings) {
     const { shifter, context } = this;
-    shifter.delayFrames = settings[0] * context.framesPerMs;
-    this.loop.feedback.target = settings[1];
-    shifter.ratio = Math.exp((Math.LN2 / 12) * settings[2]);
+    shifter.delayFrames = settings.time * context.framesPerMs;
+    this.loop.feedback.target = settings.feedback;
+    shifter.ratio = Math.exp((Math.LN2 / 12) * settings.shift);
     // The filter comes before the shift, so that it also holds back what would alias.
-    this.tone.hz = Math.min(settings[3], 0.35 * context.sampleRate) / Math.max(1, shifter.ratio);
+    this.tone.hz = Math.min(settings.tone, 0.35 * context.sampleRate) / Math.max(1, shifter.ratio);
     shifter.control();
   }
 

@@ -54,13 +54,13 @@ export class Plate {
 
   control(settings) {
     const { input, legs } = this;
-    input.lowCut.hz = settings[1];
-    input.highCut.hz = 1.5 * settings[2];
-    input.preDelayMs = settings[3];
+    input.lowCut.hz = settings.lowCut;
+    input.highCut.hz = 1.5 * settings.tone;
+    input.preDelayMs = settings.preDelay;
     input.control();
-    if (settings[0] !== this.decayMs || settings[2] !== this.dampingHz) {
-      this.decayMs = settings[0];
-      this.dampingHz = settings[2];
+    if (settings.decay !== this.decayMs || settings.tone !== this.dampingHz) {
+      this.decayMs = settings.decay;
+      this.dampingHz = settings.tone;
       this.tune();
     }
     for (let index = 0; index < legs.length; index++) legs[index].control();

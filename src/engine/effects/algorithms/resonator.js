@@ -27,28 +27,22 @@ export class Resonator {
     this.governor = new Governor(context, MAX_POWER_RATIO);
     this.excitation = context.createBuffer();
     this.ringing = context.createBuffer();
-    this.tuned = new Float64Array(4);
   }
 
   control(settings) {
-    let isTuned = true;
-    for (let index = 0; index < settings.length; index++) {
-      if (settings[index] !== this.tuned[index]) isTuned = false;
-      this.tuned[index] = settings[index];
-    }
-    if (!isTuned) this.tune(settings);
+    if (settings.haveChanged) this.tune(settings);
     this.governor.control();
   }
 
   tune(settings) {
     const { damping, sampleRate } = this;
-    const decayFrames = 0.001 * settings[1] * sampleRate;
-    this.governor.decayMs = settings[1];
-    this.tone.hz = 1.5 * settings[2];
-    damping.hz = settings[2];
+    const decayFrames = 0.001 * settings.decay * sampleRate;
+    this.governor.decayMs = settings.decay;
+    this.tone.hz = 1.5 * settings.tone;
+    damping.hz = settings.tone;
     for (let index = 0; index < OCTAVES.length; index++) {
       const string = this.strings[index];
-      const note = settings[0] + 12 * OCTAVES[index] + settings[3] * INTERVALS[index];
+      const note = settings.pitch + 12 * OCTAVES[index] + settings.interval * INTERVALS[index];
       const periodFrames = sampleRate / (440 * Math.exp((Math.LN2 / 12) * (note - 69)));
       const exponent = (DECAY_EXPONENT * periodFrames) / decayFrames;
       damping.exponent = TREBLE_LOSS * exponent;

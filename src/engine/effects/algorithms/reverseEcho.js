@@ -4,11 +4,16 @@ import { CLEAN_CEILING, EchoLoop } from '../parts/echoLoop.js';
 import { Grain, sumGrains } from '../parts/grain.js';
 import { StereoDelay } from '../parts/stereoDelay.js';
 import { createLowPass } from '../parts/stereoFilter.js';
+import { longestTimeMs } from '../tempoSync.js';
 
+const LONGEST_MS = longestTimeMs('reverseEcho');
+const SLICE_ROOM_MS = 20;
 const SHORTEST_FADE = 0.04;
 const LONGEST_FADE = 0.3;
 /** Five cents, so that a held note's echo drifts against it and never sits in opposite phase. */
 const DETUNE = 0.003;
+/** A slice that starts this little before the grid has started on it. */
+const EARLY_PERIODS = 2;
 
 /**
  * Cuts the sound into slices of Time and plays each one backwards. The feedback runs forwards
@@ -17,8 +22,9 @@ const DETUNE = 0.003;
 export class ReverseEcho {
   constructor(context) {
     this.framesPerMs = context.framesPerMs;
+    this.sync = context.sync;
     // A head running backwards falls behind by twice the length of its slice.
-    this.delay = new StereoDelay(context, 2 * 1005 * (1 + LONGEST_FADE));
+    this.delay = new StereoDelay(context, 2 * (LONGEST_MS + SLICE_ROOM_MS) * (1 + LONGEST_FADE));
     this.loop = new EchoLoop(context, CLEAN_CEILING);
     this.tone = createLowPass(context, 0, 0.6);
     this.grains = [new Grain(false), new Grain(false)];
@@ -27,10 +33,10 @@ export class ReverseEcho {
 
   control(settings) {
     const { grains } = this;
-    const timeFrames = Math.round(settings[0] * this.framesPerMs);
-    const fade = SHORTEST_FADE + (LONGEST_FADE - SHORTEST_FADE) * settings[3];
-    this.loop.feedback.target = settings[1];
-    this.tone.hz = settings[2];
+    const timeFrames = Math.round(settings.time * this.framesPerMs);
+    const fade = SHORTEST_FADE + (LONGEST_FADE - SHORTEST_FADE) * settings.smooth;
+    this.loop.feedback.target = settings.feedback;
+    this.tone.hz = settings.tone;
     this.delay.leftFrames.target = timeFrames;
     this.delay.rightFrames.target = timeFrames;
 
@@ -39,7 +45,8 @@ export class ReverseEcho {
     if (old.age >= old.periods - old.fadePeriods && next.age >= next.periods) {
       const slicePeriods = Math.round(timeFrames / CONTROL_FRAMES);
       next.fadePeriods = Math.ceil(fade * slicePeriods);
-      next.periods = slicePeriods + next.fadePeriods;
+      next.periods =
+        (this.sync.isOn ? this.periodsToBeat(slicePeriods) : slicePeriods) + next.fadePeriods;
       next.speed = this.newest === 0 ? -1 - DETUNE : -1 + DETUNE;
       next.startFrames = MIN_DELAY_FRAMES;
       next.start();
@@ -47,6 +54,14 @@ export class ReverseEcho {
     }
     grains[0].control();
     grains[1].control();
+  }
+
+  /** A synced slice ends on the division's grid, so that what swells backwards peaks on it too. */
+  periodsToBeat(slicePeriods) {
+    const { beats, timing } = this.sync;
+    const slices = (timing.beat - CONTROL_FRAMES * timing.beatsPerFrame) / beats;
+    const periods = Math.round((Math.ceil(slices) - slices) * slicePeriods);
+    return periods > EARLY_PERIODS ? periods : periods + slicePeriods;
   }
 
   process(left, right, from, to) {

@@ -23,10 +23,10 @@ export class RingMod {
   }
 
   control(settings) {
-    const cycles = settings[0] / this.sampleRate;
-    const shape = settings[1];
-    const spread = settings[2] * (Math.PI / 180);
-    this.tone.hz = settings[3];
+    const cycles = settings.frequency / this.sampleRate;
+    const { shape } = settings;
+    const spread = settings.spread * (Math.PI / 180);
+    this.tone.hz = settings.tone;
 
     this.stepSine = Math.sin(2 * Math.PI * cycles);
     this.stepCosine = Math.cos(2 * Math.PI * cycles);

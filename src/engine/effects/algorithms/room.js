@@ -44,12 +44,12 @@ export class Room {
 
   control(settings) {
     const { network } = this;
-    const early = settings[3];
-    network.decayMs = settings[0];
-    network.scale = SMALLEST_SCALE + (1 - SMALLEST_SCALE) * settings[1];
-    network.dampingHz = settings[2];
+    const { early } = settings;
+    network.decayMs = settings.decay;
+    network.scale = SMALLEST_SCALE + (1 - SMALLEST_SCALE) * settings.size;
+    network.dampingHz = settings.tone;
     network.control();
-    this.tone.hz = 1.5 * settings[2];
+    this.tone.hz = 1.5 * settings.tone;
     this.earlyGain.target = Math.sin(0.4 * Math.PI * early);
     this.tailGain.target = Math.cos(0.4 * Math.PI * early);
     for (let side = 0; side < 2; side++) {

@@ -38,12 +38,10 @@ export class RotarySpeaker {
   }
 
   control(settings) {
-    const speedHz = settings[0];
-    const depth = settings[1];
-    const balance = settings[3];
+    const { speed: speedHz, depth, balance } = settings;
     const { horn, drum } = this;
     const { jump, periodSeconds, framesPerMs } = this.context;
-    this.amplifier.drive = 0.5 + 20 * settings[2] * settings[2];
+    this.amplifier.drive = 0.5 + 20 * settings.drive * settings.drive;
     this.amplifier.control();
 
     horn.hz += (speedHz - horn.hz) * (jump ? 1 : periodSeconds / HORN_INERTIA_SECONDS);

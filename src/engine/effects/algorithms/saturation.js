@@ -18,11 +18,11 @@ export class Saturation {
 
   control(settings) {
     const { saturator } = this;
-    saturator.drive = Math.exp(EXPONENT_PER_DECIBEL * settings[0]);
+    saturator.drive = Math.exp(EXPONENT_PER_DECIBEL * settings.drive);
     // The bias grows with the drive, or a hot signal would drown it.
-    saturator.bias = settings[1] * (0.4 + 0.05 * saturator.drive);
-    this.tone.hz = settings[2];
-    saturator.trim = Math.exp(EXPONENT_PER_DECIBEL * settings[3]);
+    saturator.bias = settings.bias * (0.4 + 0.05 * saturator.drive);
+    this.tone.hz = settings.tone;
+    saturator.trim = Math.exp(EXPONENT_PER_DECIBEL * settings.output);
     saturator.control();
   }
 

@@ -30,12 +30,12 @@ export class Shimmer {
 
   control(settings) {
     const { network, shifter, governor } = this;
-    network.decayMs = settings[0];
-    governor.decayMs = settings[0];
-    this.returnGain.target = MAX_RETURN * settings[1];
-    network.dampingHz = settings[2];
-    this.tone.hz = 1.2 * settings[2];
-    shifter.ratio = Math.exp((Math.LN2 / 12) * settings[3]);
+    network.decayMs = settings.decay;
+    governor.decayMs = settings.decay;
+    this.returnGain.target = MAX_RETURN * settings.shimmer;
+    network.dampingHz = settings.tone;
+    this.tone.hz = 1.2 * settings.tone;
+    shifter.ratio = Math.exp((Math.LN2 / 12) * settings.shift);
     this.aliasFilter.hz = (0.25 * this.sampleRate) / Math.max(1, shifter.ratio);
     network.control();
     shifter.control();

@@ -1,7 +1,7 @@
 import { copy, mixInto } from '../parts/buffers.js';
 import { DelayLine } from '../parts/delayLine.js';
 import { AllPass } from '../parts/diffuser.js';
-import { MAX_DELAY_STEP } from '../parts/stereoDelay.js';
+import { MAX_DELAY_STEP } from '../parts/readHead.js';
 import { createHighPass } from '../parts/stereoFilter.js';
 
 /**
@@ -24,10 +24,10 @@ export class StereoWidener {
   }
 
   control(settings) {
-    this.width.target = settings[0];
-    this.spread.target = settings[1];
-    this.frames.target = Math.round(settings[2] * this.framesPerMs);
-    this.lowCut.hz = settings[3];
+    this.width.target = settings.width;
+    this.spread.target = settings.spread;
+    this.frames.target = Math.round(settings.delay * this.framesPerMs);
+    this.lowCut.hz = settings.monoBelow;
   }
 
   process(left, right, from, to) {

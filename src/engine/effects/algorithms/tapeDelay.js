@@ -2,14 +2,16 @@ import { EchoLoop } from '../parts/echoLoop.js';
 import { StereoDelay } from '../parts/stereoDelay.js';
 import { createHighPass, createLowPass } from '../parts/stereoFilter.js';
 import { MAX_WOBBLE_MS, TapeWobble } from '../parts/tapeWobble.js';
+import { longestTimeMs } from '../tempoSync.js';
 
+const LONGEST_MS = longestTimeMs('tapeDelay');
 const TAPE_CEILING = 0.9;
 
 /** A tape loop: each repeat wavers more, saturates, and loses some bass and treble. */
 export class TapeDelay {
   constructor(context) {
     this.framesPerMs = context.framesPerMs;
-    this.tape = new StereoDelay(context, 1501 + MAX_WOBBLE_MS);
+    this.tape = new StereoDelay(context, LONGEST_MS + MAX_WOBBLE_MS);
     this.loop = new EchoLoop(context, TAPE_CEILING);
     this.wobble = new TapeWobble(context);
     this.tone = createLowPass(context, 0, 0.6);
@@ -17,10 +19,9 @@ export class TapeDelay {
   }
 
   control(settings) {
-    const timeMs = settings[0];
-    const wow = settings[3];
-    this.loop.feedback.target = settings[1];
-    this.tone.hz = settings[2];
+    const { time: timeMs, wow } = settings;
+    this.loop.feedback.target = settings.feedback;
+    this.tone.hz = settings.tone;
     this.wobble.advance();
     // The two tracks weave a little against each other, which gives the echoes some width.
     const offsetMs = wow * this.wobble.offsetMs;

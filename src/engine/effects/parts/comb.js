@@ -1,5 +1,5 @@
 import { DelayLine, readCubic } from './delayLine.js';
-import { MAX_DELAY_STEP } from './stereoDelay.js';
+import { MAX_DELAY_STEP } from './readHead.js';
 
 /** A delay with feedback that may be as short as MIN_DELAY_FRAMES. `pole` dulls each trip. */
 export class Comb {

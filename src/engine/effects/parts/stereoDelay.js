@@ -1,15 +1,15 @@
 import { DelayLine } from './delayLine.js';
-
-/** In frames per frame. A new delay time is reached by bending the pitch, as on tape. */
-export const MAX_DELAY_STEP = 0.5;
+import { ReadHead } from './readHead.js';
 
 /** Two delay lines with a read head each. Aim `leftFrames` and `rightFrames` in control(). */
 export class StereoDelay {
   constructor(context, maxMs) {
     this.left = new DelayLine(context, maxMs);
     this.right = new DelayLine(context, maxMs);
-    this.leftFrames = context.createRamp(MAX_DELAY_STEP);
-    this.rightFrames = context.createRamp(MAX_DELAY_STEP);
+    this.leftHead = new ReadHead(context, this.left);
+    this.rightHead = new ReadHead(context, this.right);
+    this.leftFrames = this.leftHead.frames;
+    this.rightFrames = this.rightHead.frames;
   }
 
   write(left, right, from, to) {
@@ -18,8 +18,8 @@ export class StereoDelay {
   }
 
   read(left, right, from, to) {
-    this.left.read(left, this.leftFrames, from, to);
-    this.right.read(right, this.rightFrames, from, to);
+    this.leftHead.read(left, from, to);
+    this.rightHead.read(right, from, to);
   }
 
   process(left, right, from, to) {

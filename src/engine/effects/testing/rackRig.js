@@ -45,9 +45,11 @@ export function impulse(seconds, sampleRate = SAMPLE_RATE) {
 export const fillSlots = (...slots) =>
   [0, 1, 2].map((index) => slots[index] ?? createEffectSlot('empty'));
 
-/** `play` sends a mono signal through the rack, going on from where it stopped. */
+/** `play` sends a mono signal through the rack, going on from where it stopped. Set `clock`'s fields freely. */
 export function createRackRig(slots, sampleRate = SAMPLE_RATE) {
-  const rack = new EffectRack({ sampleRate, seed: 1 });
+  const clock = { bpm: 120, beat: 0 };
+  const timing = { beat: 0, beatsPerFrame: 0 };
+  const rack = new EffectRack({ sampleRate, seed: 1, timing });
   rack.setSlots(fillSlots(...slots), true);
   const blockLeft = new Float64Array(CONTROL_FRAMES);
   const blockRight = new Float64Array(CONTROL_FRAMES);
@@ -60,6 +62,9 @@ export function createRackRig(slots, sampleRate = SAMPLE_RATE) {
       const offset = frame % CONTROL_FRAMES;
       if (offset === 0) {
         beforeControl?.(frame / sampleRate);
+        timing.beatsPerFrame = clock.bpm / (60 * sampleRate);
+        clock.beat += CONTROL_FRAMES * timing.beatsPerFrame;
+        timing.beat = clock.beat;
         rack.control();
       }
       const frames = Math.min(blockFrames, CONTROL_FRAMES - offset, input.length - done);
@@ -75,7 +80,7 @@ export function createRackRig(slots, sampleRate = SAMPLE_RATE) {
     return { left, right };
   }
 
-  return { rack, play };
+  return { rack, clock, play };
 }
 
 /** One effect's wet sound alone, with `settings` in real units. */
