@@ -28,6 +28,7 @@ const LAYER_NEEDS = [
   [/^(\w+Lfo)\./, (lfo) => ({ [`${lfo}.rateHz`]: 9 })],
   [/^(\w+Lfo)\.steps/, (lfo) => ({ [`${lfo}.shape`]: 'stepped' })],
   [/^(\w+Lfo)\.(?:syncDivision|followSwing)/, (lfo) => ({ [`${lfo}.sync`]: true })],
+  [/^unison(?:Detune|Width)/, () => ({ unison: 'three' })],
   [/^glide/, () => ({ voiceMode: 'mono' })],
   [/^voiceMode/, () => ({ 'ampEnv.decay': 150, 'ampEnv.sustain': 0.3 })],
 ];

@@ -84,7 +84,7 @@ export class Layer {
         anyFinished = true;
         continue;
       }
-      voice.path.render(voice.structure, frames);
+      voice.path.render(voice.structure, 0, frames);
       load += voice.ampEnvelope.level * voice.fade;
     }
     this.load = load;

@@ -4,6 +4,9 @@ import memoize from 'lodash/memoize.js';
 
 export const SAMPLE_RATE = 48000;
 
+/** The rates at which a sound's figures must hold. */
+export const COMMON_RATES = [44100, 48000];
+
 export const decibels = (ratio) => 20 * Math.log10(ratio);
 
 export const noteHz = (note) => 440 * 2 ** ((note - 69) / 12);

@@ -48,38 +48,39 @@ export class Amplifier {
   }
 
   /** Also empties the voice's signal for the next one. */
-  mix(frames) {
+  mix(from, frames) {
     const { left, right } = this;
-    if (left.value === right.value && left.step === right.step) this.mixCentred(frames);
-    else this.mixPanned(frames);
+    if (left.value === right.value && left.step === right.step) this.mixCentred(from, frames);
+    else this.mixSides(from, frames, 0);
   }
 
-  mixCentred(frames) {
+  mixCentred(from, frames) {
     const nearSilence = NEAR_SILENCE;
     const { step } = this.left;
     let gain = this.left.value;
     for (let frame = 0; frame < frames; frame++) {
       gain += step;
-      mixCentre[frame] += gain * signals[frame];
+      mixCentre[from + frame] += gain * signals[frame];
       signals[frame] = nearSilence;
     }
     this.left.value = gain;
     this.right.value = gain;
   }
 
-  mixPanned(frames) {
+  /** The right side is the signal. The left is on `leftShelf`, or with 0 it is the signal too. */
+  mixSides(from, frames, leftShelf) {
     const nearSilence = NEAR_SILENCE;
     const leftStep = this.left.step;
     const rightStep = this.right.step;
     let leftGain = this.left.value;
     let rightGain = this.right.value;
     for (let frame = 0; frame < frames; frame++) {
-      const sample = signals[frame];
-      signals[frame] = nearSilence;
       leftGain += leftStep;
       rightGain += rightStep;
-      mixLeft[frame] += leftGain * sample;
-      mixRight[frame] += rightGain * sample;
+      mixLeft[from + frame] += leftGain * signals[leftShelf + frame];
+      mixRight[from + frame] += rightGain * signals[frame];
+      signals[leftShelf + frame] = nearSilence;
+      signals[frame] = nearSilence;
     }
     this.left.value = leftGain;
     this.right.value = rightGain;

@@ -1,59 +1,70 @@
 import { Amplifier } from './amplifier.js';
-import { FilterStage } from './filters/filterStage.js';
-import { SIGNALS } from './scratch.js';
+import { FilterPair } from './filters/filterPair.js';
+import { FIRST_SHELF, SECOND_SHELF, swapWithShelf } from './scratch.js';
 import { Sources } from './sources.js';
-
-const signals = SIGNALS;
-// Holds one branch of parallel filters while the other is computed.
-const waiting = new Float64Array(SIGNALS.length);
+import { Unison } from './unison.js';
 
 /** The audio-rate half of a voice: sources, then filters, then the amplifier. */
 export class SignalPath {
   constructor(sampleRate) {
-    this.sources = new Sources(sampleRate);
-    this.stages = [new FilterStage(0, sampleRate), new FilterStage(1, sampleRate)];
+    this.unison = new Unison();
+    this.sources = new Sources(sampleRate, this.unison.ratios);
+    this.filters = new FilterPair(sampleRate);
+    // Runs only in a wide voice, whose left side goes through `filters`.
+    this.rightFilters = new FilterPair(sampleRate);
     this.amplifier = new Amplifier();
   }
 
-  reset({ filters }, random) {
+  reset(structure, random) {
+    this.unison.reset();
     this.sources.reset(random);
+    this.filters.reset(structure);
     this.amplifier.reset();
-    for (let order = 0; order < filters.length; order++)
-      this.stages[filters[order].index].reset(filters[order]);
   }
 
   update(voice, timing, jump) {
-    const { filters } = voice.structure;
-    this.amplifier.update(voice.values, timing);
+    const { unison } = this;
+    const { structure, values } = voice;
+    this.amplifier.update(values, timing);
+    if (structure.copies > 1) {
+      const wasWide = unison.isWide;
+      unison.update(values, timing, jump);
+      if (unison.isWide) this.updateRightSide(voice, timing, jump, wasWide);
+    }
     this.sources.update(voice, timing, jump);
-    for (let order = 0; order < filters.length; order++) {
-      this.stages[filters[order].index].update(voice, timing, jump);
-    }
+    this.filters.update(voice, timing, jump);
   }
 
-  render(structure, frames) {
+  updateRightSide(voice, timing, jump, wasWide) {
+    if (jump) this.rightFilters.reset(voice.structure);
+    else if (!wasWide) this.rightFilters.takeOver(this.filters, voice.structure);
+    this.rightFilters.update(voice, timing, jump);
+  }
+
+  /** Adds `frames` frames to the mix, from its frame `from` on. */
+  render(structure, from, frames) {
     if (this.amplifier.isClosed) return;
-    const { filters } = structure;
-    this.sources.render(frames, structure);
-    if (structure.isParallel) {
-      this.filterInParallel(frames);
+    if (this.unison.isWide) {
+      this.renderWide(structure, from, frames);
     } else {
-      for (let order = 0; order < filters.length; order++)
-        this.stages[filters[order].index].process(frames);
+      for (let copy = 0; copy < structure.copies; copy++)
+        this.sources.render(frames, structure, copy);
+      this.filters.process(frames, structure);
+      this.amplifier.mix(from, frames);
     }
-    this.amplifier.mix(frames);
   }
 
-  filterInParallel(frames) {
-    for (let frame = 0; frame < frames; frame++) waiting[frame] = signals[frame];
-    this.stages[0].process(frames);
-    for (let frame = 0; frame < frames; frame++) {
-      const filtered = signals[frame];
-      signals[frame] = waiting[frame];
-      waiting[frame] = filtered;
-    }
-    this.stages[1].process(frames);
-    for (let frame = 0; frame < frames; frame++)
-      signals[frame] = 0.5 * (signals[frame] + waiting[frame]);
+  renderWide(structure, from, frames) {
+    const { sources } = this;
+    sources.render(frames, structure, 0);
+    swapWithShelf(FIRST_SHELF, frames);
+    sources.render(frames, structure, 1);
+    swapWithShelf(SECOND_SHELF, frames);
+    sources.render(frames, structure, 2);
+    this.unison.spread(frames);
+    this.filters.process(frames, structure);
+    swapWithShelf(FIRST_SHELF, frames);
+    this.rightFilters.process(frames, structure);
+    this.amplifier.mixSides(from, frames, FIRST_SHELF);
   }
 }

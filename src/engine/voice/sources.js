@@ -14,9 +14,9 @@ const SUB = 2;
 
 /** All that makes a voice's raw sound: two oscillators (or FM and Osc 2), the sub and the noise. */
 export class Sources {
-  constructor(sampleRate) {
-    this.oscillators = Array.from({ length: 3 }, () => new TableOscillator(sampleRate));
-    this.fm = new FmOscillator(sampleRate);
+  constructor(sampleRate, copyRatios) {
+    this.oscillators = Array.from({ length: 3 }, () => new TableOscillator(sampleRate, copyRatios));
+    this.fm = new FmOscillator(sampleRate, copyRatios);
     this.noise = new Noise(sampleRate);
     // The note that each frequency was last worked out for, as most notes hold their pitch.
     this.tunedNotes = new Float64Array(3).fill(NaN);
@@ -71,7 +71,9 @@ export class Sources {
         this.fm.hz = oscillator.hz;
         this.fm.level = oscillator.level;
       } else if (oscillator.level > 0 || oscillator.isAudible) {
-        oscillator.update(structure.banks[index], structure.copies, timing, jump);
+        // Detuned copies of the sub would beat, and the bass would come and go.
+        const copies = index === SUB ? 1 : structure.copies;
+        oscillator.update(structure.banks[index], copies, timing, jump);
         if (!oscillator.isSettled) this.isSettled = false;
       }
     }
@@ -79,12 +81,13 @@ export class Sources {
     if (this.noise.isAudible && this.noise.gain.step !== 0) this.isSettled = false;
   }
 
-  render(frames, structure) {
-    if (structure.routes !== null) this.fm.render(frames, structure);
+  /** Adds one unison copy to the signal. The sub and the noise go with the first. */
+  render(frames, structure, copy) {
+    if (structure.routes !== null) this.fm.renderCopy(frames, structure, copy);
     for (let index = 0; index <= SUB; index++) {
       const oscillator = this.oscillators[index];
-      if (oscillator.isAudible) oscillator.render(frames);
+      if (oscillator.isAudible && copy < oscillator.copies) oscillator.render(frames, copy);
     }
-    if (this.noise.isAudible) this.noise.render(frames);
+    if (copy === 0 && this.noise.isAudible) this.noise.render(frames);
   }
 }

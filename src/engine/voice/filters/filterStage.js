@@ -1,4 +1,5 @@
 import { PARAMETERS } from '../../../preset/parameters.js';
+import { copyState } from '../../dsp/copyState.js';
 import { HIGHEST_CUTOFF_SHARE } from '../../dsp/rates.js';
 import { slotOf } from '../slots.js';
 import { Drive } from './drive.js';
@@ -33,6 +34,13 @@ export class FilterStage {
     this.mode = mode;
     this.filter.reset();
     this.saturator.reset();
+  }
+
+  /** Carries on from where `other`, which has these `settings`, is. */
+  takeOver(other, settings) {
+    this.reset(settings);
+    copyState(this.filter, other.filter);
+    copyState(this.saturator, other.saturator);
   }
 
   update(voice, timing, jump) {

@@ -1,6 +1,6 @@
 import { Envelope } from '../envelope.js';
 import { slotOf } from '../slots.js';
-import { COPY_RATIOS, MOST_COPIES, startPhase } from '../unison.js';
+import { MOST_COPIES, startPhase } from '../unison.js';
 import { renderOperators, SINE_PEAK } from './fmLoop.js';
 import { PHASE_CYCLE } from './phase.js';
 
@@ -19,7 +19,8 @@ const LEVEL_SLOTS = PATHS.map((path) => slotOf(`${path}.level`));
 
 /** Up to six operators in Osc 1's place. The voice sets `hz` and `level`, then calls `update`. */
 export class FmOscillator {
-  constructor(sampleRate) {
+  constructor(sampleRate, copyRatios) {
+    this.copyRatios = copyRatios;
     this.envelopes = PATHS.map((path) => new Envelope(`${path}.env`, sampleRate));
     this.gains = new Float64Array(OPERATOR_COUNT);
     this.gainSteps = new Float64Array(OPERATOR_COUNT);
@@ -54,7 +55,7 @@ export class FmOscillator {
       const hz = isFixed ? values[FIXED_HZ_SLOTS[index]] : this.hz * values[RATIO_SLOTS[index]];
       for (let copy = 0; copy < copies; copy++) {
         this.copies[copy].increments[index] =
-          hz * (isFixed ? 1 : COPY_RATIOS[copy]) * this.phasePerHz;
+          hz * (isFixed ? 1 : this.copyRatios[copy]) * this.phasePerHz;
       }
       const level = hz < this.nyquistHz ? values[LEVEL_SLOTS[index]] * envelopes[index].level : 0;
       const gain = level * (isCarrier ? carrierGain : FULL_INDEX);
@@ -64,8 +65,7 @@ export class FmOscillator {
     this.feedback = FULL_FEEDBACK * values[FEEDBACK_SLOT] * envelopes[routes.length - 1].level;
   }
 
-  render(frames, { routes, copies }) {
-    for (let copy = 0; copy < copies; copy++)
-      renderOperators(this, routes, frames, this.copies[copy], copy === copies - 1);
+  renderCopy(frames, { routes, copies }, copy) {
+    renderOperators(this, routes, frames, this.copies[copy], copy === copies - 1);
   }
 }

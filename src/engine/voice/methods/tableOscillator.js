@@ -1,6 +1,6 @@
 import { Ramp } from '../../dsp/ramp.js';
 import { SIGNALS } from '../scratch.js';
-import { COPY_RATIOS, MOST_COPIES, startPhase } from '../unison.js';
+import { MOST_COPIES, startPhase } from '../unison.js';
 import { PHASE_CYCLE } from './phase.js';
 import { LEVEL_FOR_HARMONICS, MOST_HARMONICS, TABLES } from './tableBank.js';
 import { PULSE_NARROWING } from './virtualAnalog.js';
@@ -21,7 +21,8 @@ const LEVEL_MARGIN = 2 ** (2 / 12);
  * itself, because V8 allocates at every sample whenever it declines to inline a helper.
  */
 export class TableOscillator {
-  constructor(sampleRate) {
+  constructor(sampleRate, copyRatios) {
+    this.copyRatios = copyRatios;
     this.phasePerHz = PHASE_CYCLE / sampleRate;
     // A harmonic may pass the Nyquist frequency as long as it folds back above 20 kHz.
     this.highestHz = Math.min(28000, Math.max(sampleRate / 2, sampleRate - 20000));
@@ -46,6 +47,7 @@ export class TableOscillator {
     this.secondTable = 0;
     // What was last worked out, as most oscillators stand still most of the time.
     this.tunedHz = -1;
+    this.tunedRatio = 1;
     this.bandLevel = 0;
     this.shapedPos = -1;
   }
@@ -70,7 +72,7 @@ export class TableOscillator {
     gain.target = copies === 1 ? this.level : this.level / Math.sqrt(copies);
     gain.aim(timing, jump);
 
-    const retunes = wakes || this.hz !== this.tunedHz;
+    const retunes = wakes || this.hz !== this.tunedHz || this.copyRatios[1] !== this.tunedRatio;
     const reshapes =
       wakes || (timing.onGrid && (this.tablePos !== this.shapedPos || this.shape.step !== 0));
     if (retunes) this.tune(wakes);
@@ -90,11 +92,12 @@ export class TableOscillator {
   }
 
   tune(jump) {
-    const { hz, copies } = this;
+    const { hz, copies, copyRatios } = this;
     this.tunedHz = hz;
+    this.tunedRatio = copyRatios[1];
     for (let copy = 0; copy < copies; copy++)
-      this.increments[copy] = hz * COPY_RATIOS[copy] * this.phasePerHz;
-    const harmonics = this.highestHz / (copies === 1 ? hz : hz * COPY_RATIOS[1]);
+      this.increments[copy] = hz * copyRatios[copy] * this.phasePerHz;
+    const harmonics = this.highestHz / (copies === 1 ? hz : hz * copyRatios[1]);
     const richest = LEVEL_FOR_HARMONICS[Math.min(harmonics, MOST_HARMONICS) | 0];
     const withMargin = LEVEL_FOR_HARMONICS[Math.min(harmonics / LEVEL_MARGIN, MOST_HARMONICS) | 0];
     if (jump || richest < this.bandLevel || withMargin > this.bandLevel) this.bandLevel = richest;
@@ -142,12 +145,10 @@ export class TableOscillator {
     );
   }
 
-  render(frames) {
-    for (let copy = 0; copy < this.copies; copy++) {
-      if (this.isPulse) this.renderPulse(frames, copy);
-      else if (this.isSteadyAnalog) this.renderSteadyAnalog(frames, copy);
-      else this.renderBlend(frames, copy);
-    }
+  render(frames, copy) {
+    if (this.isPulse) this.renderPulse(frames, copy);
+    else if (this.isSteadyAnalog) this.renderSteadyAnalog(frames, copy);
+    else this.renderBlend(frames, copy);
   }
 
   /** The commonest case by far: one analog table at a steady level. */

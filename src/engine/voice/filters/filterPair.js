@@ -1,0 +1,55 @@
+import { CONTROL_FRAMES } from '../../dsp/rates.js';
+import { SIGNALS } from '../scratch.js';
+import { FilterStage } from './filterStage.js';
+
+const signals = SIGNALS;
+// Holds one branch of parallel filters while the other is computed.
+const waiting = new Float64Array(CONTROL_FRAMES);
+
+/** The two filters of a voice, or of one side of a wide voice, in series or in parallel. */
+export class FilterPair {
+  constructor(sampleRate) {
+    this.stages = [new FilterStage(0, sampleRate), new FilterStage(1, sampleRate)];
+  }
+
+  reset({ filters }) {
+    for (let order = 0; order < filters.length; order++)
+      this.stages[filters[order].index].reset(filters[order]);
+  }
+
+  /** Carries on from where another pair is. */
+  takeOver(other, { filters }) {
+    for (let order = 0; order < filters.length; order++) {
+      const { index } = filters[order];
+      this.stages[index].takeOver(other.stages[index], filters[order]);
+    }
+  }
+
+  update(voice, timing, jump) {
+    const { filters } = voice.structure;
+    for (let order = 0; order < filters.length; order++)
+      this.stages[filters[order].index].update(voice, timing, jump);
+  }
+
+  process(frames, { filters, isParallel }) {
+    if (isParallel) {
+      this.processInParallel(frames);
+    } else {
+      for (let order = 0; order < filters.length; order++)
+        this.stages[filters[order].index].process(frames);
+    }
+  }
+
+  processInParallel(frames) {
+    for (let frame = 0; frame < frames; frame++) waiting[frame] = signals[frame];
+    this.stages[0].process(frames);
+    for (let frame = 0; frame < frames; frame++) {
+      const filtered = signals[frame];
+      signals[frame] = waiting[frame];
+      waiting[frame] = filtered;
+    }
+    this.stages[1].process(frames);
+    for (let frame = 0; frame < frames; frame++)
+      signals[frame] = 0.5 * (signals[frame] + waiting[frame]);
+  }
+}
