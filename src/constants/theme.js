@@ -39,7 +39,10 @@ export const DOUBLE_TAP_MS = 350;
 /** The height between the header and the keyboard that screens are drawn for. */
 export const FULL_STAGE_POINTS = 259;
 
-/** What a phone browser's toolbars leave of that. Every screen must fit it, with no scrolling. */
+/** What a browser's toolbars leave of that on a narrow phone, such as 667 × 331. */
+export const SHORT_STAGE_POINTS = 237;
+
+/** What they leave on a wide one, such as 844 × 300. Every screen must fit it, with no scrolling. */
 export const SMALLEST_STAGE_POINTS = 212;
 
 export const typefaces = {

@@ -3,16 +3,19 @@ import { StyleSheet } from 'react-native';
 
 import Display from '../components/chassis/Display.js';
 import Panel from '../components/chassis/Panel.js';
+import useIsShort from '../components/chassis/useIsShort.js';
 import PatchSegments from '../components/controls/PatchSegments.js';
 import FilterCard from '../components/filters/FilterCard.js';
 import ResponseGraph from '../components/filters/ResponseGraph.js';
 import RoutingDiagram from '../components/filters/RoutingDiagram.js';
 import SectionFrame from '../components/sections/SectionFrame.js';
 import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
+import { SHORT_STAGE_POINTS } from '../constants/theme.js';
 
 export default function FiltersScreen() {
   const { t } = useTranslation();
   const { path, accent } = useSelectedLayer();
+  const isShort = useIsShort(SHORT_STAGE_POINTS);
   const layer = { layerPath: path, accent };
   return (
     <SectionFrame>
@@ -20,8 +23,12 @@ export default function FiltersScreen() {
         <Panel style={styles.response}>
           <Display style={styles.fill}>{(size) => <ResponseGraph {...layer} {...size} />}</Display>
         </Panel>
-        <Panel style={styles.fill}>
-          <Display style={styles.fill}>{(size) => <RoutingDiagram {...layer} {...size} />}</Display>
+        <Panel style={styles.routing}>
+          {isShort ? null : (
+            <Display style={styles.fill}>
+              {(size) => <RoutingDiagram {...layer} {...size} />}
+            </Display>
+          )}
           <PatchSegments
             path={`${path}.filterRouting`}
             label={t('parameters.names.filterRouting')}
@@ -40,6 +47,7 @@ export default function FiltersScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  routing: { flex: 1, justifyContent: 'center' },
   response: { flex: 3.3 },
   cards: { flexGrow: 0, flexShrink: 0, flexBasis: 'auto' },
 });

@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import Display from '../components/chassis/Display.js';
 import Legend from '../components/chassis/Legend.js';
 import Panel from '../components/chassis/Panel.js';
+import useIsShort from '../components/chassis/useIsShort.js';
 import SegmentedChoice from '../components/controls/SegmentedChoice.js';
 import { isSlotFree, SLOT_COUNT } from '../components/matrix/cableRules.js';
 import PatchBay from '../components/matrix/PatchBay.js';
 import SlotList from '../components/matrix/SlotList.js';
 import SectionFrame from '../components/sections/SectionFrame.js';
 import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
-import { gaps, palette, radii } from '../constants/theme.js';
+import { gaps, palette, radii, SHORT_STAGE_POINTS } from '../constants/theme.js';
 import { usePatchStore } from '../store/patchStore.js';
 
 const PAGES = ['bay', 'slots'];
@@ -23,6 +24,8 @@ export default function MatrixScreen() {
   const [armed, setArmed] = useState(null);
   const free = usePatchStore(({ patch }) => patch.matrix.filter(isSlotFree).length);
   const counts = { used: SLOT_COUNT - free, total: SLOT_COUNT };
+  // Under the toolbar, the bay's four rows would be less than a finger high.
+  const isShort = useIsShort(SHORT_STAGE_POINTS);
   const hint = armed ? (armed.isSource ? 'needsDestination' : 'needsSource') : page;
 
   const showPage = (next) => {
@@ -31,8 +34,8 @@ export default function MatrixScreen() {
   };
 
   return (
-    <SectionFrame>
-      <View style={styles.toolbar}>
+    <SectionFrame row={isShort}>
+      <View style={isShort ? styles.sidebar : styles.toolbar}>
         <SegmentedChoice
           label={t('modulation.matrix.page')}
           options={PAGES.map((value) => ({
@@ -42,14 +45,15 @@ export default function MatrixScreen() {
           value={page}
           onChange={showPage}
           accent={accent}
-          style={styles.pages}
+          isStacked={isShort}
+          style={!isShort && styles.pages}
           testID="matrix-page"
         />
         <Legend
           kind="body"
           size={13}
           color={armed ? palette.amber : palette.textMuted}
-          numberOfLines={2}
+          numberOfLines={isShort ? 7 : 2}
           aria-live="polite"
           style={styles.fill}
         >
@@ -72,6 +76,7 @@ export default function MatrixScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: gaps.normal },
+  sidebar: { width: 124, gap: gaps.tight },
   pages: { width: '36%' },
   plate: { padding: 0 },
   bay: { borderRadius: radii.panel - 1, backgroundColor: 'transparent', boxShadow: 'none' },

@@ -4,6 +4,7 @@ import { palette } from '../../constants/theme.js';
 import { toNormalized } from '../../preset/taper.js';
 import { formatValue } from '../../utils/valueText.js';
 import Legend from '../chassis/Legend.js';
+import useIsShort from '../chassis/useIsShort.js';
 import usePanelScale from '../chassis/usePanelScale.js';
 import { TAP_GUARD } from './accessProps';
 import Dial from './Dial.js';
@@ -18,6 +19,7 @@ const SWEEP_POINTS = 200;
 const POINTS_PER_DETENT = 24;
 const LABEL_POINTS = 14;
 const READOUT_POINTS = 24;
+const SHORT_READOUT_POINTS = 14;
 // The readout tucks into the gap at the foot of the ring.
 const TUCK = 0.14;
 
@@ -26,8 +28,9 @@ const Label = memo(function Label({ text, height }) {
 });
 
 /**
- * A knob with its label above and its value below: 60 × 76 points on a phone. All of that is one
- * target, on which a drag turns the value, a tap types it and a double tap on the knob resets it.
+ * A knob with its label above and its value below: 60 × 76 points on a phone, and 66 high on a
+ * short screen. All of that is one target, on which a drag turns the value, a tap types it and a
+ * double tap on the knob resets it.
  */
 export default function Rotary({
   label,
@@ -50,7 +53,7 @@ export default function Rotary({
   const dialSize = Math.round(size * scale);
   const labelHeight = Math.round(LABEL_POINTS * scale);
   const knobHeight = labelHeight + dialSize - Math.round(dialSize * TUCK);
-  const readoutHeight = Math.round(READOUT_POINTS * scale);
+  const readoutHeight = useIsShort() ? SHORT_READOUT_POINTS : Math.round(READOUT_POINTS * scale);
   const detentPoints = field.integer ? (field.max - field.min) * POINTS_PER_DETENT : Infinity;
   const control = { label: accessibilityLabel, field, value, onChange, format, disabled };
   const [gesture, isTouched] = useValueDrag({

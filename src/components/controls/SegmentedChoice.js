@@ -4,13 +4,14 @@ import Well from '../chassis/Well.js';
 import Segment from './Segment.js';
 import useTouchSize from './useTouchSize.js';
 
-/** One of a few `options`, each `{ value, label, icon?, iconPath?, accent? }`, side by side. */
+/** One of a few `options`, each `{ value, label, icon?, iconPath?, accent? }`, side by side or `isStacked`. */
 export default function SegmentedChoice({
   label,
   options,
   value,
   onChange,
   accent = palette.violet,
+  isStacked = false,
   disabled,
   style,
   testID,
@@ -21,7 +22,10 @@ export default function SegmentedChoice({
       role="radiogroup"
       aria-label={label}
       testID={testID}
-      style={[styles.row, { height: size }, style]}
+      style={[
+        isStacked ? { height: size * options.length } : [styles.row, { height: size }],
+        style,
+      ]}
     >
       <Well />
       {options.map((option) => (

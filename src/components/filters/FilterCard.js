@@ -5,17 +5,19 @@ import { usePatchValue } from '../../store/patchStore.js';
 import Panel from '../chassis/Panel.js';
 import PatchPicker from '../controls/PatchPicker.js';
 import PatchToggle from '../controls/PatchToggle.js';
-import ParameterRotary from '../sections/ParameterRotary.js';
+import ParameterRotary, { SNUG } from '../sections/ParameterRotary.js';
 import { useSectionGap } from '../sections/SectionFrame.js';
 
 const KNOBS = ['cutoff', 'resonance', 'drive', 'keyTrack', 'envAmount'];
+const DIODE_KNOBS = [...KNOBS, 'squelch'];
 
 export default function FilterCard({ layerPath, index, accent }) {
   const { t } = useTranslation();
   const gap = useSectionGap();
   const path = `${layerPath}.filters.${index}`;
   const owner = t('sound.filters.name', { number: index + 1 });
-  const hasModes = usePatchValue(`${path}.type`) === 'svf';
+  const type = usePatchValue(`${path}.type`);
+  const hasSquelch = type === 'diode';
 
   return (
     <Panel role="group" aria-label={owner} style={[styles.fill, { gap, padding: gap }]}>
@@ -24,11 +26,11 @@ export default function FilterCard({ layerPath, index, accent }) {
         <PatchPicker
           path={`${path}.type`}
           label={t('parameters.names.type')}
-          labelOf={(type) => t(`parameters.filterType.${type}`)}
+          labelOf={(each) => t(`parameters.filterType.${each}`)}
           accent={accent}
           style={styles.fill}
         />
-        {hasModes && (
+        {type === 'svf' && (
           <PatchPicker
             path={`${path}.mode`}
             label={t('parameters.names.mode')}
@@ -40,8 +42,12 @@ export default function FilterCard({ layerPath, index, accent }) {
         )}
       </View>
       <View style={styles.row}>
-        {KNOBS.map((name) => (
-          <ParameterRotary key={name} {...{ path, name, owner, accent }} />
+        {(hasSquelch ? DIODE_KNOBS : KNOBS).map((name) => (
+          <ParameterRotary
+            key={name}
+            {...{ path, name, owner, accent }}
+            style={hasSquelch ? SNUG : null}
+          />
         ))}
       </View>
     </Panel>

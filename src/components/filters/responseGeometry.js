@@ -10,6 +10,8 @@ const TOP_DECIBELS = 30;
 const BOTTOM_DECIBELS = -42;
 // A handle rests this far down the graph at no resonance, and rises to the top at full.
 const RESTING_SHARE = 0.7;
+// On a low graph the handle trails the finger, or a sweep of the cutoff would throw the resonance.
+const LEAST_DRAG_POINTS = 60;
 const HANDLE_SPACING_POINTS = 26;
 
 export function hertzToX(hz, { width }, inset) {
@@ -85,8 +87,9 @@ export function filterHandles(filters, size, inset) {
 /** The cutoff and resonance after a filter's handle is moved. */
 export function dragFilter(filter, movement, size, inset) {
   const position = toNormalized(CUTOFF, filter.cutoff) + movement.x / (size.width - 2 * inset);
+  const travel = Math.max(resonanceTravel(size, inset), LEAST_DRAG_POINTS);
   return {
     cutoff: fromNormalized(CUTOFF, position),
-    resonance: clamp(filter.resonance - movement.y / resonanceTravel(size, inset), 0, 1),
+    resonance: clamp(filter.resonance - movement.y / travel, 0, 1),
   };
 }

@@ -2,11 +2,12 @@ import range from 'lodash/range.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { gaps, palette } from '../../constants/theme.js';
+import { gaps, palette, SHORT_STAGE_POINTS } from '../../constants/theme.js';
 import { PARAMETERS } from '../../preset/parameters.js';
 import { usePatchStore } from '../../store/patchStore.js';
 import Led from '../chassis/Led.js';
 import Legend from '../chassis/Legend.js';
+import useIsShort from '../chassis/useIsShort.js';
 import { countSoundingVoices } from './layerRules.js';
 import useLayerStatus from './useLayerStatus.js';
 
@@ -17,6 +18,7 @@ export default function LayerStatus({ layer: { index, accent } }) {
   const { t } = useTranslation();
   const status = useLayerStatus(index);
   const count = usePatchStore(({ patch }) => countSoundingVoices(patch, index));
+  const isShort = useIsShort(SHORT_STAGE_POINTS);
   const isHeard = status === 'voices' || status === 'capped';
   const isWarning = status === 'capped' || status === 'silenced';
   return (
@@ -29,16 +31,18 @@ export default function LayerStatus({ layer: { index, accent } }) {
       >
         {t(`sound.layers.${status}`, { count })}
       </Legend>
-      <View style={styles.lamps}>
-        {VOICE_LAMPS.map((voice) => (
-          <Led key={voice} on={isHeard && voice < count} color={accent} size={4} />
-        ))}
-      </View>
+      {isShort ? null : (
+        <View style={styles.lamps}>
+          {VOICE_LAMPS.map((voice) => (
+            <Led key={voice} on={isHeard && voice < count} color={accent} size={4} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { flex: 1, justifyContent: 'center', gap: gaps.tight, paddingHorizontal: 6 },
+  status: { gap: gaps.tight, paddingHorizontal: 6 },
   lamps: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -7,7 +7,6 @@ import Display from '../chassis/Display.js';
 import Panel from '../chassis/Panel.js';
 import usePanelScale from '../chassis/usePanelScale.js';
 import PatchSegments from '../controls/PatchSegments.js';
-import PatchStepper from '../controls/PatchStepper.js';
 import PatchToggle from '../controls/PatchToggle.js';
 import OscillatorPicture from '../oscillators/OscillatorPicture.js';
 import ParameterRotary from '../sections/ParameterRotary.js';
@@ -15,6 +14,7 @@ import { useSectionGap } from '../sections/SectionFrame.js';
 import LayerStatus from './LayerStatus.js';
 
 const KNOBS = ['volume', 'pan', 'glide'];
+const UNISON_KNOBS = ['unisonDetune', 'unisonWidth'];
 
 /** One layer's channel strip. */
 export default function LayerStrip({ layer }) {
@@ -27,10 +27,30 @@ export default function LayerStrip({ layer }) {
   const isUnison = usePatchValue(`${path}.unison`) === 'three';
   const color = usePatchValue(`${path}.enabled`) ? accent : palette.textMuted;
 
+  const knob = { path, owner, accent };
+
   return (
-    <Panel role="group" aria-label={owner} style={[styles.strip, { gap, padding: gap }]}>
-      <View style={styles.row}>
-        <PatchToggle path={`${path}.enabled`} label={owner} accent={accent} style={styles.button} />
+    <Panel
+      role="group"
+      aria-label={owner}
+      style={[styles.strip, isRoomy ? { gap, padding: gap } : styles.narrow]}
+    >
+      <View>
+        <View style={styles.row}>
+          <PatchToggle
+            path={`${path}.enabled`}
+            label={owner}
+            accent={accent}
+            style={styles.power}
+          />
+          <PatchSegments
+            path={`${path}.voiceMode`}
+            label={`${owner} ${t('parameters.names.voiceMode')}`}
+            labelOf={(mode) => t(`parameters.voiceMode.${mode}`)}
+            accent={color}
+            style={styles.fill}
+          />
+        </View>
         <LayerStatus layer={layer} />
       </View>
       {isRoomy && (
@@ -40,38 +60,22 @@ export default function LayerStrip({ layer }) {
       )}
       <View style={styles.row}>
         {KNOBS.map((name) => (
-          <ParameterRotary
-            key={name}
-            size={isRoomy ? 48 : 52}
-            {...{ path, name, owner, accent }}
-            style={styles.knob}
-          />
+          <ParameterRotary key={name} {...knob} name={name} style={styles.knob} />
         ))}
+        <ParameterRotary {...knob} name="voices" disabled={!isPoly} style={styles.knob} />
       </View>
-      <View>
-        <PatchSegments
-          path={`${path}.voiceMode`}
-          label={`${owner} ${t('parameters.names.voiceMode')}`}
-          labelOf={(mode) => t(`parameters.voiceMode.${mode}`)}
-          accent={color}
+      <View style={styles.row}>
+        <PatchToggle
+          path={`${path}.unison`}
+          label={t('parameters.names.unison')}
+          value={isUnison}
+          onChange={(on) => setPatchValue(`${path}.unison`, on ? 'three' : 'off')}
+          accent={accent}
+          style={styles.fill}
         />
-        <View style={styles.row}>
-          <PatchStepper
-            path={`${path}.voices`}
-            label={t('parameters.names.voices')}
-            accent={color}
-            disabled={!isPoly}
-            style={styles.fill}
-          />
-          <PatchToggle
-            path={`${path}.unison`}
-            label={t('parameters.names.unison')}
-            value={isUnison}
-            onChange={(on) => setPatchValue(`${path}.unison`, on ? 'three' : 'off')}
-            accent={accent}
-            style={styles.button}
-          />
-        </View>
+        {UNISON_KNOBS.map((name) => (
+          <ParameterRotary key={name} {...knob} name={name} />
+        ))}
       </View>
     </Panel>
   );
@@ -79,8 +83,9 @@ export default function LayerStrip({ layer }) {
 
 const styles = StyleSheet.create({
   strip: { flex: 1, justifyContent: 'space-between' },
+  narrow: { paddingHorizontal: 2 },
   fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  button: { width: '33%' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  power: { width: '31%' },
   knob: { flex: 1, minWidth: 0 },
 });

@@ -53,6 +53,6 @@ export default function MorphControls() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  knob: { width: '31%' },
+  knob: { width: '28%', minWidth: 0 },
   controller: { flex: 1 },
 });

@@ -53,5 +53,5 @@ export default function SplitControls() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   note: { flex: 1 },
-  learn: { width: '37%' },
+  learn: { width: '36%' },
 });

@@ -1,4 +1,5 @@
 // Where the patch bay's jacks are: sources on the left, and destinations on the right.
+import { distanceBetween } from '../graphs/plot.js';
 import { LAYERS } from '../sections/useSelectedLayer.js';
 
 const SOURCE_ROWS = [
@@ -48,6 +49,7 @@ const OUTLET_ROWS = { [MORE]: 2, [OTHER_LAYER]: 3 };
 const SOURCE_COLUMNS = SOURCE_ROWS[0].length;
 const COLUMNS = SOURCE_COLUMNS + DESTINATION_ROWS[0].length;
 const LABEL_SHARE = 0.28;
+const LABEL_WIDTH_SHARE = 0.7;
 
 /**
  * Every jack with its `cell` and its socket's centre `x`, `y`, for a bay that shows `layer`. A
@@ -104,6 +106,13 @@ export function layOutBay(layer, { width, height }) {
 export function jackFor({ jacks, otherLayer }, id) {
   const find = (wanted) => jacks.find((jack) => jack.id === wanted);
   return find(id) ?? find(id.startsWith(`${otherLayer.path}.`) ? OTHER_LAYER : MORE);
+}
+
+/** Whether a point in a jack's cell is on its socket or its label, and not on the plate around them. */
+export function isOnJack({ socketRadius }, jack, point) {
+  const isOnLabel =
+    point.y < jack.y && Math.abs(point.x - jack.x) < (jack.cell.width * LABEL_WIDTH_SHARE) / 2;
+  return isOnLabel || distanceBetween(jack, point) <= socketRadius;
 }
 
 export function jackAt({ jacks }, { x, y }) {

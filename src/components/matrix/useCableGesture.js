@@ -5,7 +5,7 @@ import { tapHaptic } from '../../services/haptics.js';
 import useFingers from '../controls/useFingers.js';
 import useLatest from '../controls/useLatest.js';
 import { distanceBetween } from '../graphs/plot.js';
-import { jackAt } from './bayLayout.js';
+import { isOnJack, jackAt } from './bayLayout.js';
 import { cableAt } from './cableGeometry.js';
 import { removeCable } from './patchCables.js';
 
@@ -15,7 +15,7 @@ const claim = () => Gesture.Pan().minDistance(DRAG_START_POINTS);
 
 /**
  * One finger on the patch bay. A drag from a jack leads a `loose` cable, `{ from, to }`. A long
- * press picks up the cable in `heldSlot`, which is removed only if the finger lifts where it is:
+ * press between the jacks picks up the cable in `heldSlot`, which is removed only if the finger lifts where it is:
  * one that goes on to drag had only paused.
  */
 export default function useCableGesture({ bay, cables, onJoin }) {
@@ -33,8 +33,7 @@ export default function useCableGesture({ bay, cables, onJoin }) {
     };
     finger.current = from && {
       hold() {
-        const isOnSocket = distanceBetween(from, landing) <= bay.socketRadius;
-        held = isDragging || isOnSocket ? null : cableAt(cables, landing);
+        held = isDragging || isOnJack(bay, from, landing) ? null : cableAt(cables, landing);
         if (!held) return;
         tapHaptic();
         setHeldSlot(held.slot.index);

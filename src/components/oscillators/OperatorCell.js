@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { palette } from '../../constants/theme.js';
+import { palette, SHORT_STAGE_POINTS } from '../../constants/theme.js';
 import { setPatchValue, usePatchValue } from '../../store/patchStore.js';
 import Display from '../chassis/Display.js';
 import Legend from '../chassis/Legend.js';
+import useIsShort from '../chassis/useIsShort.js';
 import usePanelScale from '../chassis/usePanelScale.js';
 import PatchToggle from '../controls/PatchToggle.js';
 import TouchSurface from '../controls/TouchSurface.js';
@@ -18,6 +19,7 @@ const INACTIVE_OPACITY = 0.5;
 export default function OperatorCell({ layerPath, index, accent, onOpenEnvelope, style }) {
   const { t } = useTranslation();
   const isRoomy = usePanelScale() > 1;
+  const isShort = useIsShort(SHORT_STAGE_POINTS);
   const number = index + 1;
   const path = `${layerPath}.fm.operators.${index}`;
   const owner = t('sound.oscillators.operator', { number });
@@ -55,7 +57,7 @@ export default function OperatorCell({ layerPath, index, accent, onOpenEnvelope,
     >
       {isRoomy && envelope}
       <View style={[styles.row, !isRoomy && styles.fill]}>
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, isShort && styles.abreast]}>
           {!isRoomy && envelope}
           <PatchToggle
             path={`${path}.mode`}
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
   inactive: { opacity: INACTIVE_OPACITY },
   row: { flexDirection: 'row', alignItems: 'center' },
   buttons: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  abreast: { flex: 2, flexDirection: 'row', alignSelf: 'center' },
   // On a small phone a reading in kilohertz needs more than its third.
   frequency: { flex: 1.1, minWidth: 0 },
   level: { flex: 0.9, minWidth: 0 },

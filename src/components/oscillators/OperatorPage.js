@@ -36,7 +36,7 @@ export default function OperatorPage({ layerPath, accent, onOpenEnvelope }) {
           accent={accent}
         />
       </Panel>
-      <Panel style={styles.grid}>
+      <Panel style={[styles.grid, !isRoomy && styles.flush]}>
         {ROWS.map((row, rowIndex) => (
           <View key={rowIndex} style={[styles.fill, styles.row, rowIndex > 0 && styles.lowerRow]}>
             {row.map((index) => (
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
   stacked: { gap: gaps.normal },
   feedback: { alignSelf: 'center' },
   grid: { flex: 2.85 },
+  flush: { paddingVertical: 0 },
   lowerRow: { borderTopWidth: 1, borderTopColor: palette.hairline },
 });

@@ -76,7 +76,7 @@ export default function OscillatorStrip({ layerPath, index, accent }) {
 
 const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row', gap: gaps.tight },
-  choice: { width: '18%', justifyContent: 'center', gap: gaps.normal },
+  choice: { width: '18%', justifyContent: 'space-evenly' },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TOUCH_POINTS } from '../../constants/theme.js';
 import { usePatchStore } from '../../store/patchStore.js';
 import PatchRotary from '../controls/PatchRotary.js';
 import { isParameterIdle } from './idleParameters.js';
@@ -25,6 +26,9 @@ export default function ParameterRotary({ path, name, owner, label, style, ...ro
     />
   );
 }
+
+/** The style for a crowded row of knobs, in which each takes as much as its label needs. */
+export const SNUG = { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_POINTS };
 
 const styles = StyleSheet.create({
   share: { flex: 1 },

@@ -32,7 +32,11 @@ function isIdleInLayer(patch, layerIndex, [part, key, ...rest]) {
     case 'fm':
       if (layer.engine !== 'fm' || isLevelSilent('osc.0.level')) return true;
       return key === 'operators' && isOperatorIdle(layer.fm, Number(rest[0]), rest[1]);
+    case 'unisonDetune':
+    case 'unisonWidth':
+      return layer.unison === 'off';
     case 'filters':
+      if (rest[0] === 'squelch' && layer.filters[key].type !== 'diode') return true;
       return !layer.filters[key].enabled;
     case 'voiceLfo':
     case 'globalLfo':
