@@ -1,17 +1,7 @@
 import mean from 'lodash/mean.js';
 import range from 'lodash/range.js';
 
-import { FM_ALGORITHMS } from '../../preset/enumerations.js';
-
-/** The [modulator, target] pairs of an algorithm that are left among the active operators. */
-function activeLinks(algorithm, operatorCount) {
-  return FM_ALGORITHMS[algorithm - 1].filter(([modulator]) => modulator <= operatorCount);
-}
-
-/** Whether an operator, counted from 1, is heard rather than modulating another. */
-export function isCarrier(algorithm, number) {
-  return FM_ALGORITHMS[algorithm - 1].every(([modulator]) => modulator !== number);
-}
+import { activeLinks, isCarrier } from '../../preset/fmLinks.js';
 
 /**
  * Places the active operators on a grid as FM synthesizers print them: carriers on row 0, and each

@@ -1,5 +1,5 @@
+import { isCarrier } from '../../preset/fmLinks.js';
 import { usePatchValue } from '../../store/patchStore.js';
-import { isCarrier } from './algorithmLayout.js';
 
 /** 'carrier', 'modulator' or 'inactive', for an operator counted from 1. */
 export function useOperatorRole(layerPath, number) {
