@@ -13,6 +13,12 @@ const LATE_1 = 0.2249535927711701;
 const LATE_2 = 0.6183013368481751;
 const LATE_3 = 0.9279914781100463;
 
+/** How late low frequencies come out of `downsample`. The early chain starts half a frame ahead. */
+export const HALF_BAND_DELAY_FRAMES = [EARLY_1, EARLY_2, EARLY_3].reduce(
+  (frames, coefficient) => frames + (1 - coefficient) / (1 + coefficient),
+  -0.5
+);
+
 /** Doubles or halves the rate of what is in `OVERSAMPLED`. `frames` counts at the lower rate. */
 export class HalfBand {
   constructor() {

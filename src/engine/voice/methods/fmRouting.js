@@ -1,20 +1,24 @@
-import { FM_ALGORITHMS } from '../../../preset/enumerations.js';
+import { activeLinks, isCarrier } from '../../../preset/fmLinks.js';
 
-/** Where an operator's signal goes. A shared carrier passes its modulation on to the next one. */
-export const ROLES = { carrier: 0, sharedCarrier: 1, modulatesNext: 2, modulatesFirst: 3 };
+export const OPERATOR_COUNT = 6;
 
-/** The role of each active operator, from operator 1 up. */
+/** How far a modulator at full level moves its target's phase. */
+export const FULL_INDEX_RADIANS = 4 * Math.PI;
+
+/**
+ * How each active operator is wired, from operator 1 up. `modulators` are the indexes of those that
+ * feed it, which are always higher. Linked operators are neighbours, and make up a stack that runs
+ * from a carrier to that carrier's `stackTop`.
+ */
 export function routeOperators({ operatorCount, algorithm, operators }) {
-  const links = FM_ALGORITHMS[algorithm - 1].filter(([modulator]) => modulator <= operatorCount);
-  const modulatorOf = (number) => links.find(([, target]) => target === number)?.[0];
-  function roleOf(number) {
-    const target = links.find(([modulator]) => modulator === number)?.[1];
-    if (target) return target === number - 1 ? ROLES.modulatesNext : ROLES.modulatesFirst;
-    const isShared = modulatorOf(number) && modulatorOf(number) === modulatorOf(number - 1);
-    return isShared ? ROLES.sharedCarrier : ROLES.carrier;
-  }
-  return operators.slice(0, operatorCount).map(({ mode }, index) => {
-    const role = roleOf(index + 1);
-    return { role, isFixed: mode === 'fixed', isCarrier: role <= ROLES.sharedCarrier };
-  });
+  const links = activeLinks(algorithm, operatorCount);
+  const modulatorsOf = (index) =>
+    links.filter(([, target]) => target === index + 1).map(([modulator]) => modulator - 1);
+  const topOver = (index) => Math.max(index, ...modulatorsOf(index).map(topOver));
+  return operators.slice(0, operatorCount).map(({ mode }, index) => ({
+    isFixed: mode === 'fixed',
+    isCarrier: isCarrier(algorithm, index + 1),
+    modulators: Int32Array.from(modulatorsOf(index)),
+    stackTop: topOver(index),
+  }));
 }
