@@ -3,12 +3,15 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 // Imports run one way: a folder may use only those after it.
-const IMPORT_ORDER = ['screens', 'components', 'store', 'services', 'engine', 'preset'];
+const IMPORT_ORDER = ['screens', 'components', 'store', 'services', 'session', 'engine', 'preset'];
 
 const importZones = IMPORT_ORDER.slice(1).map((folder, index) => ({
   target: `./src/${folder}`,
   from: IMPORT_ORDER.slice(0, index + 1).map((above) => `./src/${above}`),
 }));
+
+// The session knows the engine only by the `send` that it is handed.
+importZones.push({ target: './src/session', from: './src/engine' });
 
 export default defineConfig([
   globalIgnores(['dist', 'build', '**/generated', '.expo', 'ios', 'android', 'test-results']),
@@ -42,6 +45,11 @@ export default defineConfig([
   {
     files: ['scripts/**', 'bench/**', 'e2e/**', '*.config.js', '**/*.test.js', '**/testing/**'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    // The session is tested against the real engine, through the interface that hosts it.
+    files: ['src/session/**/*.test.js'],
+    rules: { 'import/no-restricted-paths': 'off' },
   },
   {
     files: ['**/*.jest.js', '**/testing/**'],

@@ -6,6 +6,7 @@ const SCRIPTS = '\\.[jt]sx?$';
 const [transformer, babelOptions] = iosPreset.transform[SCRIPTS];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.jest.js'],
   modulePathIgnorePatterns: ['<rootDir>/(dist|build|ios|android)/'],

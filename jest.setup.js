@@ -1,4 +1,4 @@
-// Stand-ins for what needs a device. Each but the engine is the library's own.
+// Stand-ins for what needs a device. Each but the audio host is the library's own.
 import { jest } from '@jest/globals';
 import './src/services/translation.js';
 
@@ -9,9 +9,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
-jest.mock('./src/services/audio/synthEngine.js', () =>
-  require('./src/services/audio/testing/recordingEngine.js')
-);
+jest.mock('./src/services/audio/synthEngine.js', () => ({
+  synthEngine: require('./src/services/audio/testing/localSynth.js').createLocalSynth(),
+}));
 // Seeing Node's Buffer, which no phone has, the decoder would take Expo's TextDecoder for Node's.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {
   const { Buffer } = globalThis;

@@ -9,6 +9,8 @@ import { midi, test, transport } from './support/pluginFixtures.js';
 const CUTOFF = 'layers.0.filters.0.cutoff';
 const NOW = undefined;
 
+const presetOf = (state) => parsePreset(state).preset;
+
 function patchWith(settings) {
   const patch = createInitPreset();
   for (const [path, value] of Object.entries(settings)) set(patch, path, value);
@@ -148,7 +150,7 @@ test('state holds the panel’s edits, and is restored with the panel open or cl
   await touch.tap(panel.getByTestId('value-confirm'));
   await expect(cutoffReadout).toContainText('300');
   const dark = await host.getState();
-  expect(dark).toEqual(parsePreset(patchWith({ name: 'Bright', [CUTOFF]: 300 })).preset);
+  expect(presetOf(dark)).toEqual(parsePreset(patchWith({ name: 'Bright', [CUTOFF]: 300 })).preset);
 
   await test.step('open, over unsaved edits, with no prompt', async () => {
     await host.setState(bright);
@@ -191,7 +193,7 @@ test('a newer state opens with a notice, and a bad one is refused with a notice'
   ]) {
     await host.setState(state);
     await expect(host.panel.getByText(notice)).toBeVisible();
-    expect(await host.getState()).toEqual(kept);
+    expect(presetOf(await host.getState())).toEqual(kept);
   }
 });
 
@@ -227,15 +229,15 @@ test('two instances share a user library, and no patch, draft or style', async (
   await panel.getByTestId('save-name').fill('From the host');
   await touch.tap(panel.getByTestId('save-confirm'));
   await expect.poll(host.getState).toMatchObject({ name: 'From the host', origin: 'user' });
-  expect(await page.evaluate(() => window.second.audioNode.getState())).toEqual(octaveUp);
+  const secondState = () => page.evaluate(() => window.second.audioNode.getState()).then(presetOf);
+  expect(await secondState()).toEqual(octaveUp);
 
-  const secondState = () => page.evaluate(() => window.second.audioNode.getState());
   await touch.tap(secondPanel.getByTestId('browse'));
   await touch.tap(secondPanel.getByText(FACTORY_INDEX[1].name));
   await expect.poll(secondState).toEqual(loadFactoryPreset(FACTORY_INDEX[1].id));
   await touch.tap(secondPanel.getByText('User', { exact: true }));
   await touch.tap(secondPanel.getByText('From the host'));
-  await expect.poll(secondState).toEqual(await host.getState());
+  await expect.poll(secondState).toEqual(presetOf(await host.getState()));
 
   const { keys, styleCount } = await page.evaluate(() => ({
     keys: Object.keys(localStorage),

@@ -70,7 +70,7 @@ test('a preset name that looks like code stays text', async ({ page, guard, audi
   await page.addInitScript(() => {
     window.addEventListener(
       'message',
-      ({ data }) => (window.name ||= JSON.parse(data).args[0].name)
+      ({ data }) => (window.name ||= JSON.parse(data).args[0].patch.name)
     );
   });
   const name = `</script>"');self.ran=1;//\u2028\\\`\${1}🎹`;

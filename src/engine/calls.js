@@ -17,5 +17,17 @@ export const PERFORMER_CALLS = [
   'restorePerformance',
 ];
 
-/** Every call of the `SynthEngine` interface that can be sent as a message. */
-export const ENGINE_CALLS = [...PERFORMER_CALLS, 'setParam', 'loadPreset', 'silence', 'resume'];
+/** The calls that leave the patch alone. */
+export const PERFORMANCE_CALLS = [...PERFORMER_CALLS, 'restoreMorph', 'silence', 'resume'];
+
+/** Every call that can be sent as a message. */
+export const ENGINE_CALLS = [
+  ...PERFORMANCE_CALLS,
+  'setParam',
+  'setParams',
+  'loadPreset',
+  'restore',
+];
+
+/** The events of the layers' notes, which are many, and of no use to the panel. */
+export const NOTE_EVENTS = new Set(['noteOn', 'slide', 'noteOff']);

@@ -1,10 +1,14 @@
+import { coerceValue } from '../preset/coerce.js';
 import { createInitPreset } from '../preset/initialPreset.js';
+import { PARAMETERS, PATCH_FIELDS } from '../preset/parameters.js';
 import { PERFORMER_CALLS } from './calls.js';
 import { writePath, writePreset } from './patchWriter.js';
 import { Performer } from './playing/performer.js';
 import { Sound } from './sound/sound.js';
 import { ALL_WAVES, bankOf } from './voice/methods/tableBank.js';
 import { MIX_LEFT, MIX_RIGHT } from './voice/scratch.js';
+
+const LIVE_MORPH = { ...PARAMETERS.get('morphAmount'), nullable: true };
 
 const mixLeft = MIX_LEFT;
 const mixRight = MIX_RIGHT;
@@ -60,13 +64,17 @@ export function createEngine({ sampleRate, seed = 1, onEvent } = {}) {
   const engine = new Engine(sampleRate, seed | 0, onEvent);
   const { patch, sound, performer } = engine;
 
-  return {
+  const calls = {
     ...Object.fromEntries(PERFORMER_CALLS.map((name) => [name, performer[name].bind(performer)])),
     setParam(path, value) {
       if (!writePath(patch, path, value)) return;
       sound.patchChanged(path);
       performer.patchChanged(path);
     },
+    setParams(valuesByPath) {
+      for (const path in valuesByPath) calls.setParam(path, valuesByPath[path]);
+    },
+    getPatch: () => coerceValue(PATCH_FIELDS, patch, patch),
     loadPreset(preset) {
       if (!Array.isArray(preset?.layers)) return;
       writePreset(patch, preset);
@@ -81,6 +89,25 @@ export function createEngine({ sampleRate, seed = 1, onEvent } = {}) {
       sound.resume();
       performer.resume();
     },
+    restoreMorph(wanted) {
+      const position = coerceValue(LIVE_MORPH, wanted, null);
+      sound.controls.morph = position ?? -1;
+      sound.emit?.({ type: 'morph', position });
+    },
+    restore(snapshot) {
+      if (!snapshot) return;
+      calls.loadPreset(snapshot.patch);
+      calls.configure(snapshot.setup);
+      calls.setTempo(snapshot.tempo);
+      calls.setModWheel(snapshot.modWheel);
+      calls.restoreMorph(snapshot.liveMorph);
+      calls.setLearning(snapshot.learning);
+      if (snapshot.silenced) calls.silence();
+      calls.restorePerformance(snapshot);
+      calls.setRecording(snapshot.recording);
+      calls.setRecordCursor(snapshot.recordCursor);
+    },
     render: engine.render.bind(engine),
   };
+  return calls;
 }

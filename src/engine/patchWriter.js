@@ -15,14 +15,17 @@ function writeBranch(branch, field, value, fallback) {
   }
 }
 
+// Split ahead, so that a knob's move allocates nothing on the audio thread.
+const KEYS_BY_PATH = new Map([...PARAMETERS.keys()].map((path) => [path, path.split('.')]));
+
 /** Sets a value or a whole branch. False if there is no such path. */
 export function writePath(patch, path, value) {
-  const field = PARAMETERS.get(path);
-  if (field === undefined) return false;
-  const keys = path.split('.');
-  const lastKey = keys.pop();
-  const parent = keys.reduce((branch, key) => branch[key], patch);
-  writeField(parent, lastKey, field, value, parent[lastKey]);
+  const keys = KEYS_BY_PATH.get(path);
+  if (keys === undefined) return false;
+  const last = keys.length - 1;
+  let parent = patch;
+  for (let depth = 0; depth < last; depth++) parent = parent[keys[depth]];
+  writeField(parent, keys[last], PARAMETERS.get(path), value, parent[keys[last]]);
   return true;
 }
 

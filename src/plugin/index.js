@@ -1,5 +1,4 @@
 import { WebAudioModule } from '@webaudiomodules/sdk';
-import isEqual from 'lodash/isEqual.js';
 import descriptor from './descriptor.json';
 import { createPanelFrame } from './panelFrame.js';
 import { PluginNode } from './pluginNode.js';
@@ -18,15 +17,17 @@ export default class TwinlayerModule extends WebAudioModule {
     return this.#instanceId;
   }
 
-  createAudioNode() {
-    return PluginNode.create(this);
+  async createAudioNode(state) {
+    const node = await PluginNode.create(this);
+    await node.setState(state);
+    return node;
   }
 
+  // The SDK's own does not hand the state on.
   async initialize(state) {
-    await super.initialize();
-    // Many hosts pass an empty object for "no state".
-    if (!isEqual(state ?? {}, {})) await this.audioNode.setState(state);
-    return this;
+    if (this._audioNode) await this._audioNode.setState(state);
+    else this.audioNode = await this.createAudioNode(state);
+    return super.initialize();
   }
 
   /** An instance has one panel, so that two can never disagree about the patch. */

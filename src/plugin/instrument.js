@@ -1,10 +1,8 @@
-import cloneDeep from 'lodash/cloneDeep.js';
+import isEqual from 'lodash/isEqual.js';
 import { FACTORY_INDEX, loadFactoryPreset } from '../preset/factory.js';
-import { parsePreset } from '../preset/schema.js';
+import { createSynthEngine } from '../services/audio/createSynthEngine.js';
 import { createSignal } from '../services/audio/signal.js';
-
-// A panel that opens later is told the newest event of each of these types.
-const LASTING_EVENTS = ['tempo', 'configured', 'performance', 'controller', 'morph'];
+import { restoreHostState, writeHostState } from './hostState.js';
 
 function describeRefusal({ code, field }) {
   if (code === 'tooLarge') return { key: 'audio.plugin.tooLarge' };
@@ -13,56 +11,40 @@ function describeRefusal({ code, field }) {
 }
 
 /**
- * One instance's patch and notices. They live here because the panel's frame starts afresh each
+ * One instance's session and notices. They live here because the panel's frame starts afresh each
  * time that the host opens or moves it. `send` takes `{ call, args }` to the engine.
  */
 export function createInstrument(send) {
-  const events = createSignal();
-  const restores = createSignal();
+  const reports = createSignal();
   const notices = createSignal();
-  const lastingEvents = new Map();
-  let session;
+  const synthEngine = createSynthEngine({ send, subscribe: reports.subscribe });
+  const { session } = synthEngine;
   let unseenNotice = null;
-
-  const getSession = () => cloneDeep(session);
-
-  function load(patch) {
-    session = { patch, baseline: patch };
-    send({ call: 'loadPreset', args: [patch] });
-    restores.emit(getSession());
-  }
 
   function notify(notice) {
     unseenNotice = notice;
     notices.emit();
   }
 
-  load(loadFactoryPreset(FACTORY_INDEX[0].id));
+  session.load(loadFactoryPreset(FACTORY_INDEX[0].id));
+  session.clearHistory();
+  reports.emit({ status: { state: 'running', reason: null } });
 
   return {
-    send,
-    getSession,
-    keepSession: (reported) => void (session = reported),
-    subscribeRestores: restores.subscribe,
-    subscribeEvents: events.subscribe,
-    getLastingEvents: () => [...lastingEvents.values()],
+    synthEngine,
+    receiveEvent: (event) => reports.emit({ event }),
+    getState: () => writeHostState(session),
 
-    receiveEvent(event) {
-      if (LASTING_EVENTS.includes(event.type)) lastingEvents.set(event.type, event);
-      events.emit(event);
-    },
-
-    /** Takes the host's state. What cannot be read leaves the patch as it is. */
-    restore(state) {
-      let parsed;
+    /** What cannot be read leaves the patch as it is. */
+    setState(state) {
+      // Many hosts pass an empty object when nothing was saved.
+      if (isEqual(state ?? {}, {})) return;
       try {
-        parsed = parsePreset(state);
+        const isNewer = restoreHostState(session, state).length > 0;
+        notify(isNewer ? { key: 'audio.plugin.newerVersion' } : null);
       } catch (error) {
         notify(describeRefusal(error));
-        return;
       }
-      load(parsed.preset);
-      notify(parsed.notices.length > 0 ? { key: 'audio.plugin.newerVersion' } : null);
     },
 
     /** Each notice is shown once, and waits for a panel if none is open. */

@@ -1,48 +1,44 @@
-import { createSignal } from '../services/audio/signal.js';
-
-// The host owns the tempo and the MIDI setup.
-const HOST_CALLS = ['setTempo', 'configure'];
-
-/** The `pluginHost` of one opening of the panel. `close` undoes whatever it left in progress. */
-export function openPanelBridge(instrument) {
-  const reports = createSignal();
+/**
+ * The `pluginHost` of one opening of the panel: the instance's own engine and session. These outlive
+ * the panel, so `close` ends its subscriptions and whatever it left in progress.
+ */
+export function openPanelBridge({ synthEngine, subscribeNotices }) {
+  const { session } = synthEngine;
+  const subscriptions = new Set();
   const heldKeys = new Map();
-  const report = (event) => reports.emit({ event });
-  const subscriptions = [instrument.subscribeEvents(report)];
 
-  function untilClosed(unsubscribe) {
-    subscriptions.push(unsubscribe);
-    return unsubscribe;
-  }
-
-  function send({ call, args }) {
-    if (HOST_CALLS.includes(call)) return;
-    if (call === 'noteOn') heldKeys.set(args[1], args);
-    if (call === 'noteOff') heldKeys.delete(args[1]);
-    instrument.send({ call, args });
-  }
+  const untilClosed = (subscribe) => (listener) => {
+    const unsubscribe = subscribe(listener);
+    subscriptions.add(unsubscribe);
+    return () => subscriptions.delete(unsubscribe) && unsubscribe();
+  };
+  const lend = (source) => ({ ...source, subscribe: untilClosed(source.subscribe) });
 
   return {
-    audioHost: {
-      initialStatus: { state: 'running', reason: null },
-      send,
-      subscribe: reports.subscribe,
+    synthEngine: {
+      ...lend(synthEngine),
+      subscribeStatus: untilClosed(synthEngine.subscribeStatus),
+      session: {
+        ...session,
+        patchStore: lend(session.patchStore),
+        performanceStore: lend(session.performanceStore),
+        timeline: lend(session.timeline),
+      },
+      noteOn(layer, note, ...rest) {
+        heldKeys.set(`${layer} ${note}`, [layer, note, ...rest]);
+        synthEngine.noteOn(layer, note, ...rest);
+      },
+      noteOff(layer, note, ...rest) {
+        heldKeys.delete(`${layer} ${note}`);
+        synthEngine.noteOff(layer, note, ...rest);
+      },
     },
-    getSession: instrument.getSession,
-    reportSession: instrument.keepSession,
-    subscribeNotices: (show) => untilClosed(instrument.subscribeNotices(show)),
-
-    subscribeSession(listener) {
-      instrument.getLastingEvents().forEach(report);
-      return untilClosed(instrument.subscribeRestores(listener));
-    },
+    subscribeNotices: untilClosed(subscribeNotices),
 
     close() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      for (const args of heldKeys.values()) send({ call: 'noteOff', args });
-      // Both edit the patch, and with no panel nothing would keep the edit.
-      send({ call: 'setRecording', args: ['off'] });
-      send({ call: 'setLearning', args: [false] });
+      for (const key of heldKeys.values()) synthEngine.noteOff(...key);
+      session.letGo();
     },
   };
 }

@@ -13,6 +13,9 @@ async function addModules(context, moduleId) {
 
 /** The node that a host connects, schedules events on, and asks for state. */
 export class PluginNode extends WamNode {
+  /** The `resolve` of each question that the audio thread has yet to answer. */
+  #unanswered = new Set();
+
   static async create(module) {
     const { audioContext: context, moduleId } = module;
     if (!modulesByContext.has(context))
@@ -33,12 +36,28 @@ export class PluginNode extends WamNode {
     this.instrument = createInstrument(send);
     const relay = relayHeardEvents(this.context, { send, emit: this.instrument.receiveEvent });
     this.port.addEventListener('message', ({ data }) => data.events && relay(data.events));
+    this.context.addEventListener('statechange', this.#followContext);
+  }
+
+  #followContext = () => this.context.state === 'closed' && this.#stopWaiting();
+
+  /** No answer comes once the node is destroyed or its context has closed. */
+  #stopWaiting() {
+    this.context.removeEventListener('statechange', this.#followContext);
+    for (const resolve of this.#unanswered) resolve(true);
+    this.#unanswered.clear();
+  }
+
+  destroy() {
+    super.destroy();
+    this.#stopWaiting();
   }
 
   #ask(question) {
     const id = this._generateMessageId();
     return new Promise((resolve) => {
-      this._pendingResponses[id] = resolve;
+      this.#unanswered.add(resolve);
+      this._pendingResponses[id] = (answer) => this.#unanswered.delete(resolve) && resolve(answer);
       this.port.postMessage({ id, question });
     });
   }
@@ -50,11 +69,11 @@ export class PluginNode extends WamNode {
 
   async getState() {
     await this.#catchUp();
-    return this.instrument.getSession().patch;
+    return this.instrument.getState();
   }
 
   async setState(state) {
-    this.instrument.restore(state);
+    this.instrument.setState(state);
     await this.#catchUp();
   }
 }

@@ -27,6 +27,7 @@ class PluginProcessor extends moduleScope.WamProcessor {
     const { call, question, id, content } = message.data;
     if (call) return this.synth.receive(message.data);
     if (question) {
+      this.synth.flush();
       const answer = question === 'warmUp' && warming.next().done;
       return this.port.postMessage({ id, response: question, content: answer });
     }

@@ -8,17 +8,22 @@ const isNumber = (value) => typeof value === 'number' && !Number.isNaN(value);
  * missing or of the wrong kind keeps its `current` value.
  */
 export function coerceValue(field, value, current) {
-  if (field.children) {
-    return mapChildren(field, (child, key) => coerceValue(child, value?.[key], current[key]));
-  }
+  if (field.children) return coerceBranch(field, value, current);
+  if (field.kind === 'series') return coerceSeries(field, value, current);
   if (field.options) return field.options.includes(value) ? value : current;
-  if (field.kind === 'series') {
-    const usable = Array.isArray(value) && value.length >= field.minLength;
-    return Array.from((usable ? value : current).slice(0, field.maxLength), (item, index) =>
-      coerceValue(field.item, item, current[index] ?? field.item.initial)
-    );
-  }
   if (value === null && field.nullable) return null;
   if (!isNumber(value)) return current;
   return clamp(field.integer ? Math.round(value) : value, field.min, field.max);
+}
+
+// These stand apart because a function that holds a closure allocates at every call.
+function coerceBranch(field, value, current) {
+  return mapChildren(field, (child, key) => coerceValue(child, value?.[key], current[key]));
+}
+
+function coerceSeries(field, value, current) {
+  const usable = Array.isArray(value) && value.length >= field.minLength;
+  return Array.from((usable ? value : current).slice(0, field.maxLength), (item, index) =>
+    coerceValue(field.item, item, current[index] ?? field.item.initial)
+  );
 }

@@ -16,7 +16,7 @@ import {
   revealPatch,
   useLibraryStore,
 } from '../store/libraryStore.js';
-import { usePatchStore } from '../store/patchStore.js';
+import { onLoad } from '../store/patchStore.js';
 import { onNewPreset } from '../store/presetFlow.js';
 
 const MIN_COLUMN_POINTS = { factory: 208, user: 260 };
@@ -25,7 +25,6 @@ const MAX_COLUMNS = 3;
 export default function BrowserScreen({ navigation }) {
   const filter = useLibraryStore((state) => state.filter);
   const userPresets = useLibraryStore((state) => state.userPresets);
-  const loadCount = usePatchStore((state) => state.loadCount);
   const [presetToDelete, setPresetToDelete] = useState(null);
 
   // The list follows the search field at its own pace, so typing never waits for it.
@@ -33,7 +32,10 @@ export default function BrowserScreen({ navigation }) {
   const presets = useMemo(() => listPresets(shown, userPresets), [shown, userPresets]);
 
   useEffect(() => void refreshLibrary(), []);
-  useEffect(revealPatch, [loadCount]);
+  useEffect(() => {
+    revealPatch();
+    return onLoad(revealPatch);
+  }, []);
   useEffect(() => onNewPreset(() => navigation.popToTop()), [navigation]);
 
   const renderGrid = ({ width, height }) => {

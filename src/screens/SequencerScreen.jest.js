@@ -94,7 +94,7 @@ test('a screen reader edits every lane, rests a step and undoes', () => {
   perform('step-rest');
   expect(getPatchValue('seq.steps.2.note')).toBeNull();
   expect(selectionAsync).toHaveBeenCalled();
-  perform('undo');
+  perform('sequencer-undo');
   expect(getPatchValue('seq.steps.2')).toEqual(edited);
 });
 

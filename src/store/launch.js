@@ -4,12 +4,11 @@ import { pluginHost } from '../services/pluginHost';
 import { claimDraft } from '../services/storage/draftRecord.js';
 import { subscribeToPresetRecords } from '../services/storage/presetRecords.js';
 import { keepDraft } from './draftKeeper.js';
-import { followHostSession } from './hostSession.js';
 import { showToast, useInterfaceStore } from './interfaceStore.js';
 import { refreshLibrary } from './libraryStore.js';
 import { startMidi } from './midiStore.js';
-import { loadPatch } from './patchStore.js';
-import { fetchPreset, showNotices } from './presetFlow.js';
+import { clearHistory, loadPatch, onLoad } from './patchStore.js';
+import { cancelPrompt, fetchPreset, showNotices } from './presetFlow.js';
 import { restoreSettings, useSettingsStore } from './settingsStore.js';
 
 const subscriptions = [];
@@ -45,10 +44,13 @@ export async function launch() {
   await restoreSettings();
   if (!pluginHost) {
     await restorePatch();
+    clearHistory();
     startMidi();
   }
   subscriptions.push(
-    pluginHost ? followHostSession(pluginHost) : keepDraft(),
+    pluginHost ? pluginHost.subscribeNotices(showToast) : keepDraft(),
+    // A host's word is final, also while the user is being asked about the patch.
+    onLoad(cancelPrompt),
     subscribeToPresetRecords(refreshLibrary)
   );
   useInterfaceStore.setState({ launched: true });

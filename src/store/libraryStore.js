@@ -3,8 +3,8 @@ import pick from 'lodash/pick.js';
 import { create } from 'zustand';
 import { FACTORY_INDEX, loadFactoryPreset } from '../preset/factory.js';
 import { readPresetRecord, readPresetRecords } from '../services/storage/presetRecords.js';
+import { shareUnchanged } from '../session/patchValues.js';
 import { markPatchUnsaved, usePatchStore } from './patchStore.js';
-import { shareUnchanged } from './patchValues.js';
 import { compareNames, filterPresets } from './presetSearch.js';
 
 export const useLibraryStore = create(() => ({
@@ -51,7 +51,7 @@ async function noticeLostBaseline() {
   if (baseline?.origin !== 'user') return;
   if (getState().userPresets.some((preset) => preset.id === baseline.id)) return;
   const record = await readPresetRecord(baseline.id).catch(() => null);
-  if (!record && usePatchStore.getState().baseline === baseline) markPatchUnsaved();
+  if (!record && usePatchStore.getState().baseline === baseline) markPatchUnsaved(baseline.id);
 }
 
 /** A user or factory preset as `{ preset, notices }`, or null. Rejects if it is unreadable. */

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { FACTORY_INDEX } from '../preset/factory.js';
 import { createInitPreset } from '../preset/initialPreset.js';
 import { PARAMETERS } from '../preset/parameters.js';
+import { createSignal } from '../services/audio/signal.js';
 import { showToast } from './interfaceStore.js';
 import {
   findFilterAroundPatch,
@@ -28,6 +29,8 @@ export const usePresetFlowStore = create(() => ({
 
 /** Loads, saves and deletes run one at a time, so each sees what the one before it did. */
 export const presetOperations = new Mutex();
+
+const newPresets = createSignal();
 
 function createNewPreset() {
   const preset = createInitPreset();
@@ -61,6 +64,7 @@ async function load(id, { discardEdits }) {
   }
   loadPatch(record.preset);
   showNotices(record.notices);
+  if (id === INITIAL_ID) newPresets.emit();
   await updateSettings({ lastPresetId: id });
 }
 
@@ -76,10 +80,13 @@ export function requestNewPreset() {
 }
 
 /** Calls `listener` once New has loaded, which a prompt may delay. Returns how to stop. */
-export function onNewPreset(listener) {
-  return usePatchStore.subscribe(({ patch, loadCount }, before) => {
-    if (loadCount !== before.loadCount && patch.id === INITIAL_ID) listener();
-  });
+export const onNewPreset = newPresets.subscribe;
+
+/** Undo has brought back an earlier preset, which another tab may have deleted since. */
+export async function followReturnedPreset() {
+  const { id, origin } = usePatchStore.getState().patch;
+  await updateSettings({ lastPresetId: id });
+  if (origin === 'user') await refreshLibrary();
 }
 
 /** Loads the previous (−1) or next (1) preset of the browser's list, wrapping at its ends. */

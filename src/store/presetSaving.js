@@ -1,12 +1,16 @@
 import isEqual from 'lodash/isEqual.js';
 import map from 'lodash/map.js';
+import { coerceValue } from '../preset/coerce.js';
+import { TEMPO } from '../preset/parameters.js';
 import { cleanName, findNameFault } from '../preset/schema.js';
 import { createRecordId, isStorageFull } from '../services/storage/keyValueStorage.js';
 import { removePresetRecord, writePresetRecord } from '../services/storage/presetRecords.js';
 import { withStorageLock } from '../services/storage/storageLock';
+import { roundValue } from '../utils/valueText.js';
 import { showToast } from './interfaceStore.js';
 import { readLibrary, refreshLibrary, revealPatch } from './libraryStore.js';
 import { markPatchSaved, markPatchUnsaved, usePatchStore } from './patchStore.js';
+import { usePerformanceStore } from './performanceStore.js';
 import { presetOperations, usePresetFlowStore } from './presetFlow.js';
 import { findNamesake } from './presetSearch.js';
 import { updateSettings } from './settingsStore.js';
@@ -16,6 +20,12 @@ function findCollision({ preset, notices }, { patch, baseline }) {
   if (preset.id !== patch.id) return 'nameTaken';
   if (!isEqual(preset, baseline)) return 'changedElsewhere';
   return notices.length ? 'newerVersion' : null;
+}
+
+/** The tempo belongs to the line. A host's or a clock's may lie outside a preset's range. */
+function tempoToSave({ playMode }) {
+  if (playMode === 'off') return null;
+  return roundValue(TEMPO, coerceValue(TEMPO, usePerformanceStore.getState().tempo));
 }
 
 /** Checks for a collision and writes: `{ saved }` with the stored preset, or `{ collision }`. */
@@ -38,6 +48,7 @@ async function writeUnlessColliding(source, { name, category, overwriteId }) {
     origin: 'user',
     createdAt: target?.createdAt ?? now,
     updatedAt: now,
+    tempo: tempoToSave(source.patch),
   });
   return { saved };
 }
@@ -47,7 +58,7 @@ async function save(request) {
   const source = usePatchStore.getState();
   const { saved, collision } = await withStorageLock(() => writeUnlessColliding(source, request));
   if (collision) return { outcome: 'collision', ...collision };
-  if (usePatchStore.getState().loadCount === source.loadCount) markPatchSaved(saved);
+  markPatchSaved(saved, source);
   showToast('library.saved', { name: saved.name });
   await updateSettings({ lastPresetId: saved.id });
   await refreshLibrary();
@@ -82,8 +93,7 @@ export function deletePreset(id) {
       showToast('library.deleteFailed');
       return;
     }
-    const { patch } = usePatchStore.getState();
-    if (patch.origin === 'user' && patch.id === id) markPatchUnsaved();
+    markPatchUnsaved(id);
     await refreshLibrary();
   });
 }

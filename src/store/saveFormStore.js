@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { usePatchStore } from './patchStore.js';
+import { onLoad } from './patchStore.js';
 
 /** What has been entered in the save sheet. It outlives the sheet, so a stray tap loses nothing. */
 export const useSaveFormStore = create(() => ({ name: null, category: null }));
@@ -12,6 +12,4 @@ export function resetSaveForm() {
   useSaveFormStore.setState(useSaveFormStore.getInitialState());
 }
 
-usePatchStore.subscribe((state, previous) => {
-  if (state.loadCount !== previous.loadCount) resetSaveForm();
-});
+onLoad(resetSaveForm);

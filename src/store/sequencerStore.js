@@ -1,8 +1,7 @@
 // What the pattern editor is looking at. The pattern itself is part of the patch.
 import { create } from 'zustand';
 import { synthEngine } from '../services/audio/synthEngine.js';
-import { getPatchValue, usePatchStore } from './patchStore.js';
-import { closeEntry, openEntry } from './sequencer/history.js';
+import { beginEdit, endEdit, getPatchValue, onLoad, usePatchStore } from './patchStore.js';
 import { onPage, pageOf } from './sequencer/pages.js';
 import { noteWindowFor } from './sequencer/noteWindow.js';
 
@@ -69,12 +68,12 @@ function settle() {
 /** Until `endGesture(name)`, the page stays and all edits are one undo. */
 export function beginGesture(name) {
   gestures.add(name);
-  openEntry(name);
+  beginEdit(name);
 }
 
 export function endGesture(name) {
   gestures.delete(name);
-  closeEntry(name);
+  endEdit(name);
   settle();
 }
 
@@ -93,7 +92,6 @@ function movePlayhead({ step, fired, transposition }) {
 
 synthEngine.subscribe((event) => event.type === 'step' && movePlayhead(event));
 
-usePatchStore.subscribe(({ patch, loadCount }, before) => {
-  if (loadCount !== before.loadCount) setState(viewOf(patch.seq));
-  else if (patch.seq !== before.patch.seq) settle();
-});
+onLoad(({ patch }) => setState(viewOf(patch.seq)));
+
+usePatchStore.subscribe(({ patch }, before) => patch.seq !== before.patch.seq && settle());

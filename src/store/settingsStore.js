@@ -51,9 +51,9 @@ const isStored = (_, name) => !(pluginHost && HOSTED_SETTINGS.includes(name));
 function apply(changes) {
   const configuration = pick(changes, ENGINE_SETTINGS);
   if (!isEmpty(configuration)) synthEngine.configure(configuration);
-  if ('tempo' in changes) synthEngine.setTempo(changes.tempo);
   if ('language' in changes) i18n.changeLanguage(changes.language);
   useSettingsStore.setState(changes);
+  if ('tempo' in changes) synthEngine.setTempo(changes.tempo);
 }
 
 async function persist(changes) {
@@ -84,6 +84,11 @@ export async function restoreSettings() {
 }
 
 synthEngine.subscribe((event) => {
-  if (event.type === 'tempo') useSettingsStore.setState({ tempo: event.bpm });
   if (event.type === 'configured') updateSettings(pick(event, ENGINE_SETTINGS));
+});
+
+// The session has the tempo in force, which a preset or an undo can set too. The next launch starts from it.
+synthEngine.session.performanceStore.subscribe(({ tempo, isTempoExternal }, before) => {
+  if (tempo === before.tempo || isTempoExternal) return;
+  if (tempo !== useSettingsStore.getState().tempo) updateSettings({ tempo });
 });

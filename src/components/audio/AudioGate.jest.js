@@ -63,10 +63,14 @@ test.each([
   expect(fresh).toEqual([]);
 
   pageEnters('running');
-  expect(sentTo(fresh, 'loadPreset')).toMatchObject([{ splitNote: 50, morphAmount: 0.25 }]);
-  expect(sentTo(fresh, 'setTempo')).toEqual([97]);
-  expect(sentTo(fresh, 'configure')).toEqual([{ mpeEnabled: true }]);
-  expect(sentTo(fresh, 'restorePerformance')).toEqual([state]);
+  expect(sentTo(fresh, 'restore')).toMatchObject([
+    {
+      patch: { splitNote: 50, morphAmount: 0.25 },
+      tempo: 97,
+      setup: { mpeEnabled: true },
+      ...state,
+    },
+  ]);
   expect(sentTo(fresh, 'noteOn')).toBeUndefined();
 });
 
@@ -80,11 +84,11 @@ test('the background silences the engine, and a glance at the notifications does
 
   raise('onRenderProcessGone');
   pageEnters('running');
-  expect(sentTo(mockPages[1], 'silence')).toEqual([]);
+  expect(sentTo(mockPages[1], 'restore')).toMatchObject([{ silenced: true }]);
 
   appBecomes('active');
   pageEnters('running');
-  expect(sentTo(mockPages[2], 'silence')).toBeUndefined();
+  expect(sentTo(mockPages[2], 'restore')).toMatchObject([{ silenced: false }]);
 });
 
 test('a failure says why, and trying again mounts a new page', () => {

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useId } from 'react';
-import { beginGesture as beginEdit, endGesture as endEdit } from '../../store/sequencerStore.js';
+import { beginEdit, endEdit } from '../../store/patchStore.js';
 
 const running = new Set();
 

@@ -1,32 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { gaps, palette, shading } from '../../constants/theme.js';
 import Shading from '../chassis/Shading.js';
 import PanelButton from '../controls/PanelButton.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import { tourTarget } from '../tour/tourTargets.js';
 import BackButton from './BackButton.js';
+import HistoryButtons from './HistoryButtons.js';
 import LayerSelector from './LayerSelector.js';
 import PresetStrip from './PresetStrip.js';
 import TransportStrip from './TransportStrip.js';
+import useHistoryKeys from './useHistoryKeys';
 import Wordmark from './Wordmark.js';
+
+const NARROW_BELOW_POINTS = 780;
 
 /** `section` is the route on show, or null on the main panel. `onOpen` takes a route's name. */
 export default function HeaderBar({ section, editsLayer, onOpen, onBack }) {
   const { t } = useTranslation();
   const height = useTouchSize();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW_POINTS;
+  useHistoryKeys();
   return (
     <View role="banner" style={[styles.bar, { height }]}>
       <Shading colors={shading.bar} />
-      <View style={{ minWidth: Math.round(height * 2.7) }}>
+      <View style={isNarrow ? null : { minWidth: Math.round(height * 2.7) }}>
         {section ? (
           <BackButton title={t(`common.screen.${section}`)} onPress={onBack} />
         ) : (
-          <Wordmark />
+          <Wordmark hasName={!isNarrow} />
         )}
       </View>
       {editsLayer ? <LayerSelector /> : null}
       <PresetStrip onOpen={onOpen} />
+      <HistoryButtons />
       <TransportStrip onOpen={onOpen} />
       <PanelButton
         ref={tourTarget('settings')}

@@ -1,23 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { gaps, palette } from '../../constants/theme.js';
+import { palette } from '../../constants/theme.js';
 import { usePatchStore } from '../../store/patchStore.js';
 import { stepPreset } from '../../store/presetFlow.js';
-import Well from '../chassis/Well.js';
 import Glyph from '../chassis/Glyph.js';
-import Led from '../chassis/Led.js';
-import Legend from '../chassis/Legend.js';
+import useMeasuredSize from '../chassis/useMeasuredSize.js';
+import Well from '../chassis/Well.js';
 import PanelButton from '../controls/PanelButton.js';
 import TouchSurface from '../controls/TouchSurface.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import { tourTarget } from '../tour/tourTargets.js';
+import PresetName from './PresetName.js';
 
-/** The loaded preset's name, which is also Browse, between previous and next; then Save. */
+/** The arrows give way before the name gets narrower than this. */
+const NARROWEST_NAME_POINTS = 100;
+
+/** The loaded preset's name between previous and next; then Save. */
 export default function PresetStrip({ onOpen }) {
   const { t } = useTranslation();
   const size = useTouchSize();
-  const name = usePatchStore((state) => state.patch.name);
   const dirty = usePatchStore((state) => state.dirty);
+  const [measured, onLayout] = useMeasuredSize();
+  const width = measured?.width ?? Infinity;
+  const hasArrows = width - 2 * size >= NARROWEST_NAME_POINTS;
   const renderStep = (direction, action, icon) => (
     <TouchSurface
       label={t(`common.header.${action}`)}
@@ -30,37 +35,16 @@ export default function PresetStrip({ onOpen }) {
   );
   return (
     <>
-      <View ref={tourTarget('presets')} collapsable={false} style={styles.strip}>
+      <View
+        ref={tourTarget('presets')}
+        collapsable={false}
+        onLayout={onLayout}
+        style={styles.strip}
+      >
         <Well />
-        {renderStep(-1, 'previous', 'left')}
-        <TouchSurface
-          label={t(dirty ? 'common.header.browseEdited' : 'common.header.browse', { name })}
-          onPress={() => onOpen('Browser')}
-          style={styles.browse}
-          testID="browse"
-        >
-          <View style={styles.line}>
-            {dirty ? (
-              <View testID="dirty">
-                <Led color={palette.amber} />
-              </View>
-            ) : null}
-            <Legend
-              kind="body"
-              size={16}
-              color={palette.text}
-              style={styles.name}
-              testID="preset-name"
-            >
-              {name}
-            </Legend>
-          </View>
-          <View style={[styles.line, styles.hint]}>
-            <Glyph name="list" size={11} color={palette.textMuted} />
-            <Legend>{t('common.header.browseShort')}</Legend>
-          </View>
-        </TouchSurface>
-        {renderStep(1, 'next', 'right')}
+        {hasArrows ? renderStep(-1, 'previous', 'left') : null}
+        <PresetName width={width - (hasArrows ? 2 * size : 0)} onBrowse={() => onOpen('Browser')} />
+        {hasArrows ? renderStep(1, 'next', 'right') : null}
       </View>
       <PanelButton
         ref={tourTarget('save')}
@@ -77,8 +61,4 @@ export default function PresetStrip({ onOpen }) {
 const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row', marginLeft: 2 },
   step: { alignItems: 'center', justifyContent: 'center' },
-  browse: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: gaps.tight + 1 },
-  name: { flexShrink: 1 },
-  hint: { marginTop: -1 },
 });

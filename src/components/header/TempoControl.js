@@ -5,7 +5,7 @@ import { palette } from '../../constants/theme.js';
 import { TEMPO } from '../../preset/parameters.js';
 import { pluginHost } from '../../services/pluginHost';
 import { showToast } from '../../store/interfaceStore.js';
-import { updateSettings, useSettingsStore } from '../../store/settingsStore.js';
+import { setTempo, usePerformanceStore } from '../../store/performanceStore.js';
 import { roundValue } from '../../utils/valueText.js';
 import Well from '../chassis/Well.js';
 import Legend from '../chassis/Legend.js';
@@ -16,13 +16,11 @@ import useValueDrag from '../controls/useValueDrag.js';
 const POINTS_PER_BPM = 2;
 const WHOLE_TEMPO = { ...TEMPO, integer: true };
 
-const setTempo = (tempo) => updateSettings({ tempo });
-
 /** The tempo: tap to type it, or drag it. In a plug-in it only shows the host's. */
 export default function TempoControl() {
   const { t } = useTranslation();
   const size = useTouchSize();
-  const tempo = useSettingsStore((state) => state.tempo);
+  const tempo = usePerformanceStore((state) => state.tempo);
   const [gesture, isTouched] = useValueDrag({
     field: WHOLE_TEMPO,
     value: tempo,

@@ -5,10 +5,10 @@ import { gaps, layerAccents } from '../../constants/theme.js';
 import Legend from '../chassis/Legend.js';
 import useTouchSize from '../controls/useTouchSize.js';
 
-export default function Wordmark() {
+export default function Wordmark({ hasName }) {
   const size = Math.round(useTouchSize() / 2);
   return (
-    <View style={styles.row}>
+    <View role="heading" aria-label="Twinlayer" accessible style={styles.row}>
       <View aria-hidden>
         <Svg width={size} height={size} viewBox="0 0 24 24">
           {LOGO_WAVES.map((wave, layer) => (
@@ -23,14 +23,22 @@ export default function Wordmark() {
           ))}
         </Svg>
       </View>
-      <Legend kind="title" size={14} role="heading" style={styles.name}>
-        Twinlayer
-      </Legend>
+      {hasName ? (
+        <Legend kind="title" size={14} style={styles.name}>
+          Twinlayer
+        </Legend>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: gaps.tight + 2 },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: gaps.tight + 2,
+  },
   name: { letterSpacing: 1.2 },
 });

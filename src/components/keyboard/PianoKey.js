@@ -21,7 +21,7 @@ function playBriefly(note) {
 /** The picture of one key, which is amber while Hold keeps it. Touches are read by the keyboard as a whole. */
 function PianoKey({ note, isBlack, frame }) {
   const isDown = usePerformanceStore((state) => Boolean(state.downKeys[note]));
-  const isLatched = usePerformanceStore((state) => state.latchedNotes.includes(note));
+  const isLatched = usePerformanceStore((state) => state.latched.some((key) => key.note === note));
   const splitLayer = usePatchStore(({ patch }) =>
     patch.layerMode === 'split' ? Number(note >= patch.splitNote) : null
   );

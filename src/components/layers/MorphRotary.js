@@ -1,5 +1,4 @@
 import { palette } from '../../constants/theme.js';
-import { setMorph } from '../../store/performanceStore.js';
 import ParameterRotary from '../sections/ParameterRotary.js';
 import useHeardMorph from './useHeardMorph.js';
 
@@ -9,7 +8,6 @@ export default function MorphRotary({ style }) {
     <ParameterRotary
       name="morphAmount"
       value={useHeardMorph()}
-      onChange={setMorph}
       accent={palette.text}
       style={style}
     />

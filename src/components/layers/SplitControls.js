@@ -3,12 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '../../constants/theme.js';
+import { layerModeEdits } from '../../session/edits/layers.js';
 import { setPatchValues, usePatchStore, usePatchValue } from '../../store/patchStore.js';
 import { setLearning, usePerformanceStore } from '../../store/performanceStore.js';
 import PanelButton from '../controls/PanelButton.js';
 import PatchSegments from '../controls/PatchSegments.js';
 import PatchStepper from '../controls/PatchStepper.js';
-import { layerModeEdits } from './layerRules.js';
+
+function chooseMode(mode) {
+  const { liveMorph } = usePerformanceStore.getState();
+  setPatchValues(layerModeEdits(usePatchStore.getState().patch, mode, liveMorph));
+}
 
 /** Stack or Split, and the split note with Learn. */
 export default function SplitControls() {
@@ -25,7 +30,7 @@ export default function SplitControls() {
         path="layerMode"
         label={t('parameters.names.layerMode')}
         labelOf={(mode) => t(`parameters.layerMode.${mode}`)}
-        onChange={(mode) => setPatchValues(layerModeEdits(usePatchStore.getState().patch, mode))}
+        onChange={chooseMode}
         accent={palette.text}
       />
       <View style={styles.row}>

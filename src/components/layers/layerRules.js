@@ -1,12 +1,5 @@
 import { countPlayableVoices, isCableLive } from '../../preset/polyphony.js';
 
-/** The edits that choosing Stack or Split makes. A split is of no use with one layer silent. */
-export function layerModeEdits(patch, layerMode) {
-  if (layerMode === 'stack') return { layerMode };
-  const isAtEnd = patch.morphAmount === 0 || patch.morphAmount === 1;
-  return { layerMode, 'layers.1.enabled': true, morphAmount: isAtEnd ? 0.5 : patch.morphAmount };
-}
-
 /** The morph's share for a layer: A = 1 − m, B = m. */
 export function morphShare(morphAmount, layerIndex) {
   return layerIndex === 0 ? 1 - morphAmount : morphAmount;

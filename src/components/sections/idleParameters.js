@@ -1,7 +1,7 @@
 // Which parameters can't be heard in a patch as it stands. Their knobs, jacks and cables are greyed.
 import { effectiveWave, WAVES } from '../../preset/enumerations.js';
 import { isCableLive } from '../../preset/polyphony.js';
-import { readPath } from '../../store/patchValues.js';
+import { readPath } from '../../session/patchValues.js';
 
 /** Whether the level at `path` is 0, with no cable to raise it. */
 const isSilent = (patch, path) =>

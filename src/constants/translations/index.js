@@ -1,6 +1,7 @@
 import enAudio from './en/audio.json';
 import enCommon from './en/common.json';
 import enEffects from './en/effects.json';
+import enHistory from './en/history.json';
 import enLibrary from './en/library.json';
 import enModulation from './en/modulation.json';
 import enParameters from './en/parameters.json';
@@ -11,6 +12,7 @@ import enTour from './en/tour.json';
 import esAudio from './es/audio.json';
 import esCommon from './es/common.json';
 import esEffects from './es/effects.json';
+import esHistory from './es/history.json';
 import esLibrary from './es/library.json';
 import esModulation from './es/modulation.json';
 import esParameters from './es/parameters.json';
@@ -24,6 +26,7 @@ export const TRANSLATIONS = {
     audio: enAudio,
     common: enCommon,
     effects: enEffects,
+    history: enHistory,
     library: enLibrary,
     modulation: enModulation,
     parameters: enParameters,
@@ -36,6 +39,7 @@ export const TRANSLATIONS = {
     audio: esAudio,
     common: esCommon,
     effects: esEffects,
+    history: esHistory,
     library: esLibrary,
     modulation: esModulation,
     parameters: esParameters,

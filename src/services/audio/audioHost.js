@@ -1,1 +1,3 @@
-export { webViewLink as audioHost } from './webViewLink.js';
+import { webViewLink } from './webViewLink.js';
+
+export const openAudioHost = () => webViewLink;

@@ -1,4 +1,1 @@
-import { pluginHost } from '../pluginHost';
-import { createWorkletHost } from './workletHost.js';
-
-export const audioHost = pluginHost?.audioHost ?? createWorkletHost();
+export { createWorkletHost as openAudioHost } from './workletHost.js';

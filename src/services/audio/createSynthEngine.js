@@ -1,5 +1,5 @@
-import { ENGINE_CALLS } from '../../engine/calls.js';
-import { createEngineMemory } from './engineMemory.js';
+import { PERFORMANCE_CALLS } from '../../engine/calls.js';
+import { createSession } from '../../session/createSession.js';
 import { createSignal } from './signal.js';
 
 const isLive = ({ state }) => state === 'running' || state === 'interrupted';
@@ -7,37 +7,36 @@ const isLive = ({ state }) => state === 'running' || state === 'interrupted';
 /**
  * The `SynthEngine` interface over a host, which is the place where the engine runs. A host takes
  * `{ call, args }` through `send`, and reports `{ event }` and `{ status }` through `subscribe`.
+ * Every call goes through `session`, which owns the patch and outlives the host's engines.
  */
 export function createSynthEngine(host) {
-  const memory = createEngineMemory();
   const events = createSignal();
   const statuses = createSignal();
-  let status = host.initialStatus ?? { state: 'off', reason: null };
+  let status = { state: 'off', reason: null };
+  const session = createSession((call, ...args) => isLive(status) && host.send({ call, args }));
 
   function changeStatus(next) {
     const isFreshEngine = isLive(next) && !isLive(status);
     status = next;
-    if (isFreshEngine) memory.replay().forEach(host.send);
+    if (isFreshEngine) session.restoreEngine();
     statuses.emit(status);
   }
 
   host.subscribe((report) => {
     if (report.status) changeStatus(report.status);
     if (report.event) {
-      memory.rememberEvent(report.event);
+      session.applyEvent(report.event);
       events.emit(report.event);
     }
   });
 
-  const sender =
-    (call) =>
-    (...args) => {
-      if (isLive(status)) host.send({ call, args });
-      memory.rememberCall({ call, args });
-    };
+  const performer = (call) => [call, (...args) => session.perform(call, ...args)];
 
   return {
-    ...Object.fromEntries(ENGINE_CALLS.map((call) => [call, sender(call)])),
+    ...Object.fromEntries(PERFORMANCE_CALLS.map(performer)),
+    setParam: (path, value) => session.edit({ [path]: value }),
+    loadPreset: session.load,
+    session,
     prepare: () => host.prepare?.(),
     start: () => host.start(),
     subscribe: events.subscribe,

@@ -1,3 +1,5 @@
+import { NOTE_EVENTS } from '../../engine/calls.js';
+
 const outputLatencySeconds = (context) => (context.baseLatency ?? 0) + (context.outputLatency ?? 0);
 
 /**
@@ -18,7 +20,7 @@ export function relayHeardEvents(context, { send, emit }) {
         // The queue keeps steps in order even if the latency falls between two of them.
         waitingSteps.push(event);
         setTimeout(() => emit(waitingSteps.shift()), seconds * 1000);
-      } else {
+      } else if (!NOTE_EVENTS.has(event.type)) {
         emit(event);
       }
     }

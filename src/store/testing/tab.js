@@ -1,3 +1,4 @@
+import { createEngine } from '../../engine/index.js';
 import { createSignal } from '../../services/audio/signal.js';
 
 export const CUTOFF = 'layers.0.filters.0.cutoff';
@@ -51,6 +52,8 @@ export async function openTab(disk, { pluginHost = null } = {}) {
       await settle();
     },
   };
+  tab.synthEngine.startEngine(createEngine);
+  tab.synthEngine.calls.length = 0;
   openTabs.push(tab);
   await tab.launch();
   return tab;

@@ -6,7 +6,7 @@ import { recordRest, recordTie } from '../../../store/sequencer/recording.js';
 import { useSequencerStore } from '../../../store/sequencerStore.js';
 import PanelButton from '../../controls/PanelButton.js';
 import useTouchSize from '../../controls/useTouchSize.js';
-import HistoryButtons from './HistoryButtons.js';
+import HistoryButtons from '../../header/HistoryButtons.js';
 import LaneTabs from './LaneTabs.js';
 import RestButton from './RestButton.js';
 import StepValue from './StepValue.js';
@@ -39,7 +39,7 @@ export default function StepBar() {
         {isStepRecording ? fillButton('rest', recordRest) : <StepValue />}
         {isStepRecording ? fillButton('tie', recordTie) : <RestButton />}
       </View>
-      <HistoryButtons />
+      <HistoryButtons testIdStart="sequencer-" />
     </View>
   );
 }

@@ -1,0 +1,2 @@
+/** Only a browser reports a computer's keys. */
+export default function useHistoryKeys() {}

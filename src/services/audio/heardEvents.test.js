@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { relayHeardEvents } from './heardEvents.js';
+
+test('steps are reported when they are heard, in order, notes never, and other events at once', (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const context = { baseLatency: 0, outputLatency: 0.2 };
+  const sent = [];
+  const heard = [];
+  const relay = relayHeardEvents(context, {
+    send: ({ call, args }) => sent.push([call, ...args]),
+    emit: (event) => heard.push(event.type === 'step' ? event.step : event.type),
+  });
+  relay([{ type: 'step', step: 0 }, { type: 'noteOn' }, { type: 'key' }]);
+  t.mock.timers.tick(100);
+  assert.deepEqual(heard, ['key']);
+
+  context.outputLatency = 0.01;
+  relay([{ type: 'step', step: null }]);
+  t.mock.timers.tick(100);
+  assert.deepEqual(heard, ['key', 0, null]);
+  assert.deepEqual(sent, [
+    ['setOutputLatency', 0.2],
+    ['setOutputLatency', 0.01],
+  ]);
+});

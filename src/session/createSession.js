@@ -1,0 +1,196 @@
+import { createStore } from 'zustand/vanilla';
+import { createInitPreset } from '../preset/initialPreset.js';
+import { createPatchHistory } from './patchHistory.js';
+import { listChanges, withValues } from './patchValues.js';
+import {
+  CALL_CHANGES,
+  EVENT_CHANGES,
+  INITIAL_PERFORMANCE,
+  PASSING,
+  pickLasting,
+} from './performance.js';
+
+const isWriting = (recording) => recording === 'step' || recording === 'realtime';
+
+/**
+ * The one owner of the patch, its history and the performance. `send(call, ...args)` takes a call
+ * to the engine, and the engine's events come back through `applyEvent`.
+ */
+export function createSession(send, firstPatch = createInitPreset()) {
+  const history = createPatchHistory(firstPatch);
+  const patchStore = history.store;
+  const performanceStore = createStore(() => INITIAL_PERFORMANCE);
+
+  /** The version whose patch, or baseline while comparing, the engine has. */
+  let heard = patchStore.getState();
+
+  // Gestures that overlap, as two thumbs do, share one entry of the history.
+  const gestures = new Set();
+  let gestureGroup = null;
+  /** What the engine records joins this group. It is null from a load until the next arming. */
+  let takeGroup = null;
+
+  /** The tempo at which each loaded sound was left, for an undo that returns to it. */
+  const partingTempos = new WeakMap();
+  let playedBeforeComparing = false;
+
+  function change(performance) {
+    if (performance) performanceStore.setState(performance);
+  }
+
+  /** Makes any call of the engine but those that set the patch. */
+  function perform(call, ...args) {
+    if (call === 'setRecording' && isWriting(args[0])) takeGroup = {};
+    send(call, ...args);
+    change(CALL_CHANGES[call]?.(performanceStore.getState(), ...args));
+  }
+
+  function disarm() {
+    if (isWriting(performanceStore.getState().recording)) perform('setRecording', 'off');
+  }
+
+  function playLoaded(version, before) {
+    const { tempo, running, isTempoExternal } = performanceStore.getState();
+    // Steps that are still on their way belong to the patch that is leaving.
+    takeGroup = null;
+    disarm();
+    partingTempos.set(before.lineage, tempo);
+    const wanted =
+      partingTempos.get(version.lineage) ?? (version.dirty ? null : version.patch.tempo);
+    if (wanted !== null && !running && !isTempoExternal) perform('setTempo', wanted);
+    change({ liveMorph: null });
+    send('loadPreset', version.patch);
+  }
+
+  /** Brings the engine to a version. Short of a load, notes and tails go on. */
+  function play(version) {
+    const before = heard;
+    heard = version;
+    if (version.lineage !== before.lineage) return playLoaded(version, before);
+    const changes = listChanges(before.patch, version.patch);
+    if (changes.length === 1) send('setParam', ...changes[0]);
+    // In one call, so that no block is rendered with half of them.
+    else if (changes.length > 1) send('setParams', Object.fromEntries(changes));
+  }
+
+  /** Plays the baseline in place of the patch, until this is turned off or the patch changes. */
+  function compare(on) {
+    const version = patchStore.getState();
+    const { comparing, playing } = performanceStore.getState();
+    if (on === comparing || (on && !version.baseline)) return;
+    const resumesSequence = heard.patch.playMode !== 'seq' && version.patch.playMode === 'seq';
+    change({ comparing: on });
+    play(on ? { ...version, patch: version.baseline } : version);
+    // A baseline with no sequence turns Play off.
+    if (on) playedBeforeComparing = playing;
+    else if (playedBeforeComparing && resumesSequence) perform('setPlaying', true);
+  }
+
+  // Subscribed first, so that the engine has a change before any view acts on it.
+  patchStore.subscribe(() => {
+    compare(false);
+    play(patchStore.getState());
+    if (patchStore.getState().patch.playMode !== 'seq') disarm();
+  });
+
+  performanceStore.subscribe(({ playing, recording }, before) => {
+    if (before.playing && !playing && recording === 'realtime') disarm();
+  });
+
+  function edit(valuesByPath, group = null) {
+    const before = patchStore.getState().patch;
+    const patch = withValues(before, valuesByPath);
+    if (patch !== before) history.commit(patch, gestureGroup ?? group);
+    // Setting the morph takes it back from its controller, even to the amount that it had.
+    if ('morphAmount' in valuesByPath && performanceStore.getState().liveMorph !== null) {
+      perform('restoreMorph', null);
+    }
+  }
+
+  function endEdit(gesture) {
+    if (!gestures.delete(gesture) || gestures.size > 0) return;
+    history.closeGroup(gestureGroup);
+    gestureGroup = null;
+  }
+
+  /** In step recording the cursor returns to a note that is taken back, and passes one put back. */
+  function moveCursorWith(direction, paths) {
+    const indices = new Set(paths.map((path) => /^seq\.steps\.(\d+)/.exec(path)?.[1]));
+    const [index] = indices;
+    if (performanceStore.getState().recording !== 'step' || indices.size > 1 || !index) return;
+    const { length } = patchStore.getState().patch.seq;
+    perform('setRecordCursor', (Number(index) + (direction === 'redo' ? 1 : 0)) % length);
+  }
+
+  /** Returns what changed, as `{ earlier, later, paths, isLoad }`, or null if nothing did. */
+  function travel(direction) {
+    const from = patchStore.getState();
+    history.travel(direction);
+    const to = patchStore.getState();
+    if (to === from) return null;
+    const [earlier, later] = (direction === 'undo' ? [to, from] : [from, to]).map(
+      ({ patch }) => patch
+    );
+    const paths = listChanges(earlier, later).map(([path]) => path);
+    moveCursorWith(direction, paths);
+    return { earlier, later, paths, isLoad: to.lineage !== from.lineage };
+  }
+
+  /** Everything but the history, as JSON. An engine's `restore` takes it. */
+  function snapshot() {
+    const { patch, baseline } = patchStore.getState();
+    return { patch, baseline, ...pickLasting(performanceStore.getState()) };
+  }
+
+  return {
+    patchStore,
+    performanceStore,
+    timeline: history.timeline,
+    perform,
+    compare,
+    snapshot,
+
+    /** Sets leaves or branches by path, with numbers clamped. An unknown path throws. */
+    edit: (valuesByPath) => edit(valuesByPath),
+
+    /** Until `endEdit(gesture)`, all edits are one undo. `gesture` is any value that names it. */
+    beginEdit(gesture) {
+      gestures.add(gesture);
+      gestureGroup ??= {};
+    },
+    endEdit,
+
+    /** Ends whatever a finger or an open view was keeping up. */
+    letGo() {
+      [...gestures].forEach(endEdit);
+      compare(false);
+      perform('setRecording', 'off');
+      perform('setLearning', false);
+    },
+
+    load: (patch, baseline = patch) => history.load(patch, baseline),
+    undo: () => travel('undo'),
+    redo: () => travel('redo'),
+    clearHistory: history.clear,
+    markSaved: history.markSaved,
+    markUnsaved: history.markUnsaved,
+
+    /** The one way in for what the engine decides. */
+    applyEvent(event) {
+      change(EVENT_CHANGES[event.type]?.(performanceStore.getState(), event));
+      if (event.type === 'learned') edit({ splitNote: event.note });
+      if (!takeGroup) return;
+      // The step goes back to the engine like any edit, which settles a race with one.
+      if (event.type === 'recorded') edit({ [`seq.steps.${event.index}`]: event.step }, takeGroup);
+      // A live take is one entry, and so is each note of a step recording.
+      if (event.type === 'recordCursor') takeGroup = {};
+    },
+
+    /** A new engine has started, in place of one that is lost or as the first. */
+    restoreEngine() {
+      compare(false);
+      change(PASSING);
+      send('restore', snapshot());
+    },
+  };
+}
