@@ -6,7 +6,7 @@ import { createMidiSource } from './createMidiSource.js';
  */
 export function openMidi({ onEvent, onStatus }) {
   if (!navigator.requestMIDIAccess) {
-    onStatus({ access: isSecureContext ? 'unsupported' : 'insecure' });
+    onStatus({ access: globalThis.isSecureContext === false ? 'insecure' : 'unsupported' });
     return null;
   }
   const requestAccess = () => navigator.requestMIDIAccess();
@@ -18,9 +18,8 @@ export function openMidi({ onEvent, onStatus }) {
     permission.onchange = () => permission.state === 'granted' && source.connect();
   }
 
-  // A browser that can't say is left to the button in Settings.
-  navigator.permissions
-    .query({ name: 'midi' })
-    .then(followPermission, () => onStatus({ access: 'unasked' }));
+  // A browser that can't say, or has no Permissions API, is left to the button in Settings.
+  const queryPermission = async () => navigator.permissions.query({ name: 'midi' });
+  queryPermission().then(followPermission, () => onStatus({ access: 'unasked' }));
   return source;
 }
