@@ -100,7 +100,7 @@ test('acceptance 12: Effect slots', async ({ app, page }) => {
   });
 });
 
-test('arrow keys move an effect, a cancelled drag does not, and values are typed in their unit', async ({
+test('arrow keys move an effect, a cancelled drag or a second finger does not, and values are typed in their unit', async ({
   app,
   page,
 }) => {
@@ -112,6 +112,15 @@ test('arrow keys move an effect, a cancelled drag does not, and values are typed
   await page.keyboard.press('ArrowRight');
   await page.keyboard.press('ArrowRight');
   await expectOrder(page, ['Empty', 'Phaser', 'Hall']);
+
+  const first = await app.down('effects.0-handle');
+  await first.moveBy(30, 0, { steps: 2 });
+  await app.dragBy('effects.1-handle', 270, 0, { steps: 3 });
+  await expectOrder(page, ['Empty', 'Phaser', 'Hall']);
+  await first.moveBy(250, 0, { steps: 3 });
+  await first.up();
+  await expectOrder(page, ['Phaser', 'Empty', 'Hall']);
+  await page.getByTestId('effects.1-handle').press('ArrowLeft');
 
   const finger = await app.down('effects.2-handle');
   await finger.moveBy(-500, 0);

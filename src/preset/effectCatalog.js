@@ -164,6 +164,14 @@ export const EFFECT_CATALOG = {
   }),
 };
 
+/** The algorithms as the picker groups them. */
+export const EFFECT_FAMILIES = {
+  movement: ['chorus', 'ensemble', 'flanger', 'phaser', 'rotary', 'tremolo', 'ringMod', 'stereo'],
+  echoes: ['tapeDelay', 'bbdDelay', 'multitap', 'reverseEcho', 'pitchEcho'],
+  reverbs: ['hall', 'plate', 'room', 'shimmer', 'dreamCloud'],
+  colour: ['cassette', 'bitcrusher', 'saturation', 'resonator'],
+};
+
 /**
  * A slot with an effect's audible defaults. `settings` overrides `mix` and any parameter by name,
  * in its own unit: `createEffectSlot('tapeDelay', { mix: 0.2, time: 250 })`. `sync` is a division,

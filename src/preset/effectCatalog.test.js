@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { createEffectSlot, EFFECT_CATALOG } from './effectCatalog.js';
+import { createEffectSlot, EFFECT_CATALOG, EFFECT_FAMILIES } from './effectCatalog.js';
 import { createInitPreset, parsePreset } from './index.js';
 import { fromNormalized } from './taper.js';
 
@@ -26,6 +26,10 @@ test('a division is taken only by an effect that can follow it', () => {
   assert.equal(createEffectSlot('tremolo').sync, null);
   assert.throws(() => createEffectSlot('hall', { sync: '1/4' }), /hall cannot follow the tempo/);
   assert.throws(() => createEffectSlot('multitap', { sync: '1/5' }), /Unknown division: 1\/5/);
+});
+
+test('every effect is in one family', () => {
+  assert.deepEqual(Object.values(EFFECT_FAMILIES).flat(), Object.keys(EFFECT_CATALOG));
 });
 
 test('every effect and parameter has a name in each language', () => {

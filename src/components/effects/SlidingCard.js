@@ -1,18 +1,20 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { clamp } from '../../preset/taper.js';
-import useLatest from '../controls/useLatest.js';
+import useFingers from '../controls/useFingers.js';
 import EffectCard from './EffectCard.js';
 
 const START_POINTS = 4;
 const SETTLE = { duration: 160 };
 
+const claimSlide = () => Gesture.Pan().activeOffsetX([-START_POINTS, START_POINTS]);
+
 /**
- * Slot `index`'s card, resting at `place`. While it is dragged it follows the finger, and reports
- * the place that it is over to `onHover`, or null once it is let go.
+ * Slot `index`'s card, resting at `place`. `onGrab(index)` returns null if another card is held, and
+ * otherwise `{ hover(place), drop(place) }`. A drag that is cut short drops on null.
  */
 export default function SlidingCard({
   index,
@@ -21,7 +23,7 @@ export default function SlidingCard({
   width,
   gap,
   isDragged,
-  onHover,
+  onGrab,
   onMove,
 }) {
   const pitch = width + gap;
@@ -32,23 +34,22 @@ export default function SlidingCard({
     if (!isDragged) x.set(withTiming(place * pitch, SETTLE));
   }, [isDragged, place, pitch, x]);
 
-  const placeOf = ({ translationX }) => clamp(index + translationX / pitch, 0, count - 1);
-  const follow = useLatest((event) => {
-    x.set(placeOf(event) * pitch);
-    onHover(index, Math.round(placeOf(event)));
-  });
-  const drop = useLatest((event, wasLifted) => {
-    if (wasLifted) onMove(index, Math.round(placeOf(event)));
-    onHover(index, null);
-  });
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-START_POINTS, START_POINTS])
-        .onUpdate(follow)
-        .onEnd(drop),
-    [follow, drop]
+  const gesture = useFingers(
+    (landing) => {
+      const drag = onGrab(index);
+      const placeOf = ({ absoluteX }) =>
+        clamp(index + (absoluteX - landing.absoluteX) / pitch, 0, count - 1);
+      return (
+        drag && {
+          move(touch) {
+            x.set(placeOf(touch) * pitch);
+            drag.hover(Math.round(placeOf(touch)));
+          },
+          lift: (touch) => drag.drop(touch && Math.round(placeOf(touch))),
+        }
+      );
+    },
+    { isSingle: true, claim: claimSlide, editsPatch: false, testID: `effects.${index}-handle` }
   );
 
   return (

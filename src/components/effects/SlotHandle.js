@@ -15,8 +15,11 @@ import useEffectSlot from './useEffectSlot.js';
 
 const LARGE_HEIGHT = 140;
 
-/** The display at the top of a card, by which it is dragged, or stepped, to another slot. */
-export default function SlotHandle({ index, count, gesture, onMove }) {
+/**
+ * The display at the top of a card, by which it is dragged, or stepped, to another slot. A compact
+ * one has no emblem, and fits beside the effect's name.
+ */
+export default function SlotHandle({ index, count, isCompact, gesture, onMove }) {
   const { t } = useTranslation();
   const { algorithm, name, title, color } = useEffectSlot(index);
   const [size, onLayout] = useMeasuredSize();
@@ -37,17 +40,19 @@ export default function SlotHandle({ index, count, gesture, onMove }) {
         testID={`effects.${index}-handle`}
         style={styles.handle}
       >
-        <Display aria-hidden style={[styles.display, { height }]}>
+        <Display aria-hidden style={[styles.display, isCompact && styles.compact, { height }]}>
           <Legend kind="readout" size={15} color={palette.textSoft}>
             {index + 1}
           </Legend>
-          <View onLayout={onLayout} style={styles.emblem}>
-            {size && (
-              <View style={StyleSheet.absoluteFill}>
-                <EffectEmblem {...{ algorithm, color }} {...size} />
-              </View>
-            )}
-          </View>
+          {isCompact ? null : (
+            <View onLayout={onLayout} style={styles.emblem}>
+              {size && (
+                <View style={StyleSheet.absoluteFill}>
+                  <EffectEmblem {...{ algorithm, color }} {...size} />
+                </View>
+              )}
+            </View>
+          )}
           <Glyph name="grip" size={20} />
         </Display>
       </View>
@@ -64,5 +69,6 @@ const styles = StyleSheet.create({
     paddingLeft: gaps.normal,
     paddingRight: gaps.tight,
   },
+  compact: { width: TOUCH_POINTS, gap: 0, justifyContent: 'space-between' },
   emblem: { flex: 1, alignSelf: 'stretch' },
 });

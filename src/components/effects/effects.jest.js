@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createEffectSlot, createInitPreset } from '../../preset/index.js';
+import { useInterfaceStore } from '../../store/interfaceStore.js';
 import { getPatchValue, loadPatch } from '../../store/patchStore.js';
 import EffectChain from './EffectChain.js';
 
@@ -11,6 +12,11 @@ beforeEach(() => {
   const patch = createInitPreset();
   patch.effects[0] = createEffectSlot('tapeDelay', { time: 250 });
   Object.assign(patch.matrix[0], { source: 'modWheel', destination: 'effects.0.mix', amount: 0.5 });
+  Object.assign(patch.matrix[1], {
+    source: 'modWheel',
+    destination: 'effects.0.params.3',
+    amount: 1,
+  });
   loadPatch(patch);
   render(<EffectChain width={800} />);
 });
@@ -30,4 +36,26 @@ test('a screen reader moves an effect, and its cable comes along', () => {
   expect(screen.getByLabelText('Position of Tape delay')).toHaveAccessibilityValue({
     text: 'Slot 2',
   });
+});
+
+test('Sync takes the nearest division, shows the time that is heard, and gives the knob back', () => {
+  act('effects.0.sync-toggle', 'activate');
+  expect(getPatchValue('effects.0.sync')).toBe('1/8');
+  expect(screen.queryByTestId('effects.0.params.0')).toBeNull();
+  act('effects.0.sync', 'activate');
+  act('effects.0.sync-1/1', 'activate');
+  // Two seconds would not fit on the tape.
+  expect(screen.getByTestId('effects.0.sync-value')).toHaveTextContent('1 s');
+  act('effects.0.sync-toggle', 'activate');
+  expect(getPatchValue('effects.0')).toEqual(createEffectSlot('tapeDelay', { time: 250 }));
+});
+
+test('effects are offered by family, and a cable that loses its parameter is removed aloud', () => {
+  act('effects.0.algorithm', 'activate');
+  expect(screen.getByLabelText('Reverbs')).toContainElement(screen.getByText('Hall'));
+  act('effects.0.algorithm-hall', 'activate');
+  expect(getPatchValue('matrix.0.destination')).toBe('effects.0.mix');
+  expect(getPatchValue('matrix.1.destination')).toBeNull();
+  expect(useInterfaceStore.getState().toast).toMatchObject({ values: { count: 1 } });
+  expect(screen.queryByTestId('effects.0.sync-toggle')).toBeNull();
 });

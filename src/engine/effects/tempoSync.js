@@ -1,12 +1,10 @@
 import { EFFECT_CATALOG } from '../../preset/effectCatalog.js';
+import { fitBeats, SYNC_LEEWAY } from '../../preset/syncedTime.js';
 import { CONTROL_FRAMES } from '../dsp/rates.js';
 import { PeriodRamp } from './parts/periodRamp.js';
 
-/** A time may pass the ends of its range by this factor, so a clock a hair slow halves nothing. */
-const LEEWAY = 1.01;
-
 /** The longest time that an echo is ever asked for. */
-export const longestTimeMs = (algorithm) => EFFECT_CATALOG[algorithm].synced.max * LEEWAY;
+export const longestTimeMs = (algorithm) => EFFECT_CATALOG[algorithm].synced.max * SYNC_LEEWAY;
 
 /** A new tempo is taken once the beat is this far from the old one's. Jitter never adds up to it. */
 const DRIFT_SECONDS = 0.01;
@@ -26,8 +24,7 @@ export class TempoSync {
 
     /** This holds for the whole life of an effect. */
     this.isOn = false;
-    this.shortestMs = 0;
-    this.longestMs = Infinity;
+    this.row = null;
     this.wantedBeats = 0;
     this.takenBeats = 0;
     this.takenBeatsPerFrame = 0;
@@ -44,10 +41,8 @@ export class TempoSync {
 
   /** `row` is the parameter that the division stands in for, or null to run free. */
   start(row) {
-    const isTime = row?.unit === 'ms';
+    this.row = row;
     this.isOn = row !== null;
-    this.shortestMs = isTime ? row.min / LEEWAY : 0;
-    this.longestMs = isTime ? row.max * LEEWAY : Infinity;
     this.isLeaping = false;
     this.isFading = false;
   }
@@ -75,11 +70,8 @@ export class TempoSync {
     this.takenBeatsPerFrame = this.timing.beatsPerFrame;
     this.driftFrames = 0;
     const msPerBeat = 1 / (this.takenBeatsPerFrame * this.framesPerMs);
-    let beats = this.takenBeats;
-    while (beats * msPerBeat > this.longestMs) beats /= 2;
-    while (beats * msPerBeat < this.shortestMs) beats *= 2;
-    this.beats = beats;
-    this.ms = beats * msPerBeat;
+    this.beats = fitBeats(this.row, this.takenBeats, msPerBeat);
+    this.ms = this.beats * msPerBeat;
   }
 
   /** While `isFading`: blends what a head reads at its `former` time into its `output`. */
