@@ -90,6 +90,19 @@ export function amplitudeAt(measured, hz) {
   return strongestPartial(measured, hz - measured.binHz, hz + measured.binHz).amplitude;
 }
 
+/** The strongest non-harmonic component below 20 kHz, relative to the strongest harmonic. */
+export function aliasingDb({ amplitudes, binHz }, fundamentalHz) {
+  let harmonic = 0;
+  let stray = 0;
+  for (let bin = MAIN_LOBE_BINS + 1; bin * binHz < 20000; bin++) {
+    const hz = bin * binHz;
+    const distanceHz = Math.abs(hz - Math.round(hz / fundamentalHz) * fundamentalHz);
+    if (distanceHz <= MAIN_LOBE_BINS * binHz) harmonic = Math.max(harmonic, amplitudes[bin]);
+    else stray = Math.max(stray, amplitudes[bin]);
+  }
+  return decibels(stray / harmonic);
+}
+
 /** The power-weighted mean frequency: how bright the sound is. */
 export function centroidHz({ amplitudes, binHz }) {
   let weighted = 0;

@@ -4,10 +4,9 @@ import { METHODS, WAVES } from '../../preset/enumerations.js';
 import { assertNear } from '../effects/testing/assertNear.js';
 import { cable, createLayerRig, steadyNote, UNFILTERED } from '../testing/layerRig.js';
 import {
+  aliasingDb,
   amplitudeAt,
   centsBetween,
-  decibels,
-  MAIN_LOBE_BINS,
   noteHz,
   peak,
   spectrum,
@@ -15,19 +14,6 @@ import {
 } from '../testing/measure.js';
 
 const TABLE_POSITIONS = [0, 0.3, 0.7, 0.91, 1];
-
-/** The strongest non-harmonic component below 20 kHz, relative to the strongest harmonic. */
-function aliasingDb({ amplitudes, binHz }, fundamentalHz) {
-  let harmonic = 0;
-  let stray = 0;
-  for (let bin = MAIN_LOBE_BINS + 1; bin * binHz < 20000; bin++) {
-    const hz = bin * binHz;
-    const distanceHz = Math.abs(hz - Math.round(hz / fundamentalHz) * fundamentalHz);
-    if (distanceHz <= MAIN_LOBE_BINS * binHz) harmonic = Math.max(harmonic, amplitudes[bin]);
-    else stray = Math.max(stray, amplitudes[bin]);
-  }
-  return decibels(stray / harmonic);
-}
 
 function worstAliasingDb(engine, wave, notes) {
   const figures = notes.flatMap((note) =>

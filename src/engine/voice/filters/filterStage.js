@@ -16,12 +16,13 @@ export class FilterStage {
     this.resonanceSlot = slotOf(`filters.${index}.resonance`);
     this.squelchSlot = slotOf(`filters.${index}.squelch`);
     this.driveSlot = slotOf(`filters.${index}.drive`);
+    this.otherDriveSlot = slotOf(`filters.${1 - index}.drive`);
     this.keyTrackSlot = slotOf(`filters.${index}.keyTrack`);
     this.envAmountSlot = slotOf(`filters.${index}.envAmount`);
     this.highestHz = Math.min(HIGHEST_HZ, HIGHEST_CUTOFF_SHARE * sampleRate);
     this.filters = createFilters(sampleRate);
     this.filter = this.filters.svf;
-    this.saturator = new Drive();
+    this.saturator = new Drive(sampleRate);
     this.mode = 'lp';
     this.cutoffHz = HIGHEST_HZ;
     this.resonance = 0;
@@ -57,7 +58,10 @@ export class FilterStage {
     this.squelch = values[this.squelchSlot];
     this.drive = values[this.driveSlot];
     this.filter.update(this, timing, jump);
-    if (this.drive > 0 || this.saturator.isActive) this.saturator.update(this, timing, jump);
+    // Parallel branches must be delayed alike, or their sum would have a notch.
+    const keepsInStep = voice.structure.isParallel && values[this.otherDriveSlot] > 0;
+    if (this.drive > 0 || keepsInStep || this.saturator.isActive)
+      this.saturator.update(this, timing, jump);
   }
 
   process(frames) {
