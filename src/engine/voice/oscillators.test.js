@@ -7,6 +7,7 @@ import {
   aliasingDb,
   amplitudeAt,
   centsBetween,
+  decibels,
   noteHz,
   peak,
   spectrum,
