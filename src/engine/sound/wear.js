@@ -1,13 +1,16 @@
 import { Ramp } from '../dsp/ramp.js';
 import { nextNoiseState, NOISE_SCALE } from '../dsp/random.js';
+import { REFERENCE_RATE, whiteNoiseGain } from '../dsp/rates.js';
 
 const DULLEST_HZ = 2200;
+const DULLEST_KEEP = Math.exp((-2 * Math.PI * DULLEST_HZ) / REFERENCE_RATE);
 const LOUDEST_HISS = 0.006;
 
 /** Worn components: treble loss, and hiss while the voices sound. Set `amount` and `hissGate`. */
 export class Wear {
   constructor(sampleRate, seed) {
-    this.dullestKeep = Math.exp((-2 * Math.PI * DULLEST_HZ) / sampleRate);
+    this.rateRatio = REFERENCE_RATE / sampleRate;
+    this.loudestHiss = LOUDEST_HISS * whiteNoiseGain(sampleRate);
     this.amount = 0;
     this.hissGate = 0;
     this.keep = new Ramp();
@@ -26,8 +29,8 @@ export class Wear {
   update(timing, jump) {
     this.isActive = this.amount > 0 || this.keep.value > 1e-9;
     if (!this.isActive) return;
-    this.keep.target = this.dullestKeep * this.amount * (1.5 - 0.5 * this.amount);
-    this.hiss.target = LOUDEST_HISS * this.amount * this.hissGate;
+    this.keep.target = (DULLEST_KEEP * this.amount * (1.5 - 0.5 * this.amount)) ** this.rateRatio;
+    this.hiss.target = this.loudestHiss * this.amount * this.hissGate;
     this.keep.aim(timing, jump);
     this.hiss.aim(timing, jump);
     if (Math.abs(this.leftState) + Math.abs(this.rightState) < 1e-12) this.reset();

@@ -1,5 +1,6 @@
 import { Ramp } from '../dsp/ramp.js';
 import { nextNoiseState, NOISE_SCALE } from '../dsp/random.js';
+import { REFERENCE_RATE, whiteNoiseGain } from '../dsp/rates.js';
 import { slotOf } from './slots.js';
 import { SIGNALS } from './scratch.js';
 
@@ -8,15 +9,18 @@ const signals = SIGNALS;
 const LEVEL_SLOT = slotOf('noiseLevel');
 const COLOR_SLOT = slotOf('noiseColor');
 const DARKEST_HZ = 120;
+const DARKEST_NEPERS = Math.log((2 * Math.PI * DARKEST_HZ) / REFERENCE_RATE);
 
 /** Noise from a low rumble (colour 0) to white (colour 1), at the same power throughout. */
 export class Noise {
   constructor(sampleRate) {
-    this.darkestExponent = Math.log((2 * Math.PI * DARKEST_HZ) / sampleRate);
+    this.rateRatio = REFERENCE_RATE / sampleRate;
+    this.whiteGain = 0.8 * NOISE_SCALE * whiteNoiseGain(sampleRate);
     this.state = new Int32Array(1);
     this.gain = new Ramp();
     this.color = -1;
-    this.following = 1;
+    this.keeping = 0;
+    this.inputGain = 0;
     this.filtered = 0;
     this.isAudible = false;
   }
@@ -32,15 +36,17 @@ export class Noise {
     if (!this.isAudible) return;
     if (values[COLOR_SLOT] !== this.color) {
       this.color = values[COLOR_SLOT];
-      this.following = Math.exp(this.darkestExponent * (1 - this.color));
+      // The low-pass has the corner and the gain that it has at the reference rate.
+      const following = Math.exp(DARKEST_NEPERS * (1 - this.color));
+      this.keeping = (1 - following) ** this.rateRatio;
+      this.inputGain = this.whiteGain * Math.sqrt(2 / following - 1) * (1 - this.keeping);
     }
     this.gain.target = values[LEVEL_SLOT];
     this.gain.aim(timing, jump);
   }
 
   render(frames) {
-    const keeping = 1 - this.following;
-    const inputGain = 0.8 * NOISE_SCALE * Math.sqrt(1 - keeping * keeping);
+    const { keeping, inputGain } = this;
     const gainStep = this.gain.step;
     let gain = this.gain.value;
     let state = this.state[0];
