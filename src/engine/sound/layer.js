@@ -74,18 +74,14 @@ export class Layer {
   }
 
   render(frames) {
-    const { voices, timing } = this;
+    const { voices } = this;
     let load = 0;
     let anyFinished = false;
     for (let index = 0; index < this.activeCount; index++) {
       const voice = voices[index];
-      if (!voice.isFinished && (timing.onGrid || voice.needsUpdate)) voice.update(timing);
-      if (voice.isFinished) {
-        anyFinished = true;
-        continue;
-      }
-      voice.path.render(voice.structure, 0, frames);
-      load += voice.ampEnvelope.level * voice.fade;
+      if (!voice.isFinished) voice.render(frames);
+      if (voice.isFinished) anyFinished = true;
+      else load += voice.ampEnvelope.level * voice.fade;
     }
     this.load = load;
     if (anyFinished) this.dropFinished();

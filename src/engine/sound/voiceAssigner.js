@@ -32,7 +32,7 @@ export class VoiceAssigner {
     else voice.glide.moveTo(note.pitch, false);
     this.lastPitch = note.pitch;
     layer.newestVoice = voice;
-    this.report('noteOn', voice, voice.velocity);
+    this.report('noteOn', voice, voice.loudness.velocity);
   }
 
   slide(note) {
@@ -51,7 +51,7 @@ export class VoiceAssigner {
       return;
     }
     this.reportEnd(voice, releaseVelocity);
-    voice.release(releaseVelocity);
+    voice.release(releaseVelocity, note.isLifted);
   }
 
   /**
@@ -140,7 +140,7 @@ export class VoiceAssigner {
   moveVoice(voice, isSlide) {
     voice.glide.moveTo(voice.note, isSlide);
     this.lastPitch = voice.note;
-    this.report('slide', voice, voice.velocity);
+    this.report('slide', voice, voice.loudness.velocity);
   }
 
   reportEnd(voice, releaseVelocity) {

@@ -18,6 +18,7 @@ export class Envelope {
     this.releaseSlot = slotOf(`${path}.release`);
     this.msPerFrame = 1000 / sampleRate;
     this.stage = IDLE;
+    this.stageBeforeRelease = IDLE;
     this.level = 0;
     this.previousLevel = 0;
     this.frames = 1;
@@ -41,7 +42,18 @@ export class Envelope {
   }
 
   release() {
+    this.stageBeforeRelease = this.stage;
     if (this.stage !== IDLE) this.stage = RELEASE;
+  }
+
+  undoRelease() {
+    this.stage = this.stageBeforeRelease;
+  }
+
+  /** Carries on from where another envelope is. */
+  takeOver({ stage, level }) {
+    this.stage = stage;
+    this.level = level;
   }
 
   /** Takes back the last `frames` of `advance`, for an event between two control points. */

@@ -30,8 +30,7 @@ export class Modulators {
     this.isCurrent = false;
   }
 
-  strike(note, dice) {
-    this.wanted[velocity] = note.velocity / 127;
+  strike(dice) {
     this.wanted[releaseVelocity] = 0;
     this.wanted[random] = dice.bipolar();
   }
@@ -45,6 +44,7 @@ export class Modulators {
     const { values } = voice;
     const atOnce = jump || !this.isCurrent;
     this.isCurrent = true;
+    wanted[velocity] = voice.loudness.heardVelocity / 127;
     wanted[key] = Math.min(1, (voice.glide.note - 60) / 60);
     readControllers(wanted, layer.shared.controls, voice.expression);
     for (let source = velocity; source <= bend; source++) {

@@ -1,27 +1,25 @@
 import { Envelope } from './envelope.js';
 import { Glide } from './glide.js';
+import { Loudness } from './loudness.js';
 import { Modulators, NO_EXPRESSION } from './modulators.js';
 import { SignalPath } from './signalPath.js';
 import { SLOT_PATHS, slotOf } from './slots.js';
+import { VoiceTiming } from './voiceTiming.js';
 
 const PITCH_SLOT = slotOf('pitch');
 const FADE_SECONDS = 0.007;
-
-// The softest note is 22 dB below the hardest.
-const VELOCITY_GAINS = Float64Array.from(
-  { length: 128 },
-  (_, velocity) => 0.08 + 0.92 * (velocity / 127) ** 1.7
-);
 
 /** One sounding note of a layer. This is its control-rate half, which steers its `SignalPath`. */
 export class Voice {
   constructor(layer) {
     const { sampleRate } = layer.timing;
     this.layer = layer;
+    this.timing = new VoiceTiming(sampleRate);
     this.path = new SignalPath(sampleRate);
     this.modulators = new Modulators(sampleRate);
     this.glide = new Glide(sampleRate);
-    this.ampEnvelope = new Envelope('ampEnv', sampleRate);
+    this.loudness = new Loudness(sampleRate);
+    this.ampEnvelope = this.loudness.envelope;
     this.filterEnvelope = new Envelope('filterEnv', sampleRate);
     this.modEnvelope = new Envelope('modEnv', sampleRate);
     const operatorEnvelopes = this.path.sources.fm.envelopes;
@@ -41,9 +39,10 @@ export class Voice {
 
     this.noteId = -1;
     this.note = 60;
-    this.velocity = 0;
     this.startOrder = 0;
     this.isHeld = false;
+    // Released on this very frame, after a pedal or Hold had kept it.
+    this.wasPedalled = false;
     // Not yet rendered, so it has nothing to fade or to smooth from.
     this.isNew = false;
     // Stolen or left behind by a preset change: it keeps the settings it had, and fades out.
@@ -53,7 +52,6 @@ export class Voice {
 
     this.fade = 1;
     this.fadePerFrame = 1 / (FADE_SECONDS * sampleRate);
-    this.velocityGain = 0;
     this.bendSemitones = 0;
     this.layerGain = 0;
     this.tolerance = 0;
@@ -62,6 +60,8 @@ export class Voice {
 
   start(card, fadesIn) {
     for (let index = 0; index < this.envelopes.length; index++) this.envelopes[index].reset();
+    this.loudness.ring.reset();
+    this.timing.reset();
     this.card = card;
     this.fade = fadesIn ? 0 : 1;
     this.revision = -1;
@@ -81,20 +81,30 @@ export class Voice {
   }
 
   strike(note) {
-    const { layer, modulators } = this;
+    const { layer, loudness, modulators } = this;
+    const isRinging =
+      !this.isNew &&
+      note.pitch === this.note &&
+      (this.wasPedalled || layer.settings.voiceMode === 'poly');
     this.follow(note);
-    this.velocity = note.velocity;
+    if (isRinging) loudness.keepRing(note.velocity, this.wasPedalled);
+    else loudness.ring.release();
+    loudness.strike(note.velocity);
+    this.wasPedalled = false;
+    this.timing.strike();
     this.startOrder = layer.shared.strikes++;
     for (let index = 0; index < this.envelopes.length; index++) this.envelopes[index].trigger();
-    modulators.strike(note, layer.random);
+    modulators.strike(layer.random);
     if (layer.settings.voiceLfo.retrigger) modulators.lfo.cyclesRun = 0;
     else if (this.isNew) modulators.lfo.cyclesRun = layer.freeLfo.cyclesRun;
     modulators.lfo.seed = (layer.random.bipolar() * 2 ** 29) | 0;
   }
 
-  release(releaseVelocity) {
+  release(releaseVelocity, wasPedalled) {
     this.interrupt();
     this.isHeld = false;
+    this.wasPedalled = wasPedalled;
+    this.loudness.ring.release();
     this.modulators.release(releaseVelocity);
     for (let index = 0; index < this.envelopes.length; index++) this.envelopes[index].release();
   }
@@ -107,18 +117,34 @@ export class Voice {
 
   /** Lets an event take effect on its very frame, though the ramps run to the next control point. */
   interrupt() {
-    const { timing } = this.layer;
+    const { timing } = this;
     if (!this.needsUpdate && !timing.onGrid) {
       for (let index = 0; index < this.envelopes.length; index++)
         this.envelopes[index].rewind(timing.framesLeft);
+      this.loudness.ring.rewind(timing.framesLeft);
     }
     this.needsUpdate = true;
   }
 
-  update(timing) {
-    const { layer, values, path, isNew } = this;
+  /** Adds a stretch of the shared grid to the mix, unless the voice finishes first. */
+  render(frames) {
+    const { timing } = this;
+    for (let from = 0; from < frames;) {
+      if (timing.onGrid || this.needsUpdate) this.update(from);
+      if (this.isFinished) return;
+      const length = Math.min(frames - from, timing.framesLeft);
+      this.path.render(this.structure, from, length);
+      timing.advance(length);
+      from += length;
+    }
+  }
+
+  update(from) {
+    const { layer, values, path, timing, isNew } = this;
+    timing.plan(layer.timing, from);
     const frames = timing.framesLeft;
     this.needsUpdate = false;
+    this.wasPedalled = false;
     if (
       !isNew &&
       timing.onGrid &&
@@ -131,18 +157,17 @@ export class Voice {
     // A new voice needs its modulated envelope times before its envelopes move.
     if (isNew) this.modulate(true);
     const restarts = this.advanceFade(timing);
-    this.ampEnvelope.advance(values, frames);
+    this.loudness.advance(this, frames);
     this.filterEnvelope.advance(values, frames);
     this.modEnvelope.advance(values, frames);
-    const unspentFrames = isNew || timing.onGrid ? frames : 0;
-    if (this.glide.progress < 1) this.glide.advance(values, unspentFrames);
+    if (this.glide.progress < 1) this.glide.advance(values, timing.newFrames);
     if (!this.isDying) {
-      this.modulators.lfo.advance(layer.settings.voiceLfo, values, timing, unspentFrames);
+      this.modulators.lfo.advance(layer.settings.voiceLfo, values, timing, timing.newFrames);
       this.modulate(isNew);
       this.followPlayer(isNew);
     }
     const eased = this.fade * this.fade * (3 - 2 * this.fade);
-    path.amplifier.level = this.ampEnvelope.level * this.velocityGain * this.layerGain * eased;
+    path.amplifier.level = this.loudness.level * this.layerGain * eased;
     path.update(this, timing, restarts);
     this.isNew = false;
   }
@@ -150,9 +175,10 @@ export class Voice {
   /** A change of structure fades the voice out, swaps it, and fades in. True when it is swapped. */
   advanceFade(timing) {
     const { structure } = this.layer.settings;
-    const swaps =
-      this.isNew ||
-      (structure !== this.structure && this.fade === 0 && timing.onGrid && !this.isDying);
+    const isOutdated = !this.isNew && structure !== this.structure && !this.isDying;
+    // A swap draws random numbers, and only on the shared grid do voices always take the same turns.
+    if (isOutdated) timing.joinSharedGrid();
+    const swaps = this.isNew || (isOutdated && this.fade === 0 && timing.onSharedGrid);
     if (swaps) {
       this.structure = structure;
       this.path.reset(structure, this.layer.random);
@@ -186,8 +212,6 @@ export class Voice {
     const bendDistance = bendSemitones - this.bendSemitones;
     this.bendSemitones =
       Math.abs(bendDistance) < 1e-5 ? bendSemitones : this.bendSemitones + bendDistance * smoothing;
-    const velocityGain = VELOCITY_GAINS[this.velocity];
-    this.velocityGain = velocityGain + (this.velocityGain - velocityGain) * (1 - smoothing);
     this.layerGain = this.layer.gain;
     this.tolerance = shared.tolerance;
     this.pitch =

@@ -80,6 +80,9 @@ export class TableOscillator {
       this.shapedPos = this.tablePos;
       if (this.isPulse) this.aimPulse(timing, wakes);
       else this.aimFrames(bank, timing, wakes);
+    } else if (this.shape.step !== 0) {
+      // A restrike moves the next control point.
+      this.shape.aim(timing, false);
     }
     if (retunes || reshapes) {
       this.firstTable = bank.frames[this.firstFrame][this.bandLevel];
