@@ -9,7 +9,8 @@ import { updateSettings, useSettingsStore } from './src/store/settingsStore.js';
 
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
-  lockAsync: jest.fn(),
+  // As on a tablet that keeps the choice for itself.
+  lockAsync: jest.fn(() => Promise.reject(new Error('Unsupported orientation lock'))),
 }));
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -2,8 +2,10 @@ import { BarlowSemiCondensed_500Medium } from '@expo-google-fonts/barlow-semi-co
 import { BarlowSemiCondensed_800ExtraBold } from '@expo-google-fonts/barlow-semi-condensed/800ExtraBold';
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { StatusBar } from 'expo-status-bar';
+import noop from 'lodash/noop.js';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
@@ -32,8 +34,8 @@ export default function App() {
 
   useEffect(() => {
     launch();
-    // A browser refuses the lock.
-    if (Platform.OS !== 'web') lockAsync(OrientationLock.LANDSCAPE);
+    // A browser refuses the lock, and a tablet may: the panel then plays upright, or asks for room.
+    if (Platform.OS !== 'web') lockAsync(OrientationLock.LANDSCAPE).catch(noop);
   }, []);
 
   useEffect(() => {
@@ -48,9 +50,11 @@ export default function App() {
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider>
           <StatusBar hidden style="light" />
+          {/* While Android's bar is hidden, a swipe from an edge only shows it, and is not Back. */}
+          <NavigationBar hidden style="light" />
           <CrashGuard>{isReady ? <Instrument /> : null}</CrashGuard>
           {isReady ? <AudioGate /> : null}
-          {isReady && Platform.OS === 'web' ? <TurnNotice /> : null}
+          {isReady ? <TurnNotice /> : null}
         </SafeAreaProvider>
       </I18nextProvider>
     </GestureHandlerRootView>

@@ -4,9 +4,7 @@ import { generateAudioScripts } from './steps/generate.js';
 import { inProject } from './tools/project.js';
 import { runExpo } from './tools/run.js';
 
-await generateAudioScripts();
-
-// Metro never sees the engine's sources, only the generated scripts.
+// Metro never sees the engine's sources, only the scripts that it generated at its start.
 const regenerate = () => generateAudioScripts().catch((error) => console.error(error.message));
 const watcher = watch(inProject('src'), { recursive: true }, debounce(regenerate, 200));
 

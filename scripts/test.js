@@ -42,6 +42,7 @@ async function lintAndBuild() {
   return isBuilt;
 }
 
+// Jest needs these before Metro has made them.
 await generateAudioScripts();
 // On two cores, these take about as long as each other.
 const [isBuilt] = await Promise.all([lintAndBuild(), testSources()]);

@@ -6,9 +6,15 @@ import { listFiles } from '../tools/listFiles.js';
 import { inProject } from '../tools/project.js';
 import { buildPlugin } from './buildPlugin.js';
 import { exportApp } from './exportApp.js';
-import { generateAudioScripts } from './generate.js';
 
-const SOURCE_FILES = ['App.js', 'index.js', 'app.json', 'app.config.js', 'package-lock.json'];
+const SOURCE_FILES = [
+  'App.js',
+  'index.js',
+  'app.json',
+  'app.config.js',
+  'metro.config.cjs',
+  'package-lock.json',
+];
 const SOURCE_FOLDERS = ['src', 'assets', 'public', 'scripts/steps'];
 
 // Only these are cleared, so that a mistyped `--out` costs nobody their files.
@@ -34,7 +40,6 @@ export function isSiteCurrent(folder) {
 /** Builds the web app into `folder`, with the plug-in inside it. */
 export async function buildSite(folder) {
   const sourceHash = hashSources();
-  await generateAudioScripts();
   await exportApp(['web'], async (webApp) => {
     for (const stale of [
       stampFile(folder),

@@ -2,10 +2,10 @@ import { spawn } from 'node:child_process';
 import { inProject, PROJECT_ROOT } from './project.js';
 
 /** Runs a program in the project's folder. With `quiet`, its output shows only if it fails. */
-export function run(command, args, { quiet = false, env, shell } = {}) {
+export function run(command, args, { quiet = false, cwd = PROJECT_ROOT, env, shell } = {}) {
   return new Promise((resolve, reject) => {
     const child = spawn(command, args, {
-      cwd: PROJECT_ROOT,
+      cwd,
       env: { ...process.env, ...env },
       stdio: quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
       shell,
