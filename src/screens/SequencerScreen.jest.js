@@ -1,16 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import PadFace from '../components/sequencer/pads/PadFace.js';
 import { createInitPreset } from '../preset/index.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
+import { tapHaptic } from '../services/haptics.js';
 import { getPatchValue, loadPatch, setPatchValues } from '../store/patchStore.js';
 import { setPlaying } from '../store/performanceStore.js';
 import { beginGesture, endGesture, useSequencerStore } from '../store/sequencerStore.js';
 import SequencerScreen from './SequencerScreen.js';
 
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('../services/haptics.js', () => ({ tapHaptic: jest.fn() }));
 jest.mock('../components/sequencer/pads/PadFace.js', () => ({
   __esModule: true,
   default: jest.fn(jest.requireActual('../components/sequencer/pads/PadFace.js').default),
@@ -93,7 +93,7 @@ test('a screen reader edits every lane, rests a step and undoes', () => {
   expect(getPatchValue('seq.steps.2')).toEqual(edited);
   perform('step-rest');
   expect(getPatchValue('seq.steps.2.note')).toBeNull();
-  expect(selectionAsync).toHaveBeenCalled();
+  expect(tapHaptic).toHaveBeenCalled();
   perform('sequencer-undo');
   expect(getPatchValue('seq.steps.2')).toEqual(edited);
 });
