@@ -1,3 +1,4 @@
+/* global __dirname */
 const { getDefaultConfig } = require('expo/metro-config');
 
 // Every way of bundling the app waits for this file, Xcode's and Gradle's too, so none of them can
