@@ -1,10 +1,11 @@
-import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { cp, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { hashFiles } from '../tools/hashFiles.js';
 import { listFiles } from '../tools/listFiles.js';
 import { inProject } from '../tools/project.js';
 import { buildPlugin } from './buildPlugin.js';
+import { buildServiceWorker } from './buildServiceWorker.js';
 import { exportApp } from './exportApp.js';
 
 const SOURCE_FILES = [
@@ -22,15 +23,8 @@ const BUILT_FOLDERS = ['_expo', 'plugin', 'plugin-host'];
 
 const stampFile = (folder) => path.join(folder, '.source-hash');
 
-function hashSources() {
-  const hash = createHash('sha256');
-  const files = [
-    ...SOURCE_FILES.map((name) => inProject(name)),
-    ...SOURCE_FOLDERS.flatMap(listFiles),
-  ];
-  for (const file of files) hash.update(file).update(readFileSync(file));
-  return hash.digest('hex');
-}
+const hashSources = () =>
+  hashFiles([...SOURCE_FILES.map((name) => inProject(name)), ...SOURCE_FOLDERS.flatMap(listFiles)]);
 
 export function isSiteCurrent(folder) {
   const stamp = stampFile(folder);
@@ -49,6 +43,7 @@ export async function buildSite(folder) {
     }
     await cp(webApp, folder, { recursive: true });
     await buildPlugin(webApp, folder);
+    await buildServiceWorker(webApp, folder);
   });
   await writeFile(stampFile(folder), sourceHash);
 }
