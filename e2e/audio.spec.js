@@ -1,28 +1,34 @@
-import { cp } from 'node:fs/promises';
-import { serveFolder } from '../scripts/tools/serveFolder.js';
-import { DIST, expect, test } from './support/fixtures.js';
-import { AUDIBLE_LEVEL } from './support/listen.js';
-
-async function expectAKeyToSound(app) {
-  const lift = await app.holdKeys([60]);
-  await expect.poll(app.audio.level).toBeGreaterThan(AUDIBLE_LEVEL);
-  await lift();
-}
-
-test('a copy of the build plays from a subpath of a static server', async ({ app, guard }) => {
-  await cp(DIST, test.info().outputPath('www/music/my synth'), { recursive: true });
-  const server = await serveFolder(test.info().outputPath('www'));
-  guard.origins = [new URL(server.url).origin];
-  await app.launch({ url: `${server.url}music/my synth/` });
-  await expectAKeyToSound(app);
-  server.close();
-});
+import { expect, test } from './support/fixtures.js';
+import { expectAKeyToSound } from './support/keys.js';
 
 test('an interruption is shown, and Enter resumes', async ({ app, page }) => {
   await app.launch();
   await page.evaluate(() => window.audioTap.context.suspend());
   await expect(page.getByText('Sound paused')).toBeVisible();
   await page.keyboard.press('Enter');
+  await expect(page.getByTestId('audio-gate')).toBeHidden();
+  await expectAKeyToSound(app);
+});
+
+test('a context that is stuck, running or paused, gets a way back', async ({ app, page }) => {
+  await app.launch();
+  // As WebKit's can: it says "running", and its clock stands still even after a nudge.
+  await page.evaluate(() => {
+    const { context } = window.audioTap;
+    Object.defineProperty(context, 'currentTime', { value: context.currentTime });
+    context.addEventListener('statechange', () => (window.states ??= []).push(context.state));
+  });
+  await expect(page.getByText('did not start it again')).toBeVisible();
+  expect(await page.evaluate(() => window.states)).toContain('running');
+  await app.tap('power');
+  await expect(page.getByTestId('audio-gate')).toBeHidden();
+
+  await page.evaluate(() => {
+    window.audioTap.context.resume = () => new Promise(() => {});
+    return window.audioTap.context.suspend();
+  });
+  await app.tap('power');
+  await app.tap('power');
   await expect(page.getByTestId('audio-gate')).toBeHidden();
   await expectAKeyToSound(app);
 });

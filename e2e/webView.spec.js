@@ -101,6 +101,31 @@ test('an interruption forgets held keys, and Play goes on', async ({ page, guard
   expect(findNotes(await steadyNote(audio)).length).toBeGreaterThanOrEqual(3);
 });
 
+test.describe('on Android', () => {
+  test.use({ userAgent: 'Mozilla/5.0 (Linux; Android 15; wv) Chrome/140.0.0.0 Mobile' });
+
+  test('the sound pauses while the audio focus is lost', async ({ page, guard, audio }) => {
+    await page.addInitScript(() => {
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function playAndKeep() {
+        return play.call(this).then(() => (window.loop = this));
+      };
+    });
+    const { synth } = await connectPhone({ page, guard }, 'document');
+    synth.setHold(true);
+    synth.noteOn(null, 60, 100, 1);
+    await steadyNote(audio);
+
+    // Chromium asks for lasting focus for an unmuted element that plays over five seconds.
+    await page.waitForFunction(() => window.loop?.duration > 5 && !window.loop.muted);
+    await page.evaluate(() => window.loop.pause());
+    await expect.poll(() => synth.getStatus().state).toBe('interrupted');
+    await page.evaluate(() => void window.loop.play());
+    await expect.poll(() => synth.getStatus().state).toBe('running');
+    await steadyNote(audio);
+  });
+});
+
 test('blocking the page for 500 ms moves no note', async ({ page, guard, audio }) => {
   const { synth } = await connectPhone({ page, guard });
   playShortNotes(synth, 'seq');

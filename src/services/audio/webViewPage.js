@@ -1,5 +1,6 @@
 // The script of the page in the phone's invisible WebView.
 import { createPageMidi } from '../midi/pageMidi.js';
+import { holdAudioFocus } from './audioFocus.js';
 import { createWorkletHost } from './workletHost.js';
 
 const host = createWorkletHost();
@@ -25,3 +26,12 @@ document.addEventListener('visibilitychange', () =>
 
 host.subscribe(report);
 window.addEventListener('load', host.start);
+
+// iOS interrupts the context by itself.
+if (navigator.userAgent.includes('Android')) {
+  const unsubscribe = host.subscribe(({ status }) => {
+    if (status?.state !== 'running') return;
+    unsubscribe();
+    holdAudioFocus({ onLost: host.suspendContext, onRegained: host.resumeContext });
+  });
+}

@@ -2,6 +2,7 @@ import workletSource from '../../../generated/worklet.json';
 import { addWorkletSource } from './addWorkletSource.js';
 import { relayHeardEvents } from './heardEvents.js';
 import { createSignal } from './signal.js';
+import { watchClock } from './watchClock.js';
 
 const RESUME_TIMEOUT_MS = 5000;
 
@@ -12,20 +13,39 @@ export function createWorkletHost() {
   let context = null;
   let port = null;
   let resumeTimer = null;
+  let stopWatchingClock = null;
+  let wasResumeTried = false;
 
   const send = (message) => port?.postMessage(message);
 
   function enter(next, reason = null) {
     state = next;
+    wasResumeTried = false;
     reports.emit({ status: { state, reason } });
   }
 
-  function fail(reason) {
+  function dropContext() {
     clearTimeout(resumeTimer);
-    const failed = context;
+    stopWatchingClock?.();
+    const dropped = context;
     context = port = null;
-    if (failed && failed.state !== 'closed') failed.close();
+    if (dropped && dropped.state !== 'closed') dropped.close();
+  }
+
+  function fail(reason) {
+    dropContext();
     enter('failed', reason);
+  }
+
+  // A refusal shows as a context that stays suspended, which followContext reports.
+  const suspendContext = () => context?.suspend().catch(followContext);
+  const resumeContext = () => context?.resume().catch(followContext);
+
+  function recoverFromStall(stalls) {
+    if (stalls === 1) return suspendContext().then(resumeContext);
+    // Only a new context is left, and a browser starts one only inside a gesture.
+    dropContext();
+    enter('interrupted', 'stalled');
   }
 
   function followContext() {
@@ -64,6 +84,11 @@ export function createWorkletHost() {
       if (data.events) return relay(data.events);
       port = node.port;
       node.connect(opened.destination);
+      stopWatchingClock = watchClock({
+        readSeconds: () => opened.currentTime,
+        shouldMove: () => state === 'running' && !document.hidden,
+        onStall: recoverFromStall,
+      });
       followContext();
     };
   }
@@ -77,12 +102,12 @@ export function createWorkletHost() {
     else openWorklet().catch(() => fail('notLoaded'));
   }
 
-  // A refusal shows as a context that stays suspended, which followContext reports.
-  const resumeContext = () => context?.resume().catch(followContext);
-
   /** Starts audio, or tries again. A browser allows this only inside a gesture. */
   function start() {
-    if (state === 'off' || state === 'failed') enter('starting');
+    // Safari can also leave a context paused for good, so a second try takes a new one.
+    if (wasResumeTried) dropContext();
+    wasResumeTried = state === 'interrupted';
+    if (state === 'off' || !context) enter('starting');
     prepare();
     resumeContext();
     followContext();
@@ -93,5 +118,5 @@ export function createWorkletHost() {
     if (state === 'interrupted' && !document.hidden) resumeContext();
   });
 
-  return { prepare, start, send, subscribe: reports.subscribe };
+  return { prepare, start, suspendContext, resumeContext, send, subscribe: reports.subscribe };
 }
