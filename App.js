@@ -13,13 +13,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AudioGate from './src/components/audio/AudioGate';
 import CrashGuard from './src/components/chassis/CrashGuard.js';
+import TapShield from './src/components/chassis/TapShield.js';
 import TurnNotice from './src/components/chassis/TurnNotice.js';
 import { palette } from './src/constants/theme.js';
 import Instrument from './src/screens/Instrument.js';
+import { keepForOffline } from './src/services/offline/keepForOffline';
+import { pluginHost } from './src/services/pluginHost';
 import { i18n } from './src/services/translation.js';
 import { useInterfaceStore } from './src/store/interfaceStore.js';
 import { launch } from './src/store/launch.js';
 import { useSettingsStore } from './src/store/settingsStore.js';
+import { keepAwakeWhileInUse, noteTouch } from './src/store/wakefulness.js';
 
 const FONT_FILES = {
   BarlowSemiCondensed_500Medium,
@@ -33,10 +37,13 @@ export default function App() {
   const language = useSettingsStore((state) => state.language);
 
   useEffect(() => {
-    launch();
+    launch().then(keepForOffline);
     // A browser refuses the lock, and a tablet may: the panel then plays upright, or asks for room.
     if (Platform.OS !== 'web') lockAsync(OrientationLock.LANDSCAPE).catch(noop);
   }, []);
+
+  // A plug-in's host looks after the screen.
+  useEffect(() => (pluginHost ? undefined : keepAwakeWhileInUse()), []);
 
   useEffect(() => {
     // A browser's screen reader picks its voice by the page's language.
@@ -46,7 +53,7 @@ export default function App() {
   // Without its fonts the instrument still plays.
   const isReady = launched && (hasFonts || fontError !== null);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={styles.root} onTouchStart={noteTouch}>
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider>
           <StatusBar hidden style="light" />
@@ -55,6 +62,7 @@ export default function App() {
           <CrashGuard>{isReady ? <Instrument /> : null}</CrashGuard>
           {isReady ? <AudioGate /> : null}
           {isReady ? <TurnNotice /> : null}
+          <TapShield />
         </SafeAreaProvider>
       </I18nextProvider>
     </GestureHandlerRootView>

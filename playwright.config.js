@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     viewport: { width: 844, height: 390 },
     hasTouch: true,
+    // Caching the app would take processor time from every test's audio. offline.spec.js allows it.
+    serviceWorkers: 'block',
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -1,4 +1,4 @@
-// Draws the app's icons and splash into assets/. Run it after changing the mark or the palette.
+// Draws the app's icons and splash into assets/ and public/. Run it after changing the mark or the palette.
 import { chromium } from '@playwright/test';
 import { LOGO_WAVES } from '../src/constants/logo.js';
 import { layerAccents, palette } from '../src/constants/theme.js';
@@ -48,15 +48,22 @@ const PICTURES = [
     pixels: 64,
     drawing: plate(22) + mark(88, (wave, layer) => stroke(wave, layerAccents[layer], 3)),
   },
+  // Android may crop a web app's icon to a circle of four fifths.
+  ...[180, 192, 512].map((pixels) => ({
+    folder: 'public/icons',
+    name: pixels,
+    pixels,
+    drawing: plate() + mark(pixels === 512 ? 60 : 72),
+  })),
 ];
 
 const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage();
-for (const { name, pixels, drawing } of PICTURES) {
+for (const { folder = 'assets', name, pixels, drawing } of PICTURES) {
   await page.setViewportSize({ width: pixels, height: pixels });
   await page.setContent(
     `<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">${DEFINITIONS}${drawing}</svg>`
   );
-  await page.screenshot({ path: inProject('assets', `${name}.png`), omitBackground: true });
+  await page.screenshot({ path: inProject(folder, `${name}.png`), omitBackground: true });
 }
 await browser.close();

@@ -10,6 +10,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import useAudioStatus from '../components/audio/useAudioStatus.js';
 import Shading from '../components/chassis/Shading.js';
 import Toast from '../components/chassis/Toast.js';
+import useBrowserBack from '../components/chassis/useBrowserBack';
 import HeaderBar from '../components/header/HeaderBar.js';
 import KeyboardDeck from '../components/keyboard/KeyboardDeck.js';
 import UnsavedPrompt from '../components/library/UnsavedPrompt.js';
@@ -50,7 +51,8 @@ const goBack = () => navigation.canGoBack() && navigation.goBack();
 
 /** The header and the keyboard, which stay in place, and the stack of screens between them. */
 export default function Instrument() {
-  const [shownRoute, setShownRoute] = useState(HOME_ROUTE);
+  const [fullScreens, setFullScreens] = useState([HOME_ROUTE]);
+  const shownRoute = fullScreens.at(-1);
   const [canNavigate, setCanNavigate] = useState(false);
   const isPowered = useAudioStatus().state === 'running';
   const isTourDue = useSettingsStore((state) => isPowered && !state.tourDone && !pluginHost);
@@ -61,8 +63,11 @@ export default function Instrument() {
     open('Tour');
   }, [canNavigate, isTourDue]);
 
+  // An overlay answers Back by itself.
+  useBrowserBack(goBack, fullScreens.length - 1);
+
   const followStack = ({ routes }) =>
-    setShownRoute(routes.findLast((route) => !ROUTES[route.name].isOverlay).name);
+    setFullScreens(routes.map(({ name }) => name).filter((name) => !ROUTES[name].isOverlay));
 
   return (
     <SafeAreaView inert={!isPowered} style={styles.chassis}>

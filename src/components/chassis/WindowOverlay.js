@@ -7,17 +7,19 @@ import { interruptGestures } from '../controls/useGestureLife.js';
 import useLatest from '../controls/useLatest.js';
 import TapShield from './TapShield.js';
 import { shieldSecondTap } from './tapShieldStore.js';
+import useBrowserBack from './useBrowserBack';
 
 // A tablet may stand upright, and iOS refuses a modal that can't follow it.
 const ORIENTATIONS = ['landscape', 'portrait', 'portrait-upside-down'];
 
 /**
- * A clear layer over the whole window. `onClose` answers Escape and Android's Back, and is called
+ * A clear layer over the whole window. `onClose` answers Escape and the system's Back, and is called
  * when its screen is left: asleep, it would be unseen and yet swallow every touch.
  */
 export default function WindowOverlay({ label, onClose, children }) {
   const navigation = use(NavigationContext);
   const close = useLatest(onClose);
+  useBrowserBack(close);
   // Nothing in the app's own window can lie over a modal, so it makes way for "Sound paused".
   const { state } = useAudioStatus();
   const hasSoundStopped = state === 'interrupted' || state === 'failed';

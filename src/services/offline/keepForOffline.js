@@ -1,0 +1,2 @@
+/** A phone app has its files with it. */
+export function keepForOffline() {}
