@@ -8,6 +8,7 @@ import Legend from '../chassis/Legend.js';
 import Shading from '../chassis/Shading.js';
 import { pressAccess } from '../controls/accessProps';
 import { liftFinger, PLAIN_VELOCITY, putFinger } from './fingers.js';
+import useIsKeyLit from './useIsKeyLit.js';
 
 const SPOKEN_PRESS_MS = 400;
 
@@ -20,7 +21,7 @@ function playBriefly(note) {
 
 /** The picture of one key, which is amber while Hold keeps it. Touches are read by the keyboard as a whole. */
 function PianoKey({ note, isBlack, frame }) {
-  const isDown = usePerformanceStore((state) => Boolean(state.downKeys[note]));
+  const isDown = useIsKeyLit(note);
   const isLatched = usePerformanceStore((state) => state.latched.some((key) => key.note === note));
   const splitLayer = usePatchStore(({ patch }) =>
     patch.layerMode === 'split' ? Number(note >= patch.splitNote) : null
