@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { CUTOFF } from './support/library.js';
+import { CUTOFF, saveAs } from './support/library.js';
 
 test('the browser’s Back closes a dialog, then each view, then leaves', async ({ app, page }) => {
   async function expectBackToClose(testID) {
@@ -22,14 +22,29 @@ test('the browser’s Back closes a dialog, then each view, then leaves', async 
   await expect(page).toHaveURL('about:blank');
 });
 
-test('the screen is kept on, and an upright phone is asked to turn', async ({ app, page }) => {
-  await page.addInitScript(() => {
-    WakeLock.prototype.request = async (type) => void (window.wakeLock = type);
+test.describe('in an iPhone’s browser', () => {
+  test.use({ userAgent: 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_6 like Mac OS X) Safari/604.1' });
+
+  test('it stays awake, tells once of the Home Screen, and asks to be turned', async ({
+    app,
+    page,
+  }) => {
+    await page.addInitScript(() => {
+      WakeLock.prototype.request = async (type) => void (window.wakeLock = type);
+    });
+    await app.launch();
+    expect(await page.evaluate(() => window.wakeLock)).toBe('screen');
+
+    await saveAs(app, 'First');
+    await expect(page.getByTestId('home-screen-hint')).toContainText('Add to Home Screen');
+    await app.tap('home-screen-close');
+    await app.relaunch();
+    await saveAs(app, 'Second');
+    await expect(page.getByTestId('home-screen-hint')).toBeHidden();
+
+    await page.setViewportSize({ width: 390, height: 664 });
+    await expect(page.getByTestId('turn-notice')).toBeVisible();
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await expect(page.getByTestId('turn-notice')).toBeHidden();
   });
-  await app.launch();
-  expect(await page.evaluate(() => window.wakeLock)).toBe('screen');
-  await page.setViewportSize({ width: 390, height: 664 });
-  await expect(page.getByTestId('turn-notice')).toBeVisible();
-  await page.setViewportSize({ width: 820, height: 1180 });
-  await expect(page.getByTestId('turn-notice')).toBeHidden();
 });

@@ -13,6 +13,7 @@ import Toast from '../components/chassis/Toast.js';
 import useBrowserBack from '../components/chassis/useBrowserBack';
 import HeaderBar from '../components/header/HeaderBar.js';
 import KeyboardDeck from '../components/keyboard/KeyboardDeck.js';
+import HomeScreenHint from '../components/library/HomeScreenHint.js';
 import UnsavedPrompt from '../components/library/UnsavedPrompt.js';
 import { palette, shading, SMALLEST_STAGE_POINTS } from '../constants/theme.js';
 import { pluginHost } from '../services/pluginHost';
@@ -102,6 +103,7 @@ export default function Instrument() {
       </View>
       <KeyboardDeck />
       <UnsavedPrompt />
+      <HomeScreenHint />
     </SafeAreaView>
   );
 }

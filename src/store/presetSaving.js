@@ -7,6 +7,7 @@ import { createRecordId, isStorageFull } from '../services/storage/keyValueStora
 import { removePresetRecord, writePresetRecord } from '../services/storage/presetRecords.js';
 import { withStorageLock } from '../services/storage/storageLock';
 import { roundValue } from '../utils/valueText.js';
+import { showHomeScreenHintOnce } from './homeScreenHint.js';
 import { showToast } from './interfaceStore.js';
 import { readLibrary, refreshLibrary, revealPatch } from './libraryStore.js';
 import { markPatchSaved, markPatchUnsaved, usePatchStore } from './patchStore.js';
@@ -64,6 +65,7 @@ async function save(request) {
   await refreshLibrary();
   // On the way to another preset, the list in which that one was found stays.
   if (!usePresetFlowStore.getState().pendingId) revealPatch();
+  showHomeScreenHintOnce();
   return { outcome: 'saved', id: saved.id };
 }
 

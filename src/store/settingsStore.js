@@ -20,6 +20,7 @@ import { showToast } from './interfaceStore.js';
 export const SETTINGS_FIELDS = {
   ...PLAYING_SETTINGS.children,
   tourDone: toggle(false),
+  homeScreenHintShown: toggle(false),
   language: choice(LANGUAGES, deviceLanguage),
   tempo: TEMPO,
 };

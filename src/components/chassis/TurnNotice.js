@@ -6,7 +6,7 @@ import Legend from './Legend.js';
 
 const NARROWEST_POINTS = 560;
 
-/** A browser cannot be locked to landscape, so an upright phone is asked to turn. */
+/** A browser cannot be locked to landscape, nor can a tablet's window, so a narrow one asks for room. */
 export default function TurnNotice() {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
