@@ -12,6 +12,8 @@ const importZones = IMPORT_ORDER.slice(1).map((folder, index) => ({
 
 // The session knows the engine only by the `send` that it is handed.
 importZones.push({ target: './src/session', from: './src/engine' });
+// MIDI plays the performer, which knows nothing of it.
+importZones.push({ target: './src/engine/playing', from: './src/engine/midi' });
 
 export default defineConfig([
   globalIgnores(['dist', 'build', '**/generated', '.expo', 'ios', 'android', 'test-results']),
@@ -47,8 +49,8 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    // The session is tested against the real engine, through the interface that hosts it.
-    files: ['src/session/**/*.test.js'],
+    // These are tested against the real engine, through the interface that hosts them.
+    files: ['src/{session,engine/playing}/**/*.test.js', 'src/engine/playing/testing/**'],
     rules: { 'import/no-restricted-paths': 'off' },
   },
   {

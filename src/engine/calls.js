@@ -1,24 +1,37 @@
 /** The calls that decide when notes sound, which the engine hands to its performer. */
-export const PERFORMER_CALLS = [
+const PERFORMER_CALLS = [
   'noteOn',
   'noteOff',
-  'handleMidi',
-  'configure',
   'setTempo',
   'setHold',
   'setPlaying',
   'setTransport',
-  'setModWheel',
   'setLearning',
+  'stopPattern',
   'stopAll',
+  'cutAll',
+  'auditionNote',
   'setRecording',
   'setRecordCursor',
   'setOutputLatency',
   'restorePerformance',
 ];
 
+/** The calls that it hands to its MIDI receiver, which plays the performer. */
+const MIDI_CALLS = ['handleMidi', 'configure', 'setModWheel'];
+
+export const PLAYING_CALLS = [...PERFORMER_CALLS, ...MIDI_CALLS];
+
+export function bindPlayingCalls(performer, midi) {
+  const bind = (owner) => (name) => [name, owner[name].bind(owner)];
+  return Object.fromEntries([
+    ...PERFORMER_CALLS.map(bind(performer)),
+    ...MIDI_CALLS.map(bind(midi)),
+  ]);
+}
+
 /** The calls that leave the patch alone. */
-export const PERFORMANCE_CALLS = [...PERFORMER_CALLS, 'restoreMorph', 'silence', 'resume'];
+export const PERFORMANCE_CALLS = [...PLAYING_CALLS, 'restoreMorph', 'silence', 'resume'];
 
 /** Every call that can be sent as a message. */
 export const ENGINE_CALLS = [

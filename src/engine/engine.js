@@ -1,7 +1,8 @@
 import { coerceValue } from '../preset/coerce.js';
 import { createInitPreset } from '../preset/initialPreset.js';
 import { PARAMETERS, PATCH_FIELDS } from '../preset/parameters.js';
-import { PERFORMER_CALLS } from './calls.js';
+import { bindPlayingCalls } from './calls.js';
+import { MidiReceiver } from './midi/midiReceiver.js';
 import { writePath, writePreset } from './patchWriter.js';
 import { Performer } from './playing/performer.js';
 import { Sound } from './sound/sound.js';
@@ -63,9 +64,10 @@ export function createEngine({ sampleRate, seed = 1, onEvent } = {}) {
   ALL_WAVES.forEach(bankOf);
   const engine = new Engine(sampleRate, seed | 0, onEvent);
   const { patch, sound, performer } = engine;
+  const midi = new MidiReceiver({ performer, patch, controls: sound.controls, emit: sound.emit });
 
   const calls = {
-    ...Object.fromEntries(PERFORMER_CALLS.map((name) => [name, performer[name].bind(performer)])),
+    ...bindPlayingCalls(performer, midi),
     setParam(path, value) {
       if (!writePath(patch, path, value)) return;
       sound.patchChanged(path);

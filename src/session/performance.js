@@ -34,6 +34,8 @@ function showKey({ downKeys }, note, down) {
 
 const configure = ({ setup }, changes) => ({ setup: { ...setup, ...changes } });
 
+const stopAll = () => ({ playing: false, latched: [], downKeys: {} });
+
 // The engine confirms most of these, but a control must not wait for that, and there may be none.
 export const CALL_CHANGES = {
   noteOn: (state, layer, note) => layer === null && showKey(state, note, true),
@@ -42,7 +44,9 @@ export const CALL_CHANGES = {
   setTempo: (_, tempo) => ({ tempo }),
   setHold: (_, hold) => (hold ? { hold } : { hold, latched: [] }),
   setPlaying: (_, playing) => ({ playing }),
-  stopAll: () => ({ playing: false, latched: [], downKeys: {} }),
+  stopPattern: () => ({ playing: false }),
+  stopAll,
+  cutAll: stopAll,
   setModWheel: (_, modWheel) => ({ modWheel }),
   restoreMorph: (_, liveMorph) => ({ liveMorph }),
   setLearning: (_, learning) => ({ learning }),
@@ -58,6 +62,7 @@ export const EVENT_CHANGES = {
   performance: (_, { state }) => state,
   pattern: (_, { running }) => ({ running }),
   tempo: (_, { bpm }) => ({ tempo: bpm, isTempoExternal: true }),
+  clock: (_, { following }) => ({ isTempoExternal: following }),
   controller: (_, { value }) => ({ modWheel: value }),
   morph: (_, { position }) => ({ liveMorph: position }),
   configured: (state, event) => configure(state, pick(event, ['mpeEnabled', 'mpeBendRange'])),

@@ -7,7 +7,8 @@ const DEFAULT_RELEASE_VELOCITY = 64;
 
 export const usePerformanceStore = hookOnto(synthEngine.session.performanceStore);
 
-export const { setHold, setPlaying, stopAll, setLearning, setModWheel, setTempo } = synthEngine;
+export const { setHold, setLearning, setModWheel, setTempo } = synthEngine;
+export const { setPlaying, stopPattern, stopAll, cutAll } = synthEngine;
 
 export function pressKey(note, velocity) {
   synthEngine.noteOn(null, note, velocity, KEYBOARD_CHANNEL);

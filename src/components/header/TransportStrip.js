@@ -4,7 +4,7 @@ import { palette } from '../../constants/theme.js';
 import { tapHaptic } from '../../services/haptics.js';
 import { showToast } from '../../store/interfaceStore.js';
 import { getPatchValue } from '../../store/patchStore.js';
-import { setHold, stopAll, usePerformanceStore } from '../../store/performanceStore.js';
+import { cutAll, setHold, usePerformanceStore } from '../../store/performanceStore.js';
 import { togglePlay } from '../../store/sequencer/playMode.js';
 import LedToggle from '../controls/LedToggle.js';
 import PanelButton from '../controls/PanelButton.js';
@@ -12,7 +12,7 @@ import { tourTarget } from '../tour/tourTargets.js';
 import TempoControl from './TempoControl.js';
 
 function panic() {
-  stopAll();
+  cutAll();
   tapHaptic();
   showToast('common.header.stoppedAll');
 }

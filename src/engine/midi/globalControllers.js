@@ -1,12 +1,15 @@
 const DIMENSIONS = ['bend', 'pressure', 'slide'];
 
+/** The morph's sources that come to rest with their device. The others stay where they were left. */
+const RESTING_SOURCES = ['pressure', 'cc:74'];
+
 /** Writes the controls that act on every note. The device that moved one last owns it. */
 export class GlobalControllers {
   constructor({ patch, controls, emit }) {
     this.patch = patch;
     this.controls = controls;
     this.emit = emit;
-    this.owners = { bend: null, pressure: null, slide: null };
+    this.owners = { bend: null, pressure: null, slide: null, morph: null };
   }
 
   /** `dimension` is bend, pressure or slide. */
@@ -25,6 +28,8 @@ export class GlobalControllers {
     for (const dimension of DIMENSIONS) {
       if (this.owners[dimension] === device) this.set(dimension, 0, null);
     }
+    if (this.owners.morph !== device || this.controls.morph < 0) return;
+    for (const source of RESTING_SOURCES) this.moveMorph(source, 0);
   }
 
   setModWheel(value) {
@@ -33,8 +38,10 @@ export class GlobalControllers {
     this.moveMorph('cc:1', value);
   }
 
-  moveMorph(source, value) {
-    if (this.patch.morphSource !== source || this.controls.morph === value) return;
+  moveMorph(source, value, device = null) {
+    if (this.patch.morphSource !== source) return;
+    this.owners.morph = device;
+    if (this.controls.morph === value) return;
     this.controls.morph = value;
     this.emit?.({ type: 'morph', position: value });
   }

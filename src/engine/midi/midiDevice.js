@@ -9,11 +9,18 @@ const RPN_LOW = 100;
 const RPN_HIGH = 101;
 const DESELECTED = 127;
 
+export const DATA_ENTRY = 6;
+export const DATA_ENTRY_FINE = 38;
+
+const SETUP_CONTROLLERS = [NRPN_LOW, NRPN_HIGH, RPN_LOW, RPN_HIGH, DATA_ENTRY, DATA_ENTRY_FINE];
+
+/** Whether an event is part of setting a parameter, such as MPE or a bend range. */
+export const isSetupEvent = ({ controller }) => SETUP_CONTROLLERS.includes(controller);
+
 class MidiChannel {
   constructor() {
     // With MPE, what the channel's next note starts with.
     this.expression = createExpression();
-    this.pedalDown = false;
     this.parameterHigh = DESELECTED;
     this.parameterLow = DESELECTED;
   }
@@ -44,9 +51,5 @@ export class MidiDevice {
 
   channel(number) {
     return this.channels[number - 1];
-  }
-
-  get pedalDown() {
-    return this.channels.some((channel) => channel.pedalDown);
   }
 }

@@ -1,12 +1,19 @@
-import { whole } from '../../preset/fields.js';
-import { CHANNEL, PLAYING_SETTINGS, addressOf, isDataByte, orDefault } from '../playing/inputs.js';
+import { coerceValue } from '../../preset/coerce.js';
+import { initialValue, whole } from '../../preset/fields.js';
+import {
+  CHANNEL,
+  PLAYING_SETTINGS,
+  WHEEL,
+  addressOf,
+  isDataByte,
+  orDefault,
+} from '../playing/inputs.js';
 import { createExpression } from '../playing/keys.js';
+import { CLOCK_TYPES } from './decodeMidi.js';
 import { GlobalControllers } from './globalControllers.js';
-import { DEFAULT_BEND_SEMITONES, MidiDevice } from './midiDevice.js';
+import { DATA_ENTRY, DATA_ENTRY_FINE, DEFAULT_BEND_SEMITONES, MidiDevice } from './midiDevice.js';
 
 const MOD_WHEEL = 1;
-const DATA_ENTRY = 6;
-const DATA_ENTRY_FINE = 38;
 const SUSTAIN_PEDAL = 64;
 const SLIDE = 74;
 const ALL_SOUND_OFF = 120;
@@ -32,13 +39,13 @@ const bendPosition = (value) =>
 export class MidiReceiver {
   constructor({ performer, patch, controls, emit }) {
     this.performer = performer;
-    this.conductor = performer.conductor;
     this.emit = emit;
+    this.settings = initialValue(PLAYING_SETTINGS);
     this.controllers = new GlobalControllers({ patch, controls, emit });
     this.devices = new Map();
   }
 
-  handle(event) {
+  handleMidi(event) {
     const deviceId = event?.deviceId ?? null;
     const channel = orDefault(CHANNEL, event?.channel);
     switch (event?.type) {
@@ -59,11 +66,18 @@ export class MidiReceiver {
       case 'pitchBend':
         if (!this.accepts(channel)) return;
         return this.express(deviceId, channel, 'bend', bendPosition(orDefault(BEND, event.value)));
+      default:
+        if (!this.settings.midiClock || !CLOCK_TYPES.has(event?.type)) return;
+        return this.performer.clockFollower.handle(deviceId, event);
     }
   }
 
-  settingsChanged(before) {
-    const { midiChannel, mpeEnabled, mpeBendRange } = this.performer.settings;
+  configure(changes) {
+    const before = this.settings;
+    this.settings = coerceValue(PLAYING_SETTINGS, changes, before);
+    const { midiChannel, mpeEnabled, mpeBendRange, velocityCurve, midiClock } = this.settings;
+    this.performer.velocityCurve = velocityCurve;
+    if (!midiClock) this.performer.clockFollower.letGo();
     const mpeChanged = mpeEnabled !== before.mpeEnabled;
     for (const device of this.devices.values()) {
       if (mpeChanged) device.bendRange = DEFAULT_BEND_SEMITONES;
@@ -73,20 +87,20 @@ export class MidiReceiver {
     }
   }
 
-  liftPedals() {
-    for (const device of this.devices.values()) {
-      for (const channel of device.channels) channel.pedalDown = false;
-    }
-    this.followPedals();
+  setModWheel(position) {
+    const { modWheel } = this.controllers.controls;
+    const value = coerceValue(WHEEL, position, modWheel);
+    // A wheel replayed at rest to a fresh engine has not moved, and must not take over the morph.
+    if (value !== modWheel) this.controllers.setModWheel(value);
   }
 
   accepts(channel) {
-    const { midiChannel, mpeEnabled } = this.performer.settings;
+    const { midiChannel, mpeEnabled } = this.settings;
     return mpeEnabled || midiChannel === 'omni' || midiChannel === channel;
   }
 
   isMember(channel) {
-    return this.performer.settings.mpeEnabled && channel !== MANAGER_CHANNEL;
+    return this.settings.mpeEnabled && channel !== MANAGER_CHANNEL;
   }
 
   device(deviceId) {
@@ -100,8 +114,7 @@ export class MidiReceiver {
   removeDevice(deviceId) {
     if (this.devices.has(deviceId)) this.controllers.release(this.devices.get(deviceId));
     this.devices.delete(deviceId);
-    this.conductor.keys.removeWhere((key) => key.deviceId === deviceId);
-    this.followPedals();
+    this.performer.forgetDevice(deviceId);
   }
 
   noteOn(deviceId, channel, { note, velocity }) {
@@ -113,11 +126,11 @@ export class MidiReceiver {
 
   pressure(deviceId, channel, { note, value }) {
     if (!isDataByte(value) || !this.accepts(channel)) return;
-    this.controllers.moveMorph('pressure', value / 127);
+    this.controllers.moveMorph('pressure', value / 127, this.device(deviceId));
     if (note === undefined || this.isMember(channel)) {
       return this.express(deviceId, channel, 'pressure', value / 127);
     }
-    const key = this.conductor.keys.find({ deviceId, channel, note, layer: null });
+    const key = this.performer.keys.find({ deviceId, channel, note, layer: null });
     if (key?.down) key.expression.pressure = value / 127;
   }
 
@@ -132,8 +145,8 @@ export class MidiReceiver {
   /** Lifted keys are left out, which freezes their expression. */
   updateNotes(device, channel) {
     const { expression } = device.channel(channel);
-    expression.bendSemitones = expression.bend * this.performer.settings.mpeBendRange;
-    for (const key of this.conductor.keys.all) {
+    expression.bendSemitones = expression.bend * this.settings.mpeBendRange;
+    for (const key of this.performer.keys.all) {
       if (key.down && key.channel === channel && key.deviceId === device.id) {
         Object.assign(key.expression, expression);
       }
@@ -162,17 +175,19 @@ export class MidiReceiver {
 
     if (controller === SUSTAIN_PEDAL || controller === RESET_CONTROLLERS) {
       // A pedal can always be let go, whatever the filter has become.
-      state.pedalDown = controller === SUSTAIN_PEDAL && value >= 64 && isGlobal;
-      this.followPedals();
+      const isDown = controller === SUSTAIN_PEDAL && value >= 64 && isGlobal;
+      this.performer.setPedal(deviceId, channel, isDown);
     }
     if (controller === DATA_ENTRY && state.parameter === MPE_CONFIGURATION_RPN) {
       if (channel === MANAGER_CHANNEL) this.configureMpe(device, value > 0);
     }
     if (!isAccepted) return;
 
-    this.controllers.moveMorph(`cc:${controller}`, value / 127);
+    this.controllers.moveMorph(`cc:${controller}`, value / 127, device);
     if (controller === SLIDE) this.express(deviceId, channel, 'slide', value / 127);
-    else if (controller === ALL_SOUND_OFF || controller === ALL_NOTES_OFF) this.performer.stopAll();
+    else if (controller === ALL_SOUND_OFF) this.performer.cutAll();
+    // Many keyboards send this whenever their last key lifts, so it must end no more than that.
+    else if (controller === ALL_NOTES_OFF) this.performer.liftKeysOf(deviceId);
     else if (controller === RESET_CONTROLLERS && isGlobal) this.restControllers(device);
     else if (controller === MOD_WHEEL && isGlobal) {
       this.controllers.setModWheel(value / 127);
@@ -182,15 +197,9 @@ export class MidiReceiver {
     }
   }
 
-  followPedals() {
-    const pedalDown = [...this.devices.values()].some((device) => device.pedalDown);
-    this.conductor.keys.setPedal(pedalDown);
-    this.conductor.settle();
-  }
-
   setBendRange(device, isGlobal, controller, value) {
     if (!isGlobal) {
-      if (controller === DATA_ENTRY) this.configure({ mpeBendRange: value });
+      if (controller === DATA_ENTRY) this.configureByRpn({ mpeBendRange: value });
       return;
     }
     if (controller === DATA_ENTRY) device.bendRange = value;
@@ -204,13 +213,16 @@ export class MidiReceiver {
   configureMpe(device, mpeEnabled) {
     device.bendRange = DEFAULT_BEND_SEMITONES;
     this.controllers.scaleBend();
-    this.configure({ mpeEnabled, mpeBendRange: mpeEnabled ? MEMBER_BEND_SEMITONES : undefined });
+    this.configureByRpn({
+      mpeEnabled,
+      mpeBendRange: mpeEnabled ? MEMBER_BEND_SEMITONES : undefined,
+    });
   }
 
-  configure(changes) {
-    const before = this.performer.settings;
-    this.performer.configure(changes);
-    const { mpeEnabled, mpeBendRange } = this.performer.settings;
+  configureByRpn(changes) {
+    const before = this.settings;
+    this.configure(changes);
+    const { mpeEnabled, mpeBendRange } = this.settings;
     if (mpeEnabled !== before.mpeEnabled || mpeBendRange !== before.mpeBendRange) {
       this.emit?.({ type: 'configured', mpeEnabled, mpeBendRange });
     }

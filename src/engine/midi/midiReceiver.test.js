@@ -222,6 +222,16 @@ describe('the morph', () => {
     });
   }
 
+  test('comes to rest with the pressure of a device that is unplugged', () => {
+    const rig = createMorphRig('pressure');
+    rig.midiFrom('other', pressure(1, 20));
+    rig.send([0xa0, 60, 127]);
+    rig.unplug('other');
+    assert.equal(rig.share(), 1);
+    rig.unplug('keys');
+    assert.equal(rig.share(), 0);
+  });
+
   test('follows the wheel on screen, but not while it rests', () => {
     const rig = createMorphRig('modWheel');
     rig.engine.setModWheel(0);

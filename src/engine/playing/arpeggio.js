@@ -4,9 +4,13 @@ import { foldIntoRange } from './scales.js';
 const UP = 1;
 const DOWN = -1;
 
+/** Keys that come this soon after the first are one chord. */
+const CHORD_SECONDS = 0.03;
+
 /** The arpeggiator as a pattern for the PatternPlayer. It walks the chord, octave by octave. */
 export class Arpeggio {
-  constructor({ patch, seed, keys }) {
+  constructor({ clock, patch, seed, keys }) {
+    this.clock = clock;
     this.patch = patch;
     this.keys = keys;
     this.random = new Random(seed);
@@ -14,6 +18,9 @@ export class Arpeggio {
     this.key = null;
     this.octave = 0;
     this.direction = UP;
+    // Where it stood at the newest chord's first key, and the ticks played since.
+    this.chordStart = null;
+    this.chordTicks = 0;
   }
 
   get rate() {
@@ -22,6 +29,19 @@ export class Arpeggio {
 
   begin() {
     this.key = null;
+    this.chordStart = null;
+  }
+
+  /** A tick may have come in the middle of a chord. Goes to where the whole chord would have led. */
+  keyAdded() {
+    const { clock, key, octave, direction, chordStart } = this;
+    if (!chordStart || clock.frame - chordStart.frame > CHORD_SECONDS * clock.sampleRate) {
+      this.chordStart = { frame: clock.frame, place: { key, octave, direction } };
+      this.chordTicks = 0;
+      return;
+    }
+    Object.assign(this, chordStart.place);
+    for (let tick = 0; tick < this.chordTicks; tick++) this.moveInOrder(this.patch.arp.mode);
   }
 
   end() {}
@@ -38,6 +58,7 @@ export class Arpeggio {
     const { mode, gate } = this.patch.arp;
     if (mode === 'random') this.moveAtRandom();
     else this.moveInOrder(mode);
+    this.chordTicks++;
 
     hit.pitch = foldIntoRange(this.key.note + 12 * this.octave);
     hit.velocity = this.key.velocity;

@@ -23,6 +23,38 @@ for (const [mode, octaves, notes] of [
   });
 }
 
+function rollChord(rig, keys, gapFrames) {
+  for (const key of keys) {
+    rig.press(key);
+    rig.playFrames(gapFrames);
+  }
+  rig.playFrames(7 * TICK - keys.length * gapFrames);
+  return rig.notes();
+}
+
+test('keys within 30 ms are one chord: the first sounds at once, then the order is clean', () => {
+  for (const mode of ['up', 'down', 'upDown', 'downUp', 'asPlayed']) {
+    const arp = { mode, octaves: 2 };
+    const rolled = rollChord(createPlayingRig({ playMode: 'arp', arp }), [64, 60, 67], 720);
+    assert.equal(rolled[0] % 12, 64 % 12);
+    assert.deepEqual(rolled.slice(1), arpeggiate(arp, [64, 60, 67], 7).notes().slice(1), mode);
+  }
+  const slower = rollChord(createPlayingRig({ playMode: 'arp' }), [64, 60, 67], 1500);
+  assert.deepEqual(slower.slice(0, 4), [64, 67, 60, 64]);
+});
+
+test('a new chord under Hold is as clean when a tick falls among its keys', () => {
+  const [rolled, clean] = [480, 0].map((gapFrames) => {
+    const rig = createPlayingRig({ playMode: 'arp' });
+    rig.engine.setHold(true);
+    rig.press(50);
+    rig.lift(50);
+    rig.playFrames(TICK - 100);
+    return rollChord(rig, [64, 60, 67], gapFrames);
+  });
+  assert.deepEqual(rolled.slice(2), clean.slice(2));
+});
+
 test('random reaches every note of the range and no other', () => {
   const rig = arpeggiate({ mode: 'random', octaves: 2, rate: '1/32T' }, [60, 64], 12);
   assert.deepEqual(new Set(rig.notes()), new Set([60, 64, 72, 76]));

@@ -25,6 +25,8 @@ export class Clock {
     this.anchorBeat = 0;
     this.hosted = false;
     this.jumpFrame = -1;
+    // How long after it is rendered a frame is heard.
+    this.latencySeconds = 0.0;
   }
 
   advance(frames) {

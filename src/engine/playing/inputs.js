@@ -25,6 +25,7 @@ export const PLAYING_SETTINGS = group({
   mpeEnabled: toggle(false),
   mpeBendRange: whole(1, 96, 48, 'semitones'),
   velocityCurve: choice(VELOCITY_CURVES),
+  midiClock: toggle(false),
 });
 
 /** `value` clamped to its row, or the row's default if it is of no use. */

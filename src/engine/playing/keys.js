@@ -1,4 +1,6 @@
 import { RELEASE_VELOCITY } from './inputs.js';
+import { keyRole, patternLayerOf, plainRole } from './keyRole.js';
+import { soundingPitch } from './scales.js';
 
 const NO_NOTE = -1;
 
@@ -9,17 +11,20 @@ export const createExpression = () => ({ bendSemitones: 0, bend: 0, pressure: 0,
 
 /**
  * Every key that is down, latched by Hold or kept by a pedal, oldest first, and the note that each
- * has started. A key's address is `{ deviceId, channel, note, layer }`.
+ * has started. A key's address is `{ deviceId, channel, note, layer }`. After any change,
+ * `followPatch` and `voice` bring roles, latches and notes up to date.
  */
 export class Keys {
-  constructor({ sound, emit }) {
+  constructor({ patch, sound, emit }) {
+    this.patch = patch;
     this.sound = sound;
     this.emit = emit;
     this.all = [];
-    // The keys that Hold latches and patterns follow: not those sent to one layer, or recorded.
+    // The keys that drive the pattern.
     this.chord = [];
     this.hold = false;
-    this.pedalDown = false;
+    // For each device with a pedal down, one bit for each channel that has it down.
+    this.pedals = new Map();
     this.pressCount = 0;
   }
 
@@ -33,83 +38,90 @@ export class Keys {
     );
   }
 
-  press(address, velocity, expression, inChord) {
+  press(address, velocity, expression, isRecorded) {
     const earlier = this.find(address);
     if (earlier) this.remove(earlier);
-    if (inChord && !this.chord.some((key) => key.down)) this.unlatch();
-    const key = this.add(address, velocity, expression, inChord);
+    const key = this.add(address, velocity, expression, isRecorded);
+    if (key.role.latches && !this.all.some((other) => other.down && other.role.latches)) {
+      for (const other of this.all) other.latched = false;
+    }
     key.down = true;
     this.reportKey(key);
     return key;
   }
 
   /** Returns the key, if it was down. */
-  lift(address, releaseVelocity) {
+  lift(address, releaseVelocity = RELEASE_VELOCITY.initial) {
     const key = this.find(address);
     if (!key?.down) return null;
     key.releaseVelocity = releaseVelocity;
     this.raise(key);
-    if (!this.isKept(key)) this.remove(key);
-    else if (key.noteId !== NO_NOTE) this.sound.liftNote(key.noteId);
+    if (key.noteId !== NO_NOTE) this.sound.liftNote(key.noteId);
     return key;
   }
 
   /** Latches a key that nobody is pressing. */
   latch(address, velocity) {
-    if (this.hold && !this.find(address)) this.add(address, velocity, createExpression(), true);
+    if (!this.find(address)) this.add(address, velocity, createExpression(), false).latched = true;
   }
 
-  unlatch() {
-    for (const key of this.chord) key.latched = false;
-    this.removeUnkept();
+  setPedal(deviceId, channel, down) {
+    const others = (this.pedals.get(deviceId) ?? 0) & ~(1 << channel);
+    if (down || others) this.pedals.set(deviceId, others | (down << channel));
+    else this.pedals.delete(deviceId);
   }
 
-  setHold(on) {
-    if (on === this.hold) return;
-    this.hold = on;
-    if (!on) this.unlatch();
-    else for (const key of this.chord) key.latched = true;
-  }
-
-  setPedal(down) {
-    this.pedalDown = down;
-    this.removeUnkept();
-  }
-
-  liftAll() {
-    for (const key of [...this.all]) this.lift(key, RELEASE_VELOCITY.initial);
+  liftWhere(matches) {
+    for (const key of this.all.filter(matches)) this.lift(key);
   }
 
   removeWhere(matches) {
     for (const key of this.all.filter(matches)) this.remove(key);
   }
 
-  /** Starts and ends notes so that the chord sounds or not. Other keys always sound. */
-  voice(chordSounds) {
+  /** Gives each key the role that the patch has for it, and lets go of those that nothing keeps. */
+  followPatch() {
     for (const key of this.all) {
-      if (key.inChord && !chordSounds) this.endNote(key);
-      else if (key.noteId === NO_NOTE) this.startNote(key);
+      if (!key.keepsRole) key.role = keyRole(this.patch, key.note);
+      key.latched = this.hold && key.role.latches && (key.latched || key.down);
+    }
+    const isSustained = (key) => this.pedals.size > 0 && key.layer === null;
+    this.removeWhere((key) => !key.down && !key.latched && !isSustained(key));
+    this.chord = this.all.filter((key) => key.role.drivesPattern);
+  }
+
+  /** Starts and ends notes so that each key sounds where its role says. */
+  voice(isSilenced) {
+    for (const key of this.all) {
+      const sounds = key.role.plays && !isSilenced;
+      if (!sounds || key.noteLayer !== key.role.layer) this.endNote(key);
+      if (sounds && key.noteId === NO_NOTE) this.startNote(key);
     }
   }
 
-  add({ deviceId, channel, note, layer }, velocity, expression, inChord) {
+  add({ deviceId, channel, note, layer }, velocity, expression, isRecorded) {
     if (this.all.length === MAX_KEYS) this.remove(this.all.find((key) => !key.down) ?? this.all[0]);
+    const { patch } = this;
+    const keepsRole = isRecorded || layer !== null;
     const key = {
       deviceId,
       channel,
       note,
       layer,
+      // A recorded key sounds as its step will: in the scale, and on the pattern's layer.
+      pitch: isRecorded ? soundingPitch(note, patch.seq) : note,
+      role: keepsRole ? plainRole(layer ?? patternLayerOf(patch)) : keyRole(patch, note),
+      keepsRole,
       velocity,
       releaseVelocity: RELEASE_VELOCITY.initial,
       expression,
       order: this.pressCount++,
-      inChord,
       down: false,
-      latched: inChord && this.hold,
+      latched: false,
       noteId: NO_NOTE,
+      noteLayer: null,
     };
     this.all.push(key);
-    if (inChord) this.chord.push(key);
     return key;
   }
 
@@ -117,15 +129,6 @@ export class Keys {
     this.raise(key);
     this.endNote(key);
     this.all.splice(this.all.indexOf(key), 1);
-    if (key.inChord) this.chord.splice(this.chord.indexOf(key), 1);
-  }
-
-  isKept(key) {
-    return key.down || key.latched || (this.pedalDown && key.layer === null);
-  }
-
-  removeUnkept() {
-    this.removeWhere((key) => !this.isKept(key));
   }
 
   raise(key) {
@@ -140,7 +143,8 @@ export class Keys {
   }
 
   startNote(key) {
-    key.noteId = this.sound.startNote(key.layer, key.note, key.velocity, key.expression);
+    key.noteLayer = key.role.layer;
+    key.noteId = this.sound.startNote(key.noteLayer, key.pitch, key.velocity, key.expression);
     if (!key.down) this.sound.liftNote(key.noteId);
   }
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { createInitPreset } from '../../preset/index.js';
+import { createEffectSlot, createInitPreset } from '../../preset/index.js';
 import { centsBetween, noteHz, peak, spectrum, strongestPartial } from '../testing/measure.js';
-import { TICK, createPlayingRig, createSequenceRig } from './testing/score.js';
+import { TICK, createPlayingRig, createSequenceRig, playSequence } from './testing/score.js';
 
 const PEDAL_DOWN = [0xb0, 64, 127];
 const PEDAL_UP = [0xb0, 64, 0];
@@ -118,7 +118,7 @@ describe('the pedal', () => {
 
 for (const [name, stop] of Object.entries({
   CC120: (rig) => rig.midiFrom('keys', [0xb0, 120, 0]),
-  CC123: (rig) => rig.midiFrom('keys', [0xb0, 123, 0]),
+  cutAll: (rig) => rig.engine.cutAll(),
   stopAll: (rig) => rig.engine.stopAll(),
 })) {
   test(`${name} ends all notes, latches and Play`, () => {
@@ -139,6 +139,99 @@ for (const [name, stop] of Object.entries({
     });
   });
 }
+
+test('CC 120 mutes releases and tails within 10 ms, where stopAll lets them ring', () => {
+  const levelAfter = (stop) => {
+    const rig = createPlayingRig({ 'effects.0': createEffectSlot('hall') });
+    rig.press(60);
+    rig.play(0.3);
+    stop(rig);
+    return peak(rig.play(0.1).left.slice(480));
+  };
+  assert.ok(levelAfter((rig) => rig.midiFrom('keys', [0xb0, 120, 0])) < 1e-4);
+  assert.ok(levelAfter((rig) => rig.engine.stopAll()) > 0.01);
+});
+
+describe('CC 123', () => {
+  const ALL_NOTES_OFF = [0xb0, 123, 0];
+
+  test('lifts the keys of its own device', () => {
+    const rig = createPlayingRig();
+    rig.press(55);
+    rig.midiFrom('other', [0x90, 57, 100]);
+    rig.midiFrom('keys', [0x90, 60, 100], [0x93, 64, 100], ALL_NOTES_OFF);
+    assert.deepEqual(rig.sounding(), [55, 57]);
+  });
+
+  test('leaves the pedal, Hold and Play as they are', () => {
+    const rig = createPlayingRig();
+    rig.midiFrom('keys', PEDAL_DOWN, [0x90, 60, 100], ALL_NOTES_OFF);
+    assert.deepEqual(rig.sounding(), [60]);
+    rig.engine.setHold(true);
+    rig.midiFrom('keys', PEDAL_UP, [0x90, 64, 100], ALL_NOTES_OFF);
+    assert.deepEqual(rig.sounding(), [64]);
+
+    const line = playSequence([48, 50], 100);
+    line.midiFrom('keys', ALL_NOTES_OFF);
+    line.playFrames(TICK);
+    assert.deepEqual(line.notes(), [48, 50]);
+  });
+});
+
+describe('Stop', () => {
+  function latch(playMode, isPlaying) {
+    const rig = createPlayingRig({ playMode });
+    rig.engine.setHold(true);
+    rig.engine.setPlaying(isPlaying);
+    rig.press(48);
+    rig.lift(48);
+    rig.playFrames(100);
+    return rig;
+  }
+
+  for (const [playMode, isPlaying, call] of [
+    ['seq', true, 'setPlaying'],
+    ['seq', false, 'stopPattern'],
+    ['arp', false, 'stopPattern'],
+  ]) {
+    test(`by ${call} ends a latched ${playMode}, and leaves Hold on`, () => {
+      const rig = latch(playMode, isPlaying);
+      rig.engine[call](false);
+      rig.playFrames(2 * TICK);
+      assert.equal(rig.score(), 'on 48 @0, off 48 @100');
+      const { state } = rig.ofType('performance').at(-1);
+      assert.deepEqual(state, { hold: true, playing: false, latched: [] });
+      assert.deepEqual(
+        rig.ofType('pattern').map(({ running }) => running),
+        [true, false]
+      );
+    });
+  }
+
+  test('is not meant by turning off a Play that is off', () => {
+    const rig = latch('seq', false);
+    rig.engine.setPlaying(false);
+    rig.playFrames(TICK);
+    assert.deepEqual(rig.onsets(), [0, TICK]);
+  });
+});
+
+test('a layer that is turned off and on joins the latched chord again', () => {
+  const rig = createPlayingRig({ 'layers.1.enabled': true });
+  const change = (path, value) => {
+    rig.engine.setParam(path, value);
+    rig.playFrames(500);
+    return rig.sounding();
+  };
+  rig.engine.setHold(true);
+  rig.press(48, 72);
+  rig.lift(48, 72);
+  assert.deepEqual(change('layers.1.enabled', false), [48, 72]);
+  assert.deepEqual(change('layers.0.enabled', false), []);
+  assert.deepEqual(change('layers.1.enabled', true), [48, 72]);
+  assert.ok(peak(rig.playFrames(2000).left) > 0.05);
+  assert.deepEqual(change('layers.0.enabled', true), [48, 48, 72, 72]);
+});
 
 test('held and latched keys carry on through presets of every play mode', () => {
   const rig = createPlayingRig();

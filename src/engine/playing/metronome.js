@@ -2,12 +2,14 @@ import { wrap } from './scales.js';
 
 const BEATS_PER_BAR = 4;
 
-/** The click of real-time recording: every quarter note, with an accent on the bar. */
+/** The click of real-time recording: each beat of the pattern's grid, with an accent on the bar. */
 export class Metronome {
-  constructor({ clock, sound }) {
+  constructor({ clock, grid, sound }) {
     this.clock = clock;
+    this.grid = grid;
     this.sound = sound;
     this.running = false;
+    this.originBeat = 0;
     this.nextBeat = 0;
     this.clickFrame = -Infinity;
     this.dueFrame = Infinity;
@@ -15,9 +17,13 @@ export class Metronome {
 
   /** `moved` says that the clock has been put somewhere else since the last call. */
   follow(running, moved) {
-    if (moved || !this.running) this.nextBeat = Math.ceil(this.clock.earliestDueBeat());
+    // A change of rate slides the grid along the clock.
+    if (moved || !this.running || this.originBeat !== this.grid.originBeat) {
+      this.originBeat = this.grid.originBeat;
+      this.nextBeat = Math.ceil(this.clock.earliestDueBeat() - this.originBeat);
+    }
     this.running = running;
-    this.dueFrame = running ? this.clock.frameAt(this.nextBeat) : Infinity;
+    this.dueFrame = running ? this.clock.frameAt(this.originBeat + this.nextBeat) : Infinity;
   }
 
   click() {
@@ -27,6 +33,6 @@ export class Metronome {
       this.sound.click(wrap(this.nextBeat, BEATS_PER_BAR) === 0);
     }
     this.clickFrame = clock.frame;
-    this.dueFrame = clock.frameAt(++this.nextBeat);
+    this.dueFrame = clock.frameAt(this.originBeat + ++this.nextBeat);
   }
 }

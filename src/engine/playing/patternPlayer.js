@@ -1,5 +1,6 @@
 import { DIVISION_BEATS } from '../../preset/enumerations.js';
 import { RELEASE_VELOCITY } from './inputs.js';
+import { patternLayerOf } from './keyRole.js';
 import { TickGrid } from './tickGrid.js';
 
 const NO_NOTE = -1;
@@ -27,6 +28,7 @@ export class PatternPlayer {
     this.gateOpen = false;
     this.noteId = NO_NOTE;
     this.notePitch = 0;
+    this.noteLayer = null;
     this.startFrame = -1;
     // The frame of the tick in progress, or −Infinity while waiting for the first.
     this.tickFrame = -Infinity;
@@ -159,7 +161,8 @@ export class PatternPlayer {
     this.tickFrame = this.clock.frame;
     this.enterTick(tick, this.nextTickBeat);
     const plays = this.pattern.fill(tick, hit);
-    const takesOver = plays && hit.tie && this.noteId !== NO_NOTE;
+    const canTie = this.noteId !== NO_NOTE && this.noteLayer === patternLayerOf(this.patch);
+    const takesOver = plays && hit.tie && canTie;
     this.hitsPlayed = 0;
     this.hitCount = takesOver || (plays && hit.pitch !== null) ? hit.ratchet : 0;
     if (!takesOver) return this.release();
@@ -171,7 +174,8 @@ export class PatternPlayer {
 
   playHit() {
     const { pitch, velocity, expression } = this.hit;
-    this.noteId = this.sound.startNote(null, pitch, velocity, expression);
+    this.noteLayer = patternLayerOf(this.patch);
+    this.noteId = this.sound.startNote(this.noteLayer, pitch, velocity, expression);
     this.openGate();
   }
 

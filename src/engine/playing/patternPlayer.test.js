@@ -65,6 +65,27 @@ describe('running', () => {
   });
 });
 
+test('Play goes off with the sequence, so the next one waits to be started', () => {
+  const rig = playSequence(RUN, 100);
+  rig.engine.loadPreset(createInitPreset());
+  assert.equal(rig.ofType('performance').at(-1).state.playing, false);
+  rig.engine.loadPreset({ ...createInitPreset(), playMode: 'seq' });
+  rig.playFrames(TICK);
+  assert.equal(rig.score(), 'on 48 @0, off 48 @100');
+});
+
+test('an auditioned note is brief, gives way to the next, and never sounds over the pattern', () => {
+  const rig = createSequenceRig(RUN);
+  rig.engine.auditionNote(60, 90);
+  rig.playFrames(1000);
+  rig.engine.auditionNote(62, 90);
+  rig.playFrames(2 * TICK);
+  rig.engine.setPlaying(true);
+  rig.engine.auditionNote(64, 90);
+  rig.playFrames(1);
+  assert.equal(rig.score(), 'on 60 @0, off 60 @1000, on 62 @1000, off 62 @9640, on 48 @13000');
+});
+
 describe('a change while it runs', () => {
   function change(atFrame, path, value, { steps = RUN, settings, until = 4 * TICK } = {}) {
     const rig = playSequence(steps, atFrame, settings);
@@ -89,9 +110,37 @@ describe('a change while it runs', () => {
     assert.match(rig.score(), /^on 48 @0, off 48 @6000, on 50 @6000/);
   });
 
-  test('of length or direction goes on from the same tick', () => {
-    assert.deepEqual(change(7000, 'seq.length', 3).notes(), [48, 50, 52, 48]);
-    assert.deepEqual(change(7000, 'seq.direction', 'reverse').notes(), [48, 50, 50, 48]);
+  /** The four steps that follow an edit made during tick `tick` of a sixteen-step pattern. */
+  function stepsAfter(tick, changes, direction = 'forward', transport = null) {
+    const seq = sequenceOf(Array(16).fill(48), { direction });
+    const { performer, patch, events, run } = createBarePerformer({ playMode: 'seq', seq });
+    performer.setTransport(transport);
+    performer.setPlaying(true);
+    run(tick * TICK + 100);
+    Object.assign(patch.seq, changes);
+    performer.patchChanged('seq');
+    run(4 * TICK);
+    return events.flatMap(({ step }) => step ?? []).slice(tick);
+  }
+
+  test('of length goes on from the step that is playing, and wraps if that is past the end', () => {
+    assert.deepEqual(stepsAfter(19, { length: 17 }), [3, 4, 5, 6, 7]);
+    assert.deepEqual(stepsAfter(31, { length: 17 }), [15, 16, 0, 1, 2]);
+    assert.deepEqual(stepsAfter(9, { length: 3 }), [9, 0, 1, 2, 0]);
+    assert.deepEqual(stepsAfter(2, { length: 8 }, 'reverse'), [13, 7, 6, 5, 4]);
+    assert.deepEqual(stepsAfter(28, { length: 8 }, 'pingPong'), [2, 1, 0, 1, 2]);
+  });
+
+  test('of direction turns at the step that is playing', () => {
+    assert.deepEqual(stepsAfter(2, { direction: 'reverse' }), [2, 1, 0, 15, 14]);
+    assert.deepEqual(stepsAfter(29, { direction: 'pingPong' }), [13, 14, 15, 14, 13]);
+    assert.deepEqual(stepsAfter(13, { direction: 'pingPong' }, 'reverse'), [2, 1, 0, 1, 2]);
+    assert.deepEqual(stepsAfter(20, { direction: 'forward' }, 'pingPong'), [10, 11, 12, 13, 14]);
+  });
+
+  test('of length under a host stays on its grid', () => {
+    const transport = { playing: true, beat: 0, bpm: 120 };
+    assert.deepEqual(stepsAfter(19, { length: 17 }, 'forward', transport), [3, 3, 4, 5, 6]);
   });
 
   test('of tempo stretches what is left of the tick, and loses no step', () => {

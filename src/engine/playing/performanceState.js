@@ -2,7 +2,7 @@
 import { VELOCITY, addressOf, orDefault } from './inputs.js';
 import { MAX_KEYS } from './keys.js';
 
-/** Emits a `performance` event whenever that state differs from the last one reported. */
+/** Emits `performance` when that state has changed, and `pattern` when one starts or stops. */
 export class PerformanceReporter {
   constructor({ keys, emit }) {
     this.keys = keys;
@@ -10,12 +10,15 @@ export class PerformanceReporter {
     this.hold = false;
     this.playing = false;
     this.latchedKeys = [];
+    this.running = false;
   }
 
-  report(playing) {
+  report(playing, running) {
     if (!this.emit) return;
-    const { hold, chord } = this.keys;
-    const latchedKeys = chord.filter((key) => key.latched);
+    if (running !== this.running) this.emit({ type: 'pattern', running });
+    this.running = running;
+    const { hold, all } = this.keys;
+    const latchedKeys = all.filter((key) => key.latched);
     const sameKeys =
       latchedKeys.length === this.latchedKeys.length &&
       latchedKeys.every((key, index) => key === this.latchedKeys[index]);

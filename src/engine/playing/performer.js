@@ -1,25 +1,45 @@
 import { coerceValue } from '../../preset/coerce.js';
-import { initialValue } from '../../preset/fields.js';
 import { TEMPO } from '../../preset/parameters.js';
-import { MidiReceiver } from '../midi/midiReceiver.js';
-import { Conductor } from './conductor.js';
+import { Arpeggio } from './arpeggio.js';
+import { Audition } from './audition.js';
+import { Clock } from './clock.js';
+import { ClockFollower } from './clockFollower.js';
 import * as inputs from './inputs.js';
-import { createExpression } from './keys.js';
-import { restoreLatches } from './performanceState.js';
+import { patternLayerOf } from './keyRole.js';
+import { Keys, createExpression } from './keys.js';
+import { Metronome } from './metronome.js';
+import { PatternPlayer } from './patternPlayer.js';
+import { PerformanceReporter, restoreLatches } from './performanceState.js';
+import { Recorder } from './recorder.js';
+import { StepSequence } from './stepSequence.js';
 import { applyVelocityCurve } from './velocityCurves.js';
 
 const { addressOf, orDefault } = inputs;
 
-const TIMING_PATH = /^(playMode|(seq|arp)(\.rate|\.swing)?)$/;
+const PLAYING_PATH = /^(patternLayer|layerMode|splitNote|(seq|arp)(\.rate|\.swing)?)$/;
 
-/** The engine's playing calls. Checks their arguments, which come from outside, and acts on them. */
+/**
+ * The engine's playing calls, and the one owner of the keys. Whatever changes the keys, Play or
+ * the play mode calls `settle`, which works out afresh what should sound. So no path through those
+ * changes can leave a note behind.
+ */
 export class Performer {
   constructor({ sampleRate, seed = 1, patch, sound, emit = null }) {
-    this.emit = emit;
-    this.settings = initialValue(inputs.PLAYING_SETTINGS);
-    this.conductor = new Conductor({ sampleRate, seed, patch, sound, emit });
-    this.clock = this.conductor.clock;
-    this.midi = new MidiReceiver({ performer: this, patch, controls: sound.controls, emit });
+    const clock = new Clock(sampleRate);
+    const keys = new Keys({ patch, sound, emit });
+    const player = new PatternPlayer({ clock, patch, sound });
+    const sequence = new StepSequence({ clock, patch, seed, emit });
+    Object.assign(this, { patch, sound, emit, clock, keys, player, sequence });
+    this.arpeggio = new Arpeggio({ clock, patch, seed, keys });
+    this.recorder = new Recorder({ clock, patch, player, sequence, emit });
+    this.metronome = new Metronome({ clock, grid: player.grid, sound });
+    this.audition = new Audition({ clock, sound });
+    this.clockFollower = new ClockFollower({ clock, transport: this, emit });
+    this.reporter = new PerformanceReporter({ keys, emit });
+    this.velocityCurve = inputs.PLAYING_SETTINGS.children.velocityCurve.initial;
+    this.playing = false;
+    this.learning = false;
+    this.silenced = false;
   }
 
   noteOn(layer, note, velocity, channel) {
@@ -30,21 +50,89 @@ export class Performer {
     this.liftKey(addressOf(null, layer, note, channel), velocity);
   }
 
-  handleMidi(event) {
-    this.midi.handle(event);
+  /** As in MIDI, a note-on of velocity 0 is a note-off. */
+  pressKey(address, velocity, expression = createExpression()) {
+    if (velocity === 0) return this.liftKey(address);
+    if (!address || this.silenced) return;
+    const { keys, recorder } = this;
+    const isKeyPress = address.layer === null;
+    if (isKeyPress && this.learning) {
+      this.learning = false;
+      this.emit?.({ type: 'learned', note: address.note });
+      return;
+    }
+    const isRecorded = isKeyPress && recorder.mode !== 'off';
+    const overlaps = keys.all.some((key) => key.down && key.layer === null);
+    const curved = applyVelocityCurve(this.velocityCurve, orDefault(inputs.VELOCITY, velocity));
+    const key = keys.press(address, curved, expression, isRecorded);
+    if (isRecorded) recorder.keyPressed(key, overlaps);
+    this.settle();
+    if (key.role.drivesPattern && this.player.pattern === this.arpeggio) this.arpeggio.keyAdded();
   }
 
-  configure(changes) {
-    const before = this.settings;
-    this.settings = coerceValue(inputs.PLAYING_SETTINGS, changes, before);
-    this.midi.settingsChanged(before);
+  /** Controllers with no release sensor send 0, or nothing. */
+  liftKey(address, velocity) {
+    const releaseVelocity = orDefault(inputs.RELEASE_VELOCITY, velocity || null);
+    if (address && this.keys.lift(address, releaseVelocity)) this.settle();
   }
 
-  /** A playing host sets the tempo itself. */
+  liftKeysOf(deviceId) {
+    this.keys.liftWhere((key) => key.deviceId === deviceId);
+    this.settle();
+  }
+
+  setPedal(deviceId, channel, down) {
+    this.keys.setPedal(deviceId, channel, down);
+    this.settle();
+  }
+
+  /** Ends a device's keys, latches and pedal, and stops following its clock. */
+  forgetDevice(deviceId) {
+    this.keys.removeWhere((key) => key.deviceId === deviceId);
+    this.keys.pedals.delete(deviceId);
+    this.settle();
+    if (this.clockFollower.deviceId === deviceId) this.clockFollower.letGo();
+  }
+
+  auditionNote(note, velocity) {
+    if (!inputs.isDataByte(note) || this.silenced || this.player.pattern) return;
+    this.audition.start(patternLayerOf(this.patch), note, orDefault(inputs.VELOCITY, velocity));
+  }
+
+  setHold(on) {
+    this.keys.hold = Boolean(on);
+    this.settle();
+  }
+
+  setPlaying(on) {
+    if (this.playing && !on && this.patch.playMode === 'seq') return this.stopPattern();
+    this.playing = Boolean(on);
+    this.settle();
+  }
+
+  stopPattern() {
+    this.keys.removeWhere((key) => key.latched && key.role.drivesPattern);
+    this.playing = false;
+    this.settle();
+  }
+
+  stopAll() {
+    this.keys.removeWhere(() => true);
+    this.keys.pedals.clear();
+    this.audition.end();
+    this.stopPattern();
+  }
+
+  cutAll() {
+    this.stopAll();
+    this.sound.cutAll();
+  }
+
+  /** A playing host or a MIDI clock sets the tempo itself. */
   setTempo(bpm) {
-    if (this.clock.hosted) return;
+    if (this.clock.hosted || this.clockFollower.isFollowing) return;
     this.clock.setTempo(coerceValue(TEMPO, bpm, this.clock.bpm));
-    this.conductor.clockChanged(false);
+    this.clockChanged(false);
   }
 
   setTransport(transport) {
@@ -57,108 +145,126 @@ export class Performer {
     }
     const playing = transport?.playing ?? clock.hosted;
     const beat = coerceValue(inputs.HOST_BEAT, transport?.beat, clock.beat);
-    this.conductor.followHost(playing ? beat : null);
-  }
-
-  setHold(on) {
-    this.conductor.keys.setHold(Boolean(on));
-    this.conductor.settle();
-  }
-
-  setPlaying(on) {
-    this.conductor.playing = Boolean(on);
-    this.conductor.settle();
-  }
-
-  setModWheel(position) {
-    const { controllers } = this.midi;
-    const value = coerceValue(inputs.WHEEL, position, controllers.controls.modWheel);
-    // A wheel replayed at rest to a fresh engine has not moved, and must not take over the morph.
-    if (value !== controllers.controls.modWheel) controllers.setModWheel(value);
+    if (!playing && clock.hosted) {
+      clock.hosted = false;
+      this.playing = false;
+      this.settle();
+    }
+    this.clockChanged(Boolean(playing) && clock.followHost(beat));
   }
 
   setLearning(on) {
-    this.conductor.learning = Boolean(on);
+    this.learning = Boolean(on);
   }
 
-  stopAll() {
-    this.conductor.keys.removeWhere(() => true);
-    this.conductor.playing = false;
-    this.midi.liftPedals();
-    this.conductor.settle();
-  }
-
-  setRecording(mode) {
-    const { conductor } = this;
-    conductor.setRecording(coerceValue(inputs.RECORDING_MODE, mode, conductor.recorder.mode));
+  setRecording(requestedMode) {
+    const mode = coerceValue(inputs.RECORDING_MODE, requestedMode, this.recorder.mode);
+    if (mode === this.recorder.mode) return;
+    this.recorder.setMode(mode);
+    if (mode === 'realtime') this.playing = true;
+    if (mode === 'step' || mode === 'realtime') {
+      // What is recorded must come back at the pitch that was played.
+      this.keys.removeWhere((key) => key.role.drivesPattern);
+      this.sequence.transposingKey = null;
+    }
+    this.settle();
   }
 
   setRecordCursor(stepIndex) {
-    const { recorder } = this.conductor;
-    recorder.cursor = coerceValue(inputs.STEP_INDEX, stepIndex, recorder.cursor);
+    this.recorder.cursor = coerceValue(inputs.STEP_INDEX, stepIndex, this.recorder.cursor);
   }
 
   setOutputLatency(seconds) {
-    const { recorder } = this.conductor;
-    recorder.latencySeconds = coerceValue(inputs.LATENCY_SECONDS, seconds, recorder.latencySeconds);
+    const { clock } = this;
+    clock.latencySeconds = coerceValue(inputs.LATENCY_SECONDS, seconds, clock.latencySeconds);
   }
 
   restorePerformance(state) {
     if (typeof state !== 'object' || state === null) return;
-    const { keys } = this.conductor;
-    keys.setHold(Boolean(state.hold));
-    restoreLatches(keys, state.latched);
-    this.setPlaying(state.playing);
+    this.keys.hold = Boolean(state.hold);
+    this.playing = Boolean(state.playing);
+    restoreLatches(this.keys, state.latched);
+    this.settle();
   }
 
   /** Note-offs may never arrive during an interruption, so only latches and Play outlive it. */
   silence() {
-    this.conductor.silenced = true;
-    this.conductor.keys.liftAll();
-    this.midi.liftPedals();
-    this.conductor.settle();
+    this.silenced = true;
+    this.keys.liftWhere(() => true);
+    this.keys.pedals.clear();
+    this.audition.end();
+    this.settle();
   }
 
   resume() {
-    this.conductor.silenced = false;
-    this.conductor.settle();
+    this.silenced = false;
+    this.settle();
   }
 
   patchChanged(path) {
-    if (TIMING_PATH.test(path)) this.followPatch();
+    // Play belongs to the sequencer. Left on, it would start the next sequence by itself.
+    if (path === 'playMode') this.playing &&= this.patch.playMode === 'seq';
+    else if (!PLAYING_PATH.test(path)) return;
+    this.settle();
+    this.player.patchChanged();
+    this.followWithClick(false);
   }
 
   presetLoaded() {
-    this.conductor.recorder.abandonTake();
-    this.followPatch();
+    this.recorder.abandonTake();
+    this.patchChanged('playMode');
   }
 
   /** Fires what is due on this frame. Returns the frames, up to `maxFrames`, until more is. */
   fireDueEvents(maxFrames) {
-    return this.conductor.fireDueEvents(maxFrames);
+    const { player, metronome, audition, clockFollower } = this;
+    const { frame } = this.clock;
+    if (clockFollower.dueFrame <= frame) clockFollower.letGo();
+    if (audition.dueFrame <= frame) audition.end();
+    if (player.dueFrame <= frame) player.fireDueEvents();
+    if (metronome.dueFrame <= frame) metronome.click();
+    const patternFrame = Math.min(player.dueFrame, metronome.dueFrame);
+    const dueFrame = Math.min(patternFrame, audition.dueFrame, clockFollower.dueFrame);
+    return Math.min(maxFrames, dueFrame - frame) | 0;
   }
 
   advance(frames) {
     this.clock.advance(frames);
   }
 
-  /** As in MIDI, a note-on of velocity 0 is a note-off. */
-  pressKey(address, velocity, expression = createExpression()) {
-    if (!address) return;
-    if (velocity === 0) return this.liftKey(address);
-    const played = orDefault(inputs.VELOCITY, velocity);
-    const curved = applyVelocityCurve(this.settings.velocityCurve, played);
-    this.conductor.pressKey(address, curved, expression);
+  clockChanged(jumped) {
+    this.player.clockChanged(jumped);
+    this.followWithClick(jumped);
   }
 
-  /** Controllers with no release sensor send 0, or nothing. */
-  liftKey(address, velocity) {
-    if (!address) return;
-    this.conductor.liftKey(address, orDefault(inputs.RELEASE_VELOCITY, velocity || null));
+  settle() {
+    const { keys, player, sequence } = this;
+    keys.followPatch();
+    const wanted = this.wantedPattern();
+    if (wanted === sequence) sequence.offerKey(keys.chord[keys.chord.length - 1]);
+    else sequence.transposingKey = null;
+
+    const pattern = this.silenced ? null : wanted;
+    if (pattern !== player.pattern) {
+      this.audition.end();
+      player.stop();
+      if (pattern) player.start(pattern);
+    }
+    keys.voice(this.silenced);
+    this.recorder.follow();
+    this.followWithClick(false);
+    this.reporter.report(this.playing, pattern !== null);
   }
 
-  followPatch() {
-    this.conductor.settle();
-    this.conductor.player.patchChanged();
+  wantedPattern() {
+    const hasKeys = this.keys.chord.length > 0;
+    if (this.patch.playMode === 'seq') return hasKeys || this.playing ? this.sequence : null;
+    return hasKeys ? this.arpeggio : null;
+  }
+
+  followWithClick(jumped) {
+    const { player } = this;
+    const running = this.recorder.mode === 'realtime' && player.pattern !== null;
+    this.metronome.follow(running, jumped || player.startFrame === this.clock.frame);
   }
 }

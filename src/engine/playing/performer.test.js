@@ -4,8 +4,9 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import set from 'lodash/set.js';
 import { ARP_MODES, DIRECTIONS, PATTERN_DIVISIONS, SCALES } from '../../preset/enumerations.js';
-import { PERFORMER_CALLS } from '../calls.js';
+import { PLAYING_CALLS } from '../calls.js';
 import { decodeMidi } from '../index.js';
+import { CLOCK_TYPES } from '../midi/decodeMidi.js';
 import { peak } from '../testing/measure.js';
 import { RECORDING_MODE } from './inputs.js';
 import { createBarePerformer } from './testing/barePerformer.js';
@@ -57,9 +58,20 @@ const anyCall = fc.oneof(
   { weight: 3, arbitrary: patternEdit },
   { weight: 3, arbitrary: midi(0x90, whole(58, 62), whole(0, 127)) },
   { weight: 2, arbitrary: midi(0x80, whole(58, 62), whole(0, 127)) },
-  midi(0xb0, oneOf([64, 64, 64, 121, 123]), oneOf([0, 127])),
+  midi(0xb0, oneOf([64, 64, 64, 120, 121, 123]), oneOf([0, 127])),
   device.map((deviceId) => ['handleMidi', { type: 'deviceRemoved', deviceId }]),
   edit('playMode', oneOf(['off', 'arp', 'seq'])),
+  fc.oneof(
+    edit('patternLayer', oneOf(['both', 'a', 'b'])),
+    edit('layerMode', oneOf(['stack', 'split'])),
+    edit('layers.1.enabled', fc.boolean())
+  ),
+  midi(0xf8, whole(0, 0), whole(0, 0)),
+  fc.oneof(
+    midi(0xfa, whole(0, 0), whole(0, 0)),
+    call('configure', plainRecord({ midiClock: fc.boolean() })),
+    call('auditionNote', whole(0, 127), whole(1, 127))
+  ),
   edit(
     'arp',
     plainRecord({
@@ -130,6 +142,8 @@ test('each note is released once, none is left, and block size changes nothing',
       assert.deepEqual(cut.events, uncut.events);
 
       letGo(uncut.performer);
+      // An auditioned note ends by itself.
+      uncut.run(rate / 5);
       const { length } = uncut.log;
       uncut.run(10 * rate);
       assert.equal(uncut.open.size, 0);
@@ -175,7 +189,7 @@ test('the whole engine gives the same events for any block size, and ends silent
         rig.playFrames(frames, size);
       }
       letGo(rig.engine);
-      assert.equal(peak(rig.play(0.5).left.slice(-1000)), 0);
+      assert.equal(peak(rig.play(0.7).left.slice(-1000)), 0);
       return rig;
     });
     assert.deepEqual(second.events, first.events);
@@ -202,12 +216,23 @@ test('no call throws on garbage, and the engine plays on in time', () => {
     'latched',
     'midiChannel',
     'mpeBendRange',
+    'position',
+    'timeMs',
   ];
   const shaped = fc.record({
     ...Object.fromEntries(names.map((name) => [name, value])),
-    type: oneOf(['noteOn', 'noteOff', 'cc', 'pressure', 'pitchBend', 'deviceRemoved']),
+    midiClock: fc.constant(true),
+    type: oneOf([
+      'noteOn',
+      'noteOff',
+      'cc',
+      'pressure',
+      'pitchBend',
+      'deviceRemoved',
+      ...CLOCK_TYPES,
+    ]),
   });
-  const garbage = fc.tuple(oneOf(PERFORMER_CALLS), fc.oneof(value, shaped), value, value, value);
+  const garbage = fc.tuple(oneOf(PLAYING_CALLS), fc.oneof(value, shaped), value, value, value);
   check(100, script(garbage, 500), (calls) => {
     const { performer, log, open, controls, run } = perform(sequenceOf([48]), calls);
     assert.ok([...Object.values(controls), performer.clock.beat].every(Number.isFinite));
@@ -215,6 +240,7 @@ test('no call throws on garbage, and the engine plays on in time', () => {
       if (type === 'noteOn')
         assert.ok(note >= 0 && note <= 127 && velocity >= 1 && velocity <= 127);
     }
+    performer.configure({ midiClock: false });
     performer.setTransport({ playing: false, bpm: 120 });
     performer.stopAll();
     assert.equal(open.size, 0);

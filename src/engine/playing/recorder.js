@@ -1,5 +1,6 @@
 import { coerceValue } from '../../preset/coerce.js';
 import { PARAMETERS } from '../../preset/parameters.js';
+import { passLength } from './stepOrder.js';
 
 const STEP_FIELD = PARAMETERS.get('seq.steps.0');
 
@@ -7,8 +8,8 @@ const STEP_FIELD = PARAMETERS.get('seq.steps.0');
 const OVERHANG_FRAMES = 1;
 
 /** A recorded note plays back as it was played, whatever the step did before. */
-const playedStep = ({ note, velocity }, tie) => ({
-  note: tie ? null : note,
+const playedStep = ({ velocity }, note, tie) => ({
+  note,
   velocity,
   probability: 100,
   ratchet: 1,
@@ -28,7 +29,6 @@ export class Recorder {
     this.emit = emit;
     this.mode = 'off';
     this.cursor = 0;
-    this.latencySeconds = 0;
     // The real-time note whose length isn't known yet: { key, tick, indices, frame }.
     this.take = null;
   }
@@ -55,12 +55,13 @@ export class Recorder {
   /** The open note belongs to a sequence that is no longer there. */
   abandonTake() {
     this.take = null;
+    this.sequence.openStep = null;
   }
 
-  fillCursorStep({ note, velocity }, tie) {
+  fillCursorStep(key, tie) {
     const { length } = this.patch.seq;
     const index = this.cursor < length ? this.cursor : 0;
-    this.write(index, { note, velocity, tie });
+    this.write(index, playedStep(key, key.pitch, tie));
     this.cursor = (index + 1) % length;
     this.emit?.({ type: 'recordCursor', index: this.cursor });
   }
@@ -68,14 +69,16 @@ export class Recorder {
   beginTake(key) {
     const { clock, sequence } = this;
     // The player answers to what they hear, which left the engine a moment ago.
-    const tick = this.player.grid.nearestTo(clock.beat - (this.latencySeconds * clock.bpm) / 60);
+    const tick = this.player.grid.nearestTo(clock.beat - (clock.latencySeconds * clock.bpm) / 60);
     this.finishTake(tick);
-    // The steps are noted now, since a host's loop may reroll a random direction.
-    const indices = Array.from({ length: this.patch.seq.length }, (_, offset) =>
-      sequence.stepIndexAt(tick + offset)
-    );
+    // No step follows another in the random direction, so a tie there would belong to any note.
+    const { seq } = this.patch;
+    const length = seq.direction === 'random' ? 1 : passLength(seq);
+    // The steps are noted now, since a host's loop may move the playhead.
+    const indices = Array.from({ length }, (_, offset) => sequence.stepIndexAt(tick + offset));
     this.take = { key, tick, indices, frame: clock.frame };
-    this.write(indices[0], playedStep(key, false));
+    sequence.openStep = indices[0];
+    this.write(indices[0], playedStep(key, key.pitch, false));
     this.muteAhead(tick, indices[0]);
   }
 
@@ -85,17 +88,35 @@ export class Recorder {
     const { key, tick, indices, frame } = this.take;
     const { clock } = this;
     const { grid } = this.player;
-    this.take = null;
+    this.abandonTake();
 
     const endBeat = grid.startOf(tick) + (clock.frame - frame) / clock.framesPerBeat;
     const tieBeforeBeat = endBeat - OVERHANG_FRAMES / clock.framesPerBeat;
-    for (let offset = 0; offset < indices.length; offset++) {
+    // After a ping-pong turn the note meets its own step, and can go on only if that is tied too.
+    // Such a tie is harmless after a rest, but would turn the attack after a note into a slide.
+    const before = this.patch.seq.steps[indices[indices.length - 1]];
+    const followsRest = before.note === null && !before.tie;
+    let offset = 0;
+    for (; offset < indices.length; offset++) {
       const start = grid.startOf(tick + offset);
-      const isOver = start >= tieBeforeBeat || indices[offset] === indices[0];
+      const isOwnStep = indices[offset] === indices[0];
+      const isOver = start >= tieBeforeBeat || (isOwnStep && !followsRest);
       if (tick + offset === followingTick || (offset > 0 && isOver)) break;
       const gate = (endBeat - start) / (grid.startOf(tick + offset + 1) - start);
-      this.write(indices[offset], { ...playedStep(key, offset > 0), gate });
+      const note = isOwnStep ? key.pitch : null;
+      this.write(indices[offset], { ...playedStep(key, note, offset > 0), gate });
       if (offset > 0) this.muteAhead(tick + offset, indices[offset]);
+    }
+    this.untie(indices.slice(offset), indices.slice(0, offset));
+  }
+
+  /** Old ties that follow a new note would draw it out. They become rests, or fresh notes. */
+  untie(followingIndices, ownIndices) {
+    for (const index of followingIndices) {
+      const { tie, note } = this.patch.seq.steps[index];
+      if (!tie || ownIndices.includes(index)) return;
+      this.write(index, { tie: false });
+      if (note !== null) return;
     }
   }
 

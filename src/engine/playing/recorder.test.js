@@ -30,6 +30,27 @@ function record(mode, steps = RESTS, settings = {}) {
   return rig;
 }
 
+/** The score of the pattern, played from its start. */
+function playBack(rig, frames) {
+  rig.engine.setRecording('off');
+  rig.engine.setPlaying(false);
+  rig.events.length = 0;
+  rig.engine.setPlaying(true);
+  rig.playFrames(frames);
+  const startFrame = rig.events[0].frame;
+  for (const event of rig.events) event.frame -= startFrame;
+  return rig.score();
+}
+
+for (const mode of ['step', 'realtime']) {
+  test(`in ${mode} recording, a key outside the scale sounds as its step will`, () => {
+    const rig = record(mode, RESTS, { scale: 'major' });
+    strike(rig, 61, 0, 3000);
+    assert.equal(rig.score(), 'on 60 @0, off 60 @3000');
+    assert.equal(playBack(rig, TICK), 'on 60 @0, off 60 @3000');
+  });
+}
+
 describe('step recording', () => {
   test('fills the step under the cursor and moves on, wrapping at the length', () => {
     const rig = record('step');
@@ -58,6 +79,13 @@ describe('step recording', () => {
     rig.engine.setPlaying(true);
     rig.playFrames(2 * TICK + 1);
     assert.equal(rig.score(), 'on 60 @0, slide 63 @6000, off 63 @9000, on 65 @12000');
+  });
+
+  test('a note sounds as played, whatever probability or ratchet its step had', () => {
+    const rig = record('step', [{ probability: 0 }, { ratchet: 3 }]);
+    strike(rig, 60, 0, 0);
+    strike(rig, 62, 0, 0);
+    assert.equal(playBack(rig, 2 * TICK), 'on 60 @0, off 60 @3000, on 62 @6000, off 62 @9000');
   });
 
   test('keys sound as played, unlatched, and do not start the pattern', () => {
@@ -153,6 +181,49 @@ describe('real-time recording', () => {
     const rig = record('realtime', [null, null]);
     strike(rig, 60, 0, 3 * TICK);
     assert.deepEqual(written(rig), { 0: '60 1', 1: '~null 1' });
+  });
+
+  test('a tap over a long note is short, and a slide after it becomes a note', () => {
+    const held = { note: null, tie: true };
+    const rig = record('realtime', [48, held, held, { note: 55, tie: true }, held, null]);
+    strike(rig, 60, 0, 3360);
+    assert.equal(playBack(rig, 6 * TICK), 'on 60 @0, off 60 @3360, on 55 @18000, off 55 @27000');
+  });
+
+  test('a long note over a ping-pong turn comes back as it was heard', () => {
+    for (const [first, ticks] of [
+      [1, 4.5],
+      [2, 2.5],
+      [2, 3.5],
+      [3, 2.5],
+    ]) {
+      const rig = record('realtime', RESTS, { direction: 'pingPong' });
+      strike(rig, 60, first * TICK, ticks * TICK);
+      rig.playFrames((6 - first - ticks) * TICK);
+      const heard = `on 60 @${first * TICK}, off 60 @${(first + ticks) * TICK}`;
+      assert.equal(rig.score(), heard);
+      assert.equal(playBack(rig, 6 * TICK), heard);
+    }
+  });
+
+  test('in the random direction a long note fills its own step, and spoils no other', () => {
+    const rig = record('realtime', [48, 50, 52, 53], { direction: 'random' });
+    strike(rig, 60, 0, 3 * TICK);
+    assert.deepEqual(Object.values(written(rig)), ['60 1']);
+  });
+
+  test('after a change of rate the click stays with the steps, its accent on the first', () => {
+    const { performer, patch, log, events, run } = createBarePerformer({ playMode: 'seq' });
+    performer.setRecording('realtime');
+    run(1000);
+    patch.seq.rate = '1/8';
+    performer.patchChanged('seq.rate');
+    run(8 * BEAT);
+    const stepAt = (at) => events.find(({ type, frame }) => type === 'step' && frame === at)?.step;
+    assert.deepEqual(
+      log.map(({ frame, accented }) => `${stepAt(frame)}${accented ? '!' : ''}`).join(' '),
+      '0! 2 4 6 8! 10 12 14 0!'
+    );
   });
 
   test('a note that overlaps the next one ends there', () => {

@@ -1,18 +1,10 @@
 import { Random } from '../dsp/random.js';
-import { keyTransposition, soundingPitch, wrap } from './scales.js';
+import { keyRole } from './keyRole.js';
+import { keyTransposition, soundingPitch } from './scales.js';
+import { isGoingBackAt, positionOf, stepAt } from './stepOrder.js';
 
 const STEP_DRAW = 0;
 const PROBABILITY_DRAW = 1;
-
-/** The step that a tick plays. `chance`, from 0 up to 1, matters to the random direction only. */
-function stepAt(tick, { length, direction }, chance) {
-  if (direction === 'random') return Math.floor(chance * length);
-  if (direction === 'forward') return wrap(tick, length);
-  if (direction === 'reverse') return length - 1 - wrap(tick, length);
-  const period = Math.max(1, 2 * length - 2);
-  const position = wrap(tick, period);
-  return position < length ? position : period - position;
-}
 
 /**
  * The step sequencer as a pattern for the PatternPlayer. Its dice are a function of the tick, so
@@ -20,7 +12,8 @@ function stepAt(tick, { length, direction }, chance) {
  * moment and edits are heard at once.
  */
 export class StepSequence {
-  constructor({ patch, seed, emit }) {
+  constructor({ clock, patch, seed, emit }) {
+    this.clock = clock;
     this.patch = patch;
     this.emit = emit;
     this.salts = new Random(seed);
@@ -29,6 +22,10 @@ export class StepSequence {
     this.transposingKey = null;
     // A step recorded just ahead of its time, which the next tick must not play a second time.
     this.mutedStep = null;
+    // The step of the note that is being recorded, which its key is sounding already.
+    this.openStep = null;
+    // The step that is playing, from which a free-running pattern goes on.
+    this.playhead = { tick: null, index: 0, isGoingBack: false };
   }
 
   get rate() {
@@ -39,6 +36,7 @@ export class StepSequence {
   begin() {
     this.salts.bipolar();
     this.salt = this.salts.state;
+    this.playhead.tick = null;
   }
 
   end() {
@@ -46,13 +44,25 @@ export class StepSequence {
     this.emit?.({ type: 'step', step: null });
   }
 
-  /** The newest key ever offered transposes, even after it is lifted. */
+  /** The newest key ever offered transposes, even after it is lifted, while such keys still do. */
   offerKey(key) {
-    if (key && key.order > (this.transposingKey?.order ?? -1)) this.transposingKey = key;
+    const last = this.transposingKey;
+    if (key && key.order > (last?.order ?? -1)) this.transposingKey = key;
+    else if (last && !keyRole(this.patch, last.note).drivesPattern) this.transposingKey = null;
+  }
+
+  positionAt(tick) {
+    const { playhead } = this;
+    if (this.clock.hosted || playhead.tick === null) return tick;
+    return positionOf(playhead.index, playhead.isGoingBack, this.patch.seq) + tick - playhead.tick;
   }
 
   stepIndexAt(tick) {
-    return stepAt(tick, this.patch.seq, this.draw(tick, STEP_DRAW));
+    return stepAt(this.positionAt(tick), this.patch.seq, this.draw(tick, STEP_DRAW));
+  }
+
+  isMuted(index) {
+    return index === this.mutedStep || index === this.openStep;
   }
 
   isSameStep(tick, other) {
@@ -62,13 +72,16 @@ export class StepSequence {
   isTied(tick) {
     const index = this.stepIndexAt(tick);
     const step = this.patch.seq.steps[index];
-    return step.tie && this.passesRoll(tick, step) && index !== this.mutedStep;
+    return step.tie && this.passesRoll(tick, step) && !this.isMuted(index);
   }
 
   fill(tick, hit) {
     const { seq } = this.patch;
     const key = this.transposingKey;
     const index = this.stepIndexAt(tick);
+    this.playhead.isGoingBack = isGoingBackAt(this.positionAt(tick), seq);
+    this.playhead.tick = tick;
+    this.playhead.index = index;
     const step = seq.steps[index];
     const fired = this.passesRoll(tick, step);
     const transposition = key ? keyTransposition(key.note, seq.root) : 0;
@@ -81,7 +94,7 @@ export class StepSequence {
     hit.tie = step.tie;
     // A lifted key's frozen bend would leave the pattern out of tune for good.
     hit.expression = key?.down ? key.expression : null;
-    const isMuted = index === this.mutedStep;
+    const isMuted = this.isMuted(index);
     this.mutedStep = null;
     return fired && !isMuted;
   }

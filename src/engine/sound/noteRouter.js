@@ -9,6 +9,7 @@ export class NoteRouter {
     this.notes = [];
     this.count = 0;
     this.nextId = 0;
+    this.wasEnabled = [true, true];
   }
 
   start(requestedLayer, pitch, velocity, expression) {
@@ -62,26 +63,39 @@ export class NoteRouter {
       this.assigners[layer].release(note, releaseVelocity, this.newestKeyDown(layer));
   }
 
-  /** After an edit: a layer gives up the voices that it may no longer play. */
+  /** After an edit: a layer gives up the voices that it may no longer play, or joins in again. */
   enforceLimits() {
-    this.assigners.forEach((assigner, layer) => {
+    for (let layer = 0; layer < 2; layer++) {
+      const assigner = this.assigners[layer];
       const { enabled, voiceLimit } = assigner.layer.settings;
       assigner.stealDownTo(enabled ? voiceLimit : 0);
-      if (!enabled) for (const note of this.notes) note.inLayer[layer] = false;
-    });
+      if (enabled !== this.wasEnabled[layer]) this.voiceNotes(layer);
+    }
   }
 
   /** After a change of preset: the notes that are on carry on, in the new preset's layers. */
   carryOver() {
-    const notes = this.notes.slice(0, this.count);
     this.assigners.forEach((assigner, layer) => {
-      const belonging = notes.filter((note) => this.belongs(note, layer));
+      const belonging = this.notesOn().filter((note) => this.belongs(note, layer));
       assigner.restartVoices((id) => belonging.find((note) => note.id === id));
-      const room = assigner.layer.settings.voiceLimit - assigner.countPlaying();
-      const unvoiced = belonging.filter((note) => assigner.findHolder(note) === null);
-      for (const note of notes) note.inLayer[layer] = belonging.includes(note);
-      for (const note of unvoiced.slice(Math.max(0, unvoiced.length - room))) assigner.start(note);
+      this.voiceNotes(layer);
     });
+  }
+
+  /** Starts the newest of a layer's notes that have no voice, as far as there is room. */
+  voiceNotes(layer) {
+    const assigner = this.assigners[layer];
+    const { enabled, voiceLimit } = assigner.layer.settings;
+    const notes = this.notesOn();
+    this.wasEnabled[layer] = enabled;
+    for (const note of notes) note.inLayer[layer] = this.belongs(note, layer);
+    const unvoiced = notes.filter((note) => note.inLayer[layer] && !assigner.findHolder(note));
+    const room = voiceLimit - assigner.countPlaying();
+    for (const note of unvoiced.slice(Math.max(0, unvoiced.length - room))) assigner.start(note);
+  }
+
+  notesOn() {
+    return this.notes.slice(0, this.count);
   }
 
   endAll() {

@@ -1,4 +1,6 @@
 import { createInitPreset } from '../../../preset/index.js';
+import { bindPlayingCalls } from '../../calls.js';
+import { MidiReceiver } from '../../midi/midiReceiver.js';
 import { Performer } from '../performer.js';
 
 /**
@@ -34,10 +36,14 @@ export function createBarePerformer(changes, { sampleRate = 48000, seed = 1 } = 
       log.push({ type: 'noteOff', frame, id, velocity });
     },
     liftNote: requireOpen,
+    cutAll() {},
     click: (accented) => log.push({ type: 'click', frame, accented }),
   };
   const emit = (event) => events.push({ ...event, frame });
   const performer = new Performer({ sampleRate, seed, patch, sound, emit });
+  const midi = new MidiReceiver({ performer, patch, controls: sound.controls, emit });
+  // So that a test can make every playing call on the one object.
+  Object.assign(performer, { midi }, bindPlayingCalls(performer, midi));
 
   function run(frames, blockFrames = frames) {
     for (const end = frame + frames; frame < end;) {

@@ -1,0 +1,25 @@
+import { RELEASE_VELOCITY } from './inputs.js';
+
+const AUDITION_SECONDS = 0.18;
+
+/** One brief note at a time, which lets the editor sound a step while the pattern is stopped. */
+export class Audition {
+  constructor({ clock, sound }) {
+    this.clock = clock;
+    this.sound = sound;
+    this.noteId = null;
+    this.dueFrame = Infinity;
+  }
+
+  start(layer, pitch, velocity) {
+    this.end();
+    this.noteId = this.sound.startNote(layer, pitch, velocity, null);
+    this.dueFrame = this.clock.frame + Math.round(AUDITION_SECONDS * this.clock.sampleRate);
+  }
+
+  end() {
+    if (this.noteId !== null) this.sound.releaseNote(this.noteId, RELEASE_VELOCITY.initial);
+    this.noteId = null;
+    this.dueFrame = Infinity;
+  }
+}
