@@ -4,7 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { synthEngine } from '../../services/audio/synthEngine.js';
 import { webViewLink } from '../../services/audio/webViewLink.js';
 import { openMidi } from '../../services/midi/openMidi';
-import { useInterfaceStore } from '../../store/interfaceStore.js';
+import { i18n } from '../../services/translation.js';
+import { dismissToast, useInterfaceStore } from '../../store/interfaceStore.js';
 import { setInputEnabled, startMidi } from '../../store/midiStore.js';
 import MidiInputsPanel from './MidiInputsPanel.js';
 
@@ -80,9 +81,20 @@ if (Platform.OS === 'ios') {
     expect(inputSwitch()).not.toBeChecked();
     posted.length = 0;
     report({ status: { state: 'running' } });
-    expect(posted).toEqual([{ midi: { disabledIds: ['keys'] } }]);
+    expect(posted).toEqual([{ midi: { disabledIds: ['keys'], midiClock: false } }]);
 
     report({ midi: { access: 'granted', inputs: [] } });
     expectUnplugged();
+  });
+
+  test('inputs that are unplugged together are all named', () => {
+    const inputs = ['Drums', 'Pads', 'Pedals'].map((name) => ({ id: name, name }));
+    startMidi();
+    dismissToast();
+    for (const left of [inputs, inputs.slice(1), []]) {
+      webViewLink.receive(JSON.stringify({ midi: { access: 'granted', inputs: left } }));
+    }
+    const { key, values } = useInterfaceStore.getState().toast;
+    expect(i18n.t(key, values)).toBe('Drums, Pads and Pedals were disconnected');
   });
 }

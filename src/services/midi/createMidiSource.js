@@ -1,25 +1,27 @@
-import { decodeMidi } from '../../engine/midi/decodeMidi.js';
+import { CLOCK_TYPES, decodeMidi } from '../../engine/midi/decodeMidi.js';
 
 const REFUSALS = ['NotAllowedError', 'SecurityError'];
 
 /**
  * The app's `MidiSource`, over any provider of the Web MIDI API.
  *
- * `onEvent` gets noteOn, noteOff, pressure, pitchBend, cc and deviceRemoved events for the engine.
+ * `onEvent` gets the events of `decodeMidi`, and deviceRemoved, for the engine.
  * `onStatus` gets `{ access, inputs? }`, where `inputs` lists the connected `{ id, name }`.
  */
 export function createMidiSource({ requestAccess, onEvent, onStatus }) {
   const ports = new Map();
   let disabledIds = [];
+  let passesClock = false;
   let hasAsked = false;
 
   const releaseNotes = (deviceId) => onEvent({ type: 'deviceRemoved', deviceId });
 
   function listenTo(port) {
     ports.set(port.id, port);
-    port.onmidimessage = ({ data }) => {
-      const event = disabledIds.includes(port.id) ? null : decodeMidi(data, port.id);
-      if (event) onEvent(event);
+    // The iOS provider has the time under its name from an earlier draft of Web MIDI.
+    port.onmidimessage = ({ data, timeStamp, receivedTime = timeStamp }) => {
+      const event = disabledIds.includes(port.id) ? null : decodeMidi(data, port.id, receivedTime);
+      if (event && (passesClock || !CLOCK_TYPES.has(event.type))) onEvent(event);
     };
   }
 
@@ -57,6 +59,11 @@ export function createMidiSource({ requestAccess, onEvent, onStatus }) {
     setDisabledInputs(ids) {
       for (const id of ids) if (ports.has(id) && !disabledIds.includes(id)) releaseNotes(id);
       disabledIds = ids;
+    },
+
+    /** Many devices send pulses all the time, which are dropped here unless they are wanted. */
+    setClockEnabled(on) {
+      passesClock = on;
     },
   };
 }

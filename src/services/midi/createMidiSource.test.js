@@ -55,6 +55,22 @@ test('an input that is switched off lets go of its notes, and stays off when rep
   assert.deepEqual(events.slice(2), ['cc a']);
 });
 
+test('clock messages pass only while they are wanted, a pulse with its own time', async () => {
+  const midi = createScriptedMidi();
+  const events = [];
+  const source = createMidiSource({
+    requestAccess: midi.requestMIDIAccess,
+    onEvent: (event) => events.push(event),
+    onStatus() {},
+  });
+  await source.connect();
+  midi.plug('a', 'Drums');
+  midi.send('a', [0xfa], [0xf8], [0xf2, 0, 0]);
+  source.setClockEnabled(true);
+  midi.sendAt('a', [0xf8], 250);
+  assert.deepEqual(events, [{ type: 'clock', deviceId: 'a', timeMs: 250 }]);
+});
+
 test('a refusal is told apart from a failure, and either can be retried', async () => {
   const { midi, source, statuses } = createScene();
   for (const refusal of ['NotAllowedError', 'SecurityError', 'InvalidStateError', null]) {

@@ -5,8 +5,8 @@ import { webViewLink } from '../audio/webViewLink.js';
  * there, so only its settings and status cross the bridge.
  */
 export function openMidi({ onStatus }) {
-  let disabledIds = [];
-  const connect = () => webViewLink.send({ midi: { disabledIds } });
+  const settings = { disabledIds: [], midiClock: false };
+  const connect = () => webViewLink.send({ midi: settings });
 
   webViewLink.subscribe((report) => {
     if (report.midi) onStatus(report.midi);
@@ -18,7 +18,11 @@ export function openMidi({ onStatus }) {
   return {
     connect,
     setDisabledInputs(ids) {
-      disabledIds = ids;
+      settings.disabledIds = ids;
+      connect();
+    },
+    setClockEnabled(on) {
+      settings.midiClock = on;
       connect();
     },
   };

@@ -8,8 +8,9 @@ export function createPageMidi({ sendToWorklet, report }) {
     onStatus: (midi) => report({ midi }),
   });
 
-  return ({ disabledIds }) => {
+  return ({ disabledIds, midiClock }) => {
     source.setDisabledInputs(disabledIds);
+    source.setClockEnabled(midiClock);
     if (navigator.requestMIDIAccess) source.connect();
     else report({ midi: { access: 'unsupported' } });
   };

@@ -27,7 +27,10 @@ export function createScriptedMidi() {
       access.onstatechange?.({ port });
     },
     send(id, ...messages) {
-      for (const bytes of messages) ports.get(id).onmidimessage?.({ data: Uint8Array.from(bytes) });
+      for (const bytes of messages) script.sendAt(id, bytes, performance.now());
+    },
+    sendAt(id, bytes, timeStamp) {
+      ports.get(id).onmidimessage?.({ data: Uint8Array.from(bytes), timeStamp });
     },
   };
   return script;
