@@ -8,5 +8,6 @@ import { runExpo } from './tools/run.js';
 const regenerate = () => generateAudioScripts().catch((error) => console.error(error.message));
 const watcher = watch(inProject('src'), { recursive: true }, debounce(regenerate, 200));
 
+console.log('Expo Go must be the one for SDK 57, which is at https://expo.dev/go.');
 await runExpo(['start', ...process.argv.slice(2)]).catch(() => (process.exitCode = 1));
 watcher.close();

@@ -4,7 +4,8 @@ import { gaps, palette } from '../../constants/theme.js';
 import Glyph from './Glyph.js';
 import Legend from './Legend.js';
 
-const NARROWEST_POINTS = 560;
+// In less than this, the rows of knobs are cut off.
+const NARROWEST_POINTS = 660;
 
 /** A browser cannot be locked to landscape, nor can a tablet's window, so a narrow one asks for room. */
 export default function TurnNotice() {
