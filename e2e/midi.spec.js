@@ -1,7 +1,9 @@
+import { createInitPreset } from '../src/preset/index.js';
 import { expect, test as base } from './support/fixtures.js';
 import { loadInitialPatch } from './support/library.js';
 import { AUDIBLE_LEVEL, findNote, noteAmplitude } from './support/listen.js';
 import { attachMidi } from './support/midi.js';
+import { startWithPreset } from './support/storedPreset.js';
 
 const test = base.extend({
   midi: async ({ page }, provide) => provide(await attachMidi(page)),
@@ -96,6 +98,51 @@ test('a controller moves the morph', async ({ app, midi }) => {
   await expect.poll(app.audio.level).toBeLessThan(AUDIBLE_LEVEL / 50);
   await midi.send('keys', [0xb0, 16, 0]);
   await expectNote(app, 60);
+});
+
+test('the line follows a drum machine once the switch is on, and then a tapped tempo', async ({
+  app,
+  page,
+  midi,
+}) => {
+  const [tempo, play] = ['tempo', 'play'].map((id) => page.getByTestId(id));
+  const steps = async () => (await app.audio.events('step')).map(({ step }) => step);
+  await startWithPreset(page, {
+    ...createInitPreset(),
+    id: 'line',
+    origin: 'user',
+    playMode: 'seq',
+  });
+  await midi.allow();
+  await app.launch({ skipTour: false });
+  await midi.plug('drums', 'Drums');
+  await midi.send('drums', [0xfa], [0xf8]);
+  await app.tap('settings');
+  await expect(tempo).toHaveText('120BPM');
+
+  await app.tap('midiClock');
+  await expect(page.getByTestId('midiClock')).toBeChecked();
+  const stopClock = await midi.startClock('drums', 180);
+  await expect(tempo).toHaveText('180Ext');
+  await expect(play).toHaveAccessibleName('Stop');
+  await app.tap('tempo');
+  await expect(page.getByTestId('toast')).toContainText('follows MIDI clock');
+  await expect.poll(async () => (await steps()).length).toBeGreaterThan(16);
+  await stopClock();
+  await expect(play).toHaveAccessibleName('Play');
+  const played = (await steps()).filter((step) => step !== null);
+  expect(played).toEqual(played.map((_, tick) => tick % 16));
+
+  await midi.unplug('drums');
+  await expect(tempo).toHaveText('180BPM');
+  await app.tap('tempo');
+  // The page's clock is held, so that a slow machine can't change what is tapped.
+  for (const nowMs of [0, 480, 945, 1423]) {
+    await page.evaluate((held) => (performance.now = () => held), 1e6 + nowMs);
+    await app.tap('tap-tempo');
+  }
+  await expect(page.getByTestId('value-input')).toHaveValue('126.5 BPM');
+  await expect(tempo).toHaveText('126.5BPM');
 });
 
 test('access is asked for only on request, and a refusal is explained', async ({

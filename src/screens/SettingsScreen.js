@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import SectionFrame from '../components/sections/SectionFrame.js';
 import ControllerPanel from '../components/settings/ControllerPanel.js';
 import GeneralPanel from '../components/settings/GeneralPanel.js';
+import MidiClockSwitch from '../components/settings/MidiClockSwitch.js';
 import MidiInputsPanel from '../components/settings/MidiInputsPanel.js';
 import SettingsNote from '../components/settings/SettingsNote.js';
 import { pluginHost } from '../services/pluginHost';
@@ -16,7 +17,7 @@ export default function SettingsScreen({ navigation }) {
       {pluginHost ? null : <MidiInputsPanel />}
       {pluginHost ? null : <ControllerPanel />}
       <GeneralPanel onRestartTour={restartTour}>
-        {pluginHost ? <SettingsNote>{t('settings.hosted')}</SettingsNote> : null}
+        {pluginHost ? <SettingsNote>{t('settings.hosted')}</SettingsNote> : <MidiClockSwitch />}
       </GeneralPanel>
     </SectionFrame>
   );

@@ -12,6 +12,7 @@ import ValueEntry from './ValueEntry.js';
  * A value with its unit; a tap lets it be typed. `caption` is a line above it, and `children`
  * replace its whole face. `format(value)` and `parse(text)` replace the field's own unit.
  * One that has no knob beside it sets `isAdjustable`, for arrow keys and screen readers.
+ * `Accessory` is a further control for the dialog, whose `onChange` sets the value at once.
  */
 export default function Readout({
   label,
@@ -26,6 +27,7 @@ export default function Readout({
   size,
   isAdjustable = false,
   onStep,
+  Accessory,
   disabled,
   textTestID,
   children,
@@ -65,7 +67,7 @@ export default function Readout({
       </TouchSurface>
       {isTyping ? (
         <ValueEntry
-          {...{ label, field, value, format, parse, accent, onChange }}
+          {...{ label, field, value, format, parse, accent, Accessory, onChange }}
           onClose={() => setTyping(false)}
         />
       ) : null}

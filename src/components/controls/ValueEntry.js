@@ -28,11 +28,12 @@ export default function ValueEntry({
   format,
   parse,
   accent,
+  Accessory,
   onChange,
   onClose,
 }) {
   const { t } = useTranslation();
-  const [shown] = useState(() => format(value));
+  const [shown, setShown] = useState(() => format(value));
   const [text, setText] = useState(shown);
   const [refusal, setRefusal] = useState(null);
   const [restoreFocus] = useState(rememberFocus);
@@ -50,6 +51,13 @@ export default function ValueEntry({
     onChange(reading.value);
   };
 
+  const setAtOnce = (next) => {
+    onChange(next);
+    setShown(format(next));
+    setText(format(next));
+    setRefusal(null);
+  };
+
   return (
     <Dialog atTop label={label} onClose={onClose} width={520} testID="value-entry">
       <View style={styles.row}>
@@ -61,6 +69,7 @@ export default function ValueEntry({
         </Legend>
       </View>
       <View style={styles.row}>
+        {Accessory ? <Accessory onChange={setAtOnce} /> : null}
         <TextInput
           {...TEXT_FIELD_PROPS}
           autoFocus

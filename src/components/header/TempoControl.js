@@ -12,22 +12,31 @@ import Legend from '../chassis/Legend.js';
 import Readout from '../controls/Readout.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import useValueDrag from '../controls/useValueDrag.js';
+import TapTempoButton from './TapTempoButton.js';
 
 const POINTS_PER_BPM = 2;
 const WHOLE_TEMPO = { ...TEMPO, integer: true };
 
-/** The tempo: tap to type it, or drag it. In a plug-in it only shows the host's. */
+/** The type size for each length of the number, which is up to 126.25. */
+const DIGIT_SIZES = { 5: 13, 6: 11 };
+
+const explainLock = () =>
+  showToast(pluginHost ? 'common.header.hostTempo' : 'settings.tempo.fromClock');
+
+/** The tempo: drag it, or tap it to type or tap one in. It only shows a host's or a clock's. */
 export default function TempoControl() {
   const { t } = useTranslation();
   const size = useTouchSize();
   const tempo = usePerformanceStore((state) => state.tempo);
+  const isExternal = usePerformanceStore((state) => state.isTempoExternal) || Boolean(pluginHost);
   const [gesture, isTouched] = useValueDrag({
     field: WHOLE_TEMPO,
     value: tempo,
     onChange: setTempo,
     sweepPoints: (TEMPO.max - TEMPO.min) * POINTS_PER_BPM,
     resetPoints: 0,
-    disabled: Boolean(pluginHost),
+    editsPatch: false,
+    disabled: isExternal,
   });
   const shown = String(roundValue(TEMPO, tempo));
   return (
@@ -35,24 +44,29 @@ export default function TempoControl() {
       <View collapsable={false} style={{ width: Math.round(size * 1.2) }}>
         <Well />
         <Readout
-          label={t('common.header.tempo')}
-          isAdjustable={!pluginHost}
+          // A dialog that is open closes as a clock takes over.
+          key={String(isExternal)}
+          label={t(isExternal ? 'settings.tempo.externalLabel' : 'common.header.tempo')}
+          isAdjustable={!isExternal}
+          Accessory={TapTempoButton}
           field={TEMPO}
           value={tempo}
           onChange={setTempo}
           accent={palette.amber}
-          {...(pluginHost && { onPress: () => showToast('common.header.hostTempo') })}
+          {...(isExternal && { onPress: explainLock })}
           style={styles.readout}
           testID="tempo"
         >
           <Legend
             kind="readout"
-            size={shown.length > 4 ? 11 : 15}
+            size={DIGIT_SIZES[shown.length] ?? 15}
             color={isTouched ? palette.amber : palette.text}
           >
             {shown}
           </Legend>
-          <Legend style={styles.unit}>BPM</Legend>
+          <Legend color={isExternal ? palette.green : undefined} style={styles.unit}>
+            {isExternal ? t('settings.tempo.external') : 'BPM'}
+          </Legend>
         </Readout>
       </View>
     </GestureDetector>
