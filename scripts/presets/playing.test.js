@@ -19,6 +19,8 @@ const BLAST_LUFS = -10;
 const CHANGE_FRAMES = 0.02 * SAMPLE_RATE;
 const FAINT_STEP = 0.005;
 
+const isSilent = (sound) => decibels(stereoPeak(sound)) < -50;
+
 /**
  * A click is a jump between samples that neither sound accounts for. At the join, only the old
  * sound may be heard; in the 20 ms after it, also the attack that the new one has from silence.
@@ -50,8 +52,10 @@ test('stepping through every preset with a chord held gives no click, blast or s
     const after = rig.play(0.4);
     if (hasClick(before.left, after.left, preset)) faults.push(`${preset.name} clicks`);
     if (highestMomentaryLoudness(after) > BLAST_LUFS) faults.push(`${preset.name} blasts`);
-    if (decibels(stereoPeak(after)) < -50) faults.push(`${preset.name} lost the chord`);
-    before = after;
+    // A sequence goes on from the step that was playing, which may be the start of a long rest.
+    const isResting = preset.playMode === 'seq' && isSilent(after);
+    before = isResting ? rig.play(1) : after;
+    if (isSilent(before)) faults.push(`${preset.name} lost the chord`);
   }
   assert.deepEqual(faults, []);
 
