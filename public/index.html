@@ -12,7 +12,10 @@
       #root {
         height: 100%;
       }
-      /* A drag that runs off a control must not scroll, refresh or select the page. */
+      /* A drag that misses a control must not scroll, refresh, leave or select the page. */
+      html {
+        overscroll-behavior: none;
+      }
       body {
         overflow: hidden;
         overscroll-behavior: none;
