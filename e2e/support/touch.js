@@ -63,6 +63,20 @@ export async function attachTouch(page) {
     pointOf,
     down,
     tap: (target, at) => gesture(target, at),
+
+    /** Taps each point in turn. All are sent at once, so a busy machine can't slow the hand. */
+    tapQuickly: (...points) =>
+      Promise.all(
+        points.flatMap((point) => {
+          const finger = { ...point, id: nextId++ };
+          lastSpot = point;
+          return [
+            dispatch('touchStart', [...fingers.values(), finger]),
+            dispatch('touchEnd', [finger]),
+          ];
+        })
+      ),
+
     longPress: (target, ms = 900) => gesture(target, undefined, () => page.waitForTimeout(ms)),
     drag: (from, to, options) => gesture(from, undefined, (finger) => finger.moveTo(to, options)),
     dragBy: (from, dx, dy, options) =>
