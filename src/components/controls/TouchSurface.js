@@ -28,6 +28,7 @@ export default function TouchSurface({
   repeatMs,
   disabled = false,
   style,
+  testID,
   children,
   ...viewProps
 }) {
@@ -65,13 +66,14 @@ export default function TouchSurface({
   const tap = useMemo(
     () =>
       Gesture.Tap()
+        .withTestId(testID)
         .runOnJS(true)
         .maxDuration(LONGEST_PRESS_MS)
         .maxDistance(SLIP_POINTS)
         .shouldCancelWhenOutside(false)
         .onBegin(begin)
         .onFinalize(finish),
-    [begin, finish]
+    [begin, finish, testID]
   );
 
   const showsOwnPress = typeof style === 'function' || typeof children === 'function';
@@ -89,6 +91,7 @@ export default function TouchSurface({
           pressed && !showsOwnPress && styles.pressed,
           disabled && styles.disabled,
         ]}
+        testID={testID}
         {...viewProps}
       >
         {typeof children === 'function' ? children({ pressed }) : children}

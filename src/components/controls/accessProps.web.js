@@ -53,8 +53,22 @@ export function pressAccess({ onPress, onLongPress }) {
   };
 }
 
-/** Props for a value that is adjusted. `onStep` is given a signed number of steps. */
-export function adjustAccess({ label, text, min, max, value, onStep, onReset, onPress }) {
+/**
+ * Props for a value that is adjusted. `onStep` is given a signed number of steps. `onHold` and
+ * `onRelease` enclose the steps of a key that is held down.
+ */
+export function adjustAccess({
+  label,
+  text,
+  min,
+  max,
+  value,
+  onStep,
+  onHold,
+  onRelease,
+  onReset,
+  onPress,
+}) {
   return {
     role: 'slider',
     tabIndex: 0,
@@ -63,9 +77,12 @@ export function adjustAccess({ label, text, min, max, value, onStep, onReset, on
     'aria-valuemax': max,
     'aria-valuenow': value ?? min,
     'aria-valuetext': text,
+    onKeyUp: onRelease,
+    onBlur: onRelease,
     onKeyDown(event) {
       if (event.key in STEPS_BY_KEY) {
         consume(event);
+        onHold?.();
         onStep(STEPS_BY_KEY[event.key]);
       } else if (onReset && (event.key === 'Delete' || event.key === 'Backspace')) {
         consume(event);

@@ -24,3 +24,12 @@ test('single steps cross every range both ways, and never stall', () => {
     }
   }
 });
+
+test('single steps of an FM ratio stop at every whole number', () => {
+  const field = PARAMETERS.get('layers.0.fm.operators.0.ratio');
+  const passed = [];
+  for (let value = field.min; value < field.max; passed.push(value)) {
+    value = stepValue(field, value, 1);
+  }
+  assert.equal(passed.filter(Number.isInteger).length, 32);
+});

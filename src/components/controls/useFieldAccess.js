@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatValue } from '../../utils/valueText.js';
 import { adjustAccess } from './accessProps';
 import { stepValue } from './stepValue.js';
+import useGestureLife from './useGestureLife.js';
 
 /** Props that make a view the accessible, adjustable face of a numeric field. */
 export default function useFieldAccess({
@@ -17,6 +18,14 @@ export default function useFieldAccess({
 }) {
   const { t } = useTranslation();
   const resetLabel = useMemo(() => t('common.control.reset'), [t]);
+  // A held key's repeats are one undo.
+  const startGesture = useGestureLife();
+  const endHold = useRef(null);
+  const release = () => {
+    endHold.current?.();
+    endHold.current = null;
+  };
+  const hold = () => (endHold.current ??= startGesture({ editsPatch: true, onInterrupt: release }));
   return {
     'aria-disabled': disabled,
     ...adjustAccess({
@@ -26,6 +35,8 @@ export default function useFieldAccess({
       max: field.max,
       value,
       onStep: (steps) => disabled || onStep(steps),
+      onHold: hold,
+      onRelease: release,
       onReset: () => disabled || onChange(field.initial),
       onPress: onPress && (() => disabled || onPress()),
       resetLabel,

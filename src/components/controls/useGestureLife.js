@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useId } from 'react';
-import { beginEdit, endEdit } from '../../store/patchStore.js';
+import { beginEdit, endEdit, onLoad } from '../../store/patchStore.js';
 
 const running = new Set();
 
@@ -9,11 +9,14 @@ export function interruptGestures(matches = () => true) {
   [...running].filter(matches).forEach((gesture) => gesture.interrupt());
 }
 
+// What was aimed at one sound must not be written into the next.
+onLoad(() => interruptGestures((gesture) => gesture.editsPatch));
+
 /**
  * Returns `start({ onInterrupt, editsPatch, isWaiting })`, which returns the gesture's `end()`.
  * All that an `editsPatch` gesture changes until then is one undo. `onInterrupt` is called instead
- * if its control or its screen goes away, or a dialog opens. A gesture that `isWaiting` for a
- * second tap is also interrupted when another control is touched.
+ * if its control or its screen goes away, a dialog opens or the patch is replaced. A gesture that
+ * `isWaiting` for a second tap is also interrupted when another control is touched.
  */
 export default function useGestureLife() {
   const navigation = use(NavigationContext);

@@ -37,7 +37,8 @@ export default function useTouches(
     const forEachTouch = (handle) => (event) => {
       if (!isKeyStroke(event)) event.changedTouches.forEach((touch) => handle(touch));
     };
-    const gesture = claim()
+    return claim()
+      .withTestId(testID)
       .runOnJS(true)
       .enabled(!disabled)
       .onTouchesDown(forEachTouch(land))
@@ -45,6 +46,5 @@ export default function useTouches(
       .onTouchesUp(forEachTouch((touch) => lift(touch.id, touch)))
       .onTouchesCancelled(forEachTouch((touch) => lift(touch.id)))
       .onFinalize(dropAll);
-    return testID ? gesture.withTestId(testID) : gesture;
   }, [claim, disabled, testID, fingers, land, lift, dropAll]);
 }

@@ -99,8 +99,9 @@ export default function useValueDrag({
       lift(touch) {
         setTouched(false);
         if (touch && slip <= TAP_SLIP_POINTS) tap(touch);
-        const wasScroll = !touch && positionAt && slip < SCROLL_START_POINTS;
-        if (wasScroll && sent !== value) onChange(value);
+      },
+      cancel() {
+        if (positionAt && slip < SCROLL_START_POINTS && sent !== value) onChange(value);
       },
     };
   };

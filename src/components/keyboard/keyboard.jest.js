@@ -10,6 +10,8 @@ const [C3, D3, E3] = [60, 100, 140];
 const touch = (phase, ...points) =>
   act(() =>
     getByGestureTestId('keys').handlers[`onTouches${phase}`]({
+      // What Android reports for every finger but the first.
+      pointerType: 3,
       changedTouches: points.map(([id, x]) => ({ id, x, y: 70 })),
     })
   );
@@ -36,6 +38,19 @@ test('a slide starts the new note before it ends the old one', () => {
   touch('Move', [0, C3 + 5]);
   touch('Move', [0, D3]);
   expect(played()).toEqual(['noteOn 48', 'noteOn 50', 'noteOff 48']);
+});
+
+test('a second finger adds to a chord', () => {
+  touch('Down', [0, C3]);
+  touch('Down', [1, E3]);
+  expect(played()).toEqual(['noteOn 48', 'noteOn 52']);
+});
+
+test('a finger that trembles between two keys strikes once', () => {
+  const edge = (C3 + D3) / 2;
+  touch('Down', [0, edge - 1]);
+  for (const x of [edge + 2, edge - 2, edge + 4, edge - 3, edge + 1]) touch('Move', [0, x]);
+  expect(played()).toEqual(['noteOn 48']);
 });
 
 test('a key under two fingers is struck again, and sounds until both have lifted', () => {
