@@ -1,9 +1,9 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatValue } from '../../utils/valueText.js';
 import { adjustAccess } from './accessProps';
 import { stepValue } from './stepValue.js';
-import useGestureLife from './useGestureLife.js';
+import useKeyHold from './useKeyHold.js';
 
 /** Props that make a view the accessible, adjustable face of a numeric field. */
 export default function useFieldAccess({
@@ -18,14 +18,7 @@ export default function useFieldAccess({
 }) {
   const { t } = useTranslation();
   const resetLabel = useMemo(() => t('common.control.reset'), [t]);
-  // A held key's repeats are one undo.
-  const startGesture = useGestureLife();
-  const endHold = useRef(null);
-  const release = () => {
-    endHold.current?.();
-    endHold.current = null;
-  };
-  const hold = () => (endHold.current ??= startGesture({ editsPatch: true, onInterrupt: release }));
+  const keyHold = useKeyHold();
   return {
     'aria-disabled': disabled,
     ...adjustAccess({
@@ -35,8 +28,7 @@ export default function useFieldAccess({
       max: field.max,
       value,
       onStep: (steps) => disabled || onStep(steps),
-      onHold: hold,
-      onRelease: release,
+      ...keyHold,
       onReset: () => disabled || onChange(field.initial),
       onPress: onPress && (() => disabled || onPress()),
       resetLabel,
