@@ -246,3 +246,19 @@ test('two instances share a user library, and no patch, draft or style', async (
   expect(keys.filter((key) => !key.startsWith('twinlayer:') || key.includes('draft'))).toEqual([]);
   expect(styleCount, 'only the host page’s own').toBe(1);
 });
+
+test('a node takes its first state, and answers even as it is destroyed', async ({
+  host,
+  page,
+}) => {
+  const first = patchWith({ name: 'First', [CUTOFF]: 700 });
+  const state = await page.evaluate(async (initialState) => {
+    const { Plugin, groupId, context } = window.host;
+    const node = await new Plugin(groupId, context).createAudioNode(initialState);
+    const asked = node.getState();
+    node.destroy();
+    return asked;
+  }, first);
+  expect(presetOf(state)).toEqual(first);
+  expect((await host.getState()).name, 'the other instance').toBe(FACTORY_INDEX[0].name);
+});
