@@ -4,9 +4,9 @@ const SOLFEGE = { do: 'c', re: 'd', mi: 'e', fa: 'f', sol: 'g', la: 'a', si: 'b'
 const ACCIDENTALS = { '#': 1, '♯': 1, b: -1, '♭': -1 };
 const NOTE_PATTERN = /^(do|re|mi|fa|sol|la|si|[a-g])\s*([#♯b♭])?\s*(-?\d+)?$/;
 
-/** Note 48 is C3. */
-export function noteName(note) {
-  return `${PITCH_CLASS_NAMES[note % 12]}${Math.floor(note / 12) - 1}`;
+/** Note 48 is C3. `names` are the twelve pitch classes as a key spells them. */
+export function noteName(note, names = PITCH_CLASS_NAMES) {
+  return `${names[note % 12]}${Math.floor(note / 12) - 1}`;
 }
 
 export function isBlackKey(note) {
