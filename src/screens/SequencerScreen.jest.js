@@ -7,7 +7,7 @@ import { synthEngine } from '../services/audio/synthEngine.js';
 import { tapHaptic } from '../services/haptics.js';
 import { getPatchValue, loadPatch, setPatchValues } from '../store/patchStore.js';
 import { setPlaying } from '../store/performanceStore.js';
-import { beginGesture, endGesture, useSequencerStore } from '../store/sequencerStore.js';
+import { holdView, useSequencerStore } from '../store/sequencerStore.js';
 import SequencerScreen from './SequencerScreen.js';
 
 jest.mock('../services/haptics.js', () => ({ tapHaptic: jest.fn() }));
@@ -77,7 +77,7 @@ test('a pad tells the pitch that will sound, and all that its step will do', () 
   tick(0, { transposition: 2 });
   expect([1, 2, 3].map((index) => screen.getByTestId(`step-${index}`).props['aria-label'])).toEqual(
     [
-      'Step 2, holds D3, Velocity 90, Gate 50%',
+      'Step 2, holds D3, Gate 50%',
       'Step 3, slides to G3, Velocity 90, Gate 50%, Probability 60%, Ratchet ×3',
       'Step 4, rest',
     ]
@@ -123,13 +123,14 @@ test('a hint explains a new pattern, a page past the length and a transposition'
 });
 
 test('what a screen reader is told of a step waits for the end of a gesture', () => {
+  let releaseView;
   act(() => {
-    beginGesture('paint');
+    releaseView = holdView();
     setPatchValues({ 'seq.steps.3.note': 72 });
   });
   expect(screen.getByTestId('step-3')).toHaveTextContent('C5');
   expect(screen.getByTestId('step-3')).toHaveAccessibleName(/G2/);
-  act(() => endGesture('paint'));
+  act(releaseView);
   expect(screen.getByTestId('step-3')).toHaveAccessibleName(/C5/);
 });
 

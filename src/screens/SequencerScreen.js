@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import Legend from '../components/chassis/Legend.js';
 import usePanelScale from '../components/chassis/usePanelScale.js';
 import SegmentedChoice from '../components/controls/SegmentedChoice.js';
+import PatternBar from '../components/sequencer/bars/PatternBar.js';
+import usePlayOverHint from '../components/sequencer/hints/usePlayOverHint.js';
+import PatternEditor from '../components/sequencer/PatternEditor.js';
 import ArpPanel from '../components/sequencer/settings/ArpPanel.js';
 import ModeCards from '../components/sequencer/settings/ModeCards.js';
-import PatternBar from '../components/sequencer/bars/PatternBar.js';
-import PatternEditor from '../components/sequencer/PatternEditor.js';
 import { gaps, palette } from '../constants/theme.js';
 import { PARAMETERS } from '../preset/parameters.js';
 import { usePatchValue } from '../store/patchStore.js';
@@ -23,6 +24,7 @@ export default function SequencerScreen() {
   const { t } = useTranslation();
   const playMode = usePatchValue('playMode');
   const margin = gaps.tight * usePanelScale() ** 2;
+  const playOver = usePlayOverHint();
   const ModeView = VIEWS[playMode];
   useFocusEffect(disarmOnLeaving);
   return (
@@ -43,8 +45,8 @@ export default function SequencerScreen() {
         {playMode === 'seq' ? (
           <PatternBar />
         ) : (
-          <Legend kind="body" style={styles.hint}>
-            {t(`sequencer.hints.${playMode}`)}
+          <Legend kind="body" numberOfLines={2} style={styles.hint} testID="mode-hint">
+            {playOver ?? t(`sequencer.hints.${playMode}`)}
           </Legend>
         )}
       </View>

@@ -3,19 +3,22 @@ import { createInitPreset } from '../preset/index.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
 import { useInterfaceStore } from './interfaceStore.js';
 import {
+  beginEdit,
   clearHistory,
+  endEdit,
   getPatchValue,
   loadPatch,
   redo,
   setPatchValue,
+  setPatchValues,
   undo,
   usePatchStore,
 } from './patchStore.js';
 import { pressKey, releaseKey, setPlaying, usePerformanceStore } from './performanceStore.js';
-import { setPlayMode, togglePlay } from './sequencer/playMode.js';
+import { choosePatternLayer, setPlayMode, togglePlay } from './sequencer/playMode.js';
 import { recordRest, recordTie, setPadHeld, setRecordingMode } from './sequencer/recording.js';
 import { clearPattern, nudgeStep, setLaneValue, toggleRest } from './sequencer/stepEdits.js';
-import { beginGesture, choosePage, endGesture, useSequencerStore } from './sequencerStore.js';
+import { choosePage, holdView, useSequencerStore } from './sequencerStore.js';
 
 const editor = useSequencerStore.getState;
 const firstNotes = (count) =>
@@ -37,12 +40,12 @@ beforeEach(() => {
 });
 
 test('one gesture is one undo, also with two thumbs, and the engine hears the undo', () => {
-  beginGesture('left');
+  beginEdit('left');
   setLaneValue('note', 0, 50);
-  beginGesture('right');
-  endGesture('left');
+  beginEdit('right');
+  endEdit('left');
   setLaneValue('note', 1, 52);
-  endGesture('right');
+  endEdit('right');
   clearPattern();
 
   undo();
@@ -63,20 +66,56 @@ test('notes move by scale degree, and Rest gives back the note that it took', ()
   expect(firstNotes(2)).toEqual([48, 53]);
 });
 
+test.each([
+  ['a slide', { note: 55, tie: true }],
+  ['a held note', { note: null, tie: true }],
+])('Rest twice gives back %s with its tie', (_, fields) => {
+  setPatchValue('seq.steps.1', fields);
+  toggleRest(1);
+  expect(getPatchValue('seq.steps.1')).toMatchObject({ note: null, tie: false });
+  toggleRest(1);
+  expect(getPatchValue('seq.steps.1')).toMatchObject(fields);
+});
+
 test('the page follows the playhead, but not during or after an edit', () => {
   tick(16);
-  expect(editor().selected).toBe(16);
-  beginGesture('length');
+  expect(editor()).toMatchObject({ page: 1, selected: 0 });
+  const releaseView = holdView();
   tick(0);
   choosePage(0);
-  endGesture('length');
-  expect(editor().selected).toBe(16);
+  releaseView();
+  expect(editor().page).toBe(1);
   setLaneValue('gate', 18, 1);
   tick(1);
-  expect(editor().selected).toBe(18);
+  expect(editor().page).toBe(1);
   choosePage(1);
   tick(2);
-  expect(editor().selected).toBe(2);
+  expect(editor()).toMatchObject({ page: 0, selected: 18 });
+});
+
+test('in step recording a page flips without the cursor, and the next note brings it back', () => {
+  setPatchValue('seq.length', 32);
+  setRecordingMode('step');
+  choosePage(1);
+  expect(editor()).toMatchObject({ page: 1, selected: 0 });
+  pressKey(60, 100);
+  releaseKey(60);
+  synthEngine.deliverEvents();
+  expect(firstNotes(1)).toEqual([60]);
+  expect(editor()).toMatchObject({ page: 0, selected: 1 });
+});
+
+test('choosing a layer for the pattern makes both layers heard, as one undo', () => {
+  setPatchValues({ morphAmount: 1, 'layers.0.enabled': false });
+  const before = usePatchStore.getState().patch;
+  choosePatternLayer('b');
+  expect(synthEngine.getEnginePatch()).toMatchObject({
+    patternLayer: 'b',
+    morphAmount: 0.5,
+    layers: [{ enabled: true }, { enabled: true }],
+  });
+  undo();
+  expect(usePatchStore.getState().patch).toEqual(before);
 });
 
 test('a MIDI key sets a held pad to the pitch that was played, without transposing', () => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { layerAccents, palette, shading, withAlpha } from '../../constants/theme.js';
-import { usePatchStore } from '../../store/patchStore.js';
+import { LAYER_LETTERS, layerAccents, palette, shading, withAlpha } from '../../constants/theme.js';
 import { usePerformanceStore } from '../../store/performanceStore.js';
 import { noteName } from '../../utils/noteNames.js';
 import Legend from '../chassis/Legend.js';
@@ -9,6 +9,8 @@ import Shading from '../chassis/Shading.js';
 import { pressAccess } from '../controls/accessProps';
 import { liftFinger, PLAIN_VELOCITY, putFinger } from './fingers.js';
 import useIsKeyLit from './useIsKeyLit.js';
+import useKeyZone from './useKeyZone.js';
+import ZoneMarks from './ZoneMarks.js';
 
 const SPOKEN_PRESS_MS = 400;
 
@@ -21,18 +23,19 @@ function playBriefly(note) {
 
 /** The picture of one key, which is amber while Hold keeps it. Touches are read by the keyboard as a whole. */
 function PianoKey({ note, isBlack, frame }) {
+  const { t } = useTranslation();
   const isDown = useIsKeyLit(note);
   const isLatched = usePerformanceStore((state) => state.latched.some((key) => key.note === note));
-  const splitLayer = usePatchStore(({ patch }) =>
-    patch.layerMode === 'split' ? Number(note >= patch.splitNote) : null
-  );
-  const accent = layerAccents[splitLayer ?? 0];
+  const { role, playedLayer, patternLayer } = useKeyZone(note);
+  const name = noteName(note);
+  const letter = LAYER_LETTERS[playedLayer];
+  const accent = layerAccents[playedLayer ?? patternLayer ?? 0];
   const light = isDown ? accent : isLatched && palette.amber;
   const lip = Math.min(Math.round(frame.height * (isBlack ? 0.14 : 0.07)), isBlack ? 12 : 8);
   return (
     <View
       role="button"
-      aria-label={noteName(note)}
+      aria-label={role ? t(`sequencer.keyRoles.${role}`, { note: name, letter }) : name}
       {...pressAccess({ onPress: () => playBriefly(note) })}
       tabIndex={-1}
       dataSet={{ down: isDown, latched: isLatched }}
@@ -47,10 +50,10 @@ function PianoKey({ note, isBlack, frame }) {
           ) : null}
           {note % 12 === 0 ? (
             <Legend color={palette.panelLight} style={styles.name}>
-              {noteName(note)}
+              {name}
             </Legend>
           ) : null}
-          {splitLayer === null ? null : <View style={[styles.zone, { backgroundColor: accent }]} />}
+          <ZoneMarks {...{ playedLayer, patternLayer, isBlack }} />
         </View>
       </View>
     </View>
@@ -85,5 +88,4 @@ const styles = StyleSheet.create({
     boxShadow: '0 1px 0 rgba(255, 255, 255, 0.28)',
   },
   name: { marginBottom: 4, letterSpacing: 0.4 },
-  zone: { position: 'absolute', left: 3, right: 3, bottom: 1.5, height: 3, borderRadius: 1.5 },
 });

@@ -4,9 +4,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { gaps, palette } from '../../constants/theme.js';
 import { getPatchValue, setPatchValue, usePatchValue } from '../../store/patchStore.js';
-import useGraphDrag from '../graphs/useGraphDrag.js';
+import { Stroke } from '../../utils/stroke.js';
+import useFingers from '../controls/useFingers.js';
 import StepBar from './StepBar.js';
-import { paintSteps, stepAt } from './stepEdits.js';
+import { paintSteps } from './stepEdits.js';
 
 const INSET = gaps.normal;
 
@@ -14,20 +15,17 @@ const INSET = gaps.normal;
 export default function StepEditor({ path, accent, width, height }) {
   const { t } = useTranslation();
   const steps = usePatchValue(path);
-  const under = (point) => stepAt(point, steps.length, { width, height }, INSET);
-  const paint = (from, to) => setPatchValue(path, paintSteps(getPatchValue(path), from, to));
+  const reach = height / 2 - INSET;
+  const paint = (painted) => setPatchValue(path, paintSteps(getPatchValue(path), painted));
 
-  const gesture = useGraphDrag({
-    onGrab(point) {
-      const last = under(point);
-      paint(last, last);
-      return { last };
-    },
-    onMove(stroke, movement, point) {
-      const next = under(point);
-      paint(stroke.last, next);
-      stroke.last = next;
-    },
+  const gesture = useFingers((landing) => {
+    const stroke = new Stroke({ width, count: steps.length }, landing);
+    const move = (touch) =>
+      paint(
+        stroke.extendTo(touch).map(({ column, y }) => ({ column, value: (height / 2 - y) / reach }))
+      );
+    move(landing);
+    return { move };
   });
 
   return (
@@ -43,9 +41,8 @@ export default function StepEditor({ path, accent, width, height }) {
         {steps.map((value, index) => (
           <StepBar
             key={index}
-            {...{ index, value, accent }}
-            reach={height / 2 - INSET}
-            onChange={(next) => paint({ index, value: next }, { index, value: next })}
+            {...{ index, value, accent, reach }}
+            onChange={(next) => paint([{ column: index, value: next }])}
           />
         ))}
       </View>

@@ -1,39 +1,50 @@
-import { StyleSheet, View } from 'react-native';
-import { gaps, TOUCH_POINTS } from '../../constants/theme.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FULL_STAGE_POINTS, gaps } from '../../constants/theme.js';
 import { useSequencerStore } from '../../store/sequencerStore.js';
 import useMeasuredSize from '../chassis/useMeasuredSize.js';
-import EditorHint from './EditorHint.js';
+import useTouchSize from '../controls/useTouchSize.js';
+import StepBar from './bars/StepBar.js';
+import { editorLayout } from './editorLayout.js';
+import HintLine from './hints/HintLine.js';
 import Lane from './lanes/Lane.js';
 import LaneStack, { LANE_NAME_POINTS } from './lanes/LaneStack.js';
 import PadRow from './pads/PadRow.js';
 import PatternSettings from './settings/PatternSettings.js';
-import StepBar from './bars/StepBar.js';
 
-const ALL_LANES_POINTS = 480;
-const PAD_SHARE = 0.14;
-
-/** Pads, lanes and the bottom row. A phone shows one lane, and a tall screen all six. */
+/** Pads, lanes and the step's controls. A phone shows one lane, and a tall screen all six. */
 export default function PatternEditor() {
   const lane = useSequencerStore((state) => state.lane);
   const areSettingsShown = useSequencerStore((state) => state.areSettingsShown);
   const [size, onLayout] = useMeasuredSize();
-  const height = size?.height ?? 0;
-  const isTall = height >= ALL_LANES_POINTS;
-  const padHeight = Math.max(TOUCH_POINTS + 2, Math.round(height * PAD_SHARE));
+  const stage = useWindowDimensions();
+  const { padHeight, hintHeight, isWide, isTall, showsPads, stepBar } = editorLayout(
+    size ?? { width: stage.width, height: FULL_STAGE_POINTS },
+    useTouchSize(),
+    areSettingsShown
+  );
   return (
-    <View onLayout={onLayout} style={styles.fill}>
-      <PadRow style={{ height: padHeight, marginLeft: isTall ? LANE_NAME_POINTS : 0 }} />
-      <View style={styles.lanes}>
-        {isTall ? <LaneStack showsAll={!areSettingsShown} /> : null}
-        {isTall || areSettingsShown ? null : <Lane lane={lane} />}
-        {areSettingsShown ? <PatternSettings style={!isTall && styles.fill} /> : <EditorHint />}
+    <View onLayout={onLayout} style={[styles.fill, stepBar === 'beside' && styles.row]}>
+      <View style={styles.fill}>
+        <View style={isTall && styles.pastNames}>
+          {showsPads ? <PadRow style={{ height: padHeight }} /> : null}
+          <HintLine height={hintHeight} hasRuler={showsPads} />
+        </View>
+        <View style={styles.lanes}>
+          {isTall ? <LaneStack showsAll={!areSettingsShown} /> : null}
+          {isTall || areSettingsShown ? null : <Lane key={lane} lane={lane} />}
+          {areSettingsShown ? (
+            <PatternSettings isWide={isWide} style={!isTall && styles.fill} />
+          ) : null}
+        </View>
       </View>
-      <StepBar />
+      {stepBar === 'none' ? null : <StepBar isBeside={stepBar === 'beside'} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  lanes: { flex: 1, gap: gaps.tight, marginTop: 3, marginBottom: 1 },
+  row: { flexDirection: 'row' },
+  pastNames: { marginLeft: LANE_NAME_POINTS },
+  lanes: { flex: 1, gap: gaps.tight, marginBottom: 2 },
 });

@@ -9,4 +9,4 @@ export function stepColor(step) {
 }
 
 /** How brightly a step is lit, from 0 to 1. The curve makes an accent stand out from 90. */
-export const brightness = (step) => (step.velocity / 127) ** 3;
+export const brightness = (step) => ((step.keptVelocity ?? step.velocity) / 127) ** 3;

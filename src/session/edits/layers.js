@@ -1,10 +1,18 @@
-/**
- * Choosing Stack or Split. A split is of no use with one layer silent. `liveMorph` is where a
- * controller holds the morph, or null.
- */
-export function layerModeEdits(patch, layerMode, liveMorph) {
-  if (layerMode === 'stack') return { layerMode };
+// `liveMorph` is where a controller holds the morph, or null.
+
+function bothAudibleEdits(patch, liveMorph) {
   const morph = liveMorph ?? patch.morphAmount;
   const isAtEnd = morph === 0 || morph === 1;
-  return { layerMode, 'layers.1.enabled': true, ...(isAtEnd && { morphAmount: 0.5 }) };
+  return { 'layers.1.enabled': true, ...(isAtEnd && { morphAmount: 0.5 }) };
+}
+
+/** Choosing Stack or Split. A split is of no use with one layer silent. */
+export function layerModeEdits(patch, layerMode, liveMorph) {
+  return { layerMode, ...(layerMode === 'split' && bothAudibleEdits(patch, liveMorph)) };
+}
+
+/** Choosing the pattern's layer. One layer for the pattern leaves the other for the keys. */
+export function patternLayerEdits(patch, patternLayer, liveMorph) {
+  if (patternLayer === 'both') return { patternLayer };
+  return { patternLayer, 'layers.0.enabled': true, ...bothAudibleEdits(patch, liveMorph) };
 }

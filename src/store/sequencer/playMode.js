@@ -1,5 +1,6 @@
+import { patternLayerEdits } from '../../session/edits/layers.js';
 import { showToast } from '../interfaceStore.js';
-import { getPatchValue, setPatchValue } from '../patchStore.js';
+import { getPatchValue, setPatchValue, setPatchValues, usePatchStore } from '../patchStore.js';
 import { setPlaying, usePerformanceStore } from '../performanceStore.js';
 
 /** Chooses 'off', 'arp' or 'seq'. Play belongs to the sequencer, so leaving it turns Play off. */
@@ -14,4 +15,9 @@ export function togglePlay() {
   if (getPatchValue('playMode') === 'arp') return showToast('sequencer.hints.arpPlay');
   setPatchValue('playMode', 'seq');
   setPlaying(true);
+}
+
+export function choosePatternLayer(patternLayer) {
+  const { liveMorph } = usePerformanceStore.getState();
+  setPatchValues(patternLayerEdits(usePatchStore.getState().patch, patternLayer, liveMorph));
 }

@@ -1,6 +1,8 @@
 // The three ways in which played keys write steps: step recording, real-time recording, and a
 // key pressed while a pad is held. The engine does the recording, and the session takes it in.
 import { synthEngine } from '../../services/audio/synthEngine.js';
+import { REST } from '../../session/edits/steps.js';
+import { pageOf } from '../../utils/stepPages.js';
 import { getPatchValue, setPatchValue, usePatchStore } from '../patchStore.js';
 import { usePerformanceStore } from '../performanceStore.js';
 import { selectStep, useSequencerStore } from '../sequencerStore.js';
@@ -24,7 +26,7 @@ function fillCursorStep(fields) {
   selectStep((selected + 1) % getPatchValue('seq.length'));
 }
 
-export const recordRest = () => fillCursorStep({ note: null, tie: false });
+export const recordRest = () => fillCursorStep(REST);
 export const recordTie = () => fillCursorStep({ note: null, tie: true });
 
 export function setPadHeld(index, isHeld) {
@@ -49,8 +51,9 @@ usePerformanceStore.subscribe(({ downKeys, recording, recordCursor }, before) =>
   if (recording !== before.recording) {
     setState({ recording: recording === 'audition' ? 'off' : recording });
   }
-  if (recording === 'step' && recordCursor !== before.recordCursor)
-    setState({ selected: recordCursor });
+  if (recording === 'step' && recordCursor !== before.recordCursor) {
+    setState({ selected: recordCursor, page: pageOf(recordCursor) });
+  }
 });
 
 usePatchStore.subscribe(({ patch }) => {

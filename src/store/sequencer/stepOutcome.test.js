@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { createEngine } from '../../engine/index.js';
 import { SCALES } from '../../preset/enumerations.js';
 import { createInitPreset } from '../../preset/index.js';
-import { INITIAL_STEP } from './patternEdits.js';
+import { INITIAL_STEP } from '../../session/edits/steps.js';
 import { stepOutcome } from './stepOutcome.js';
 
 const SAMPLE_RATE = 24000;
@@ -60,7 +60,7 @@ test('a pad shows what the engine then plays', () => {
 
 test('a tie after a step that never fires is a new note', () => {
   const seq = sequenceOf([{ probability: 0 }, { note: 50, tie: true }]);
-  assert.deepEqual(stepOutcome(seq, 1), { kind: 'note', pitch: 50 });
+  assert.deepEqual(stepOutcome(seq, 1), { kind: 'note', pitch: 50, keptVelocity: null });
 });
 
 test('in ping-pong a tie may also hold the note on its right', () => {
@@ -69,5 +69,27 @@ test('in ping-pong a tie may also hold the note on its right', () => {
   assert.deepEqual(stepOutcome(sequenceOf(written, { direction: 'pingPong' }), 1), {
     kind: 'hold',
     pitch: 55,
+    keptVelocity: 90,
   });
+});
+
+test('a tied step has a use for its own velocity only if it can attack', () => {
+  const keptBy = (first, second, fields) =>
+    stepOutcome(
+      sequenceOf(
+        [
+          { velocity: 120, ...first },
+          { tie: true, ...second },
+        ],
+        fields
+      ),
+      1
+    ).keptVelocity;
+  assert.equal(keptBy({}, { note: 50 }), 120);
+  assert.equal(keptBy({ probability: 50 }, { note: null }), 120);
+  assert.equal(keptBy({ probability: 50 }, { note: 50 }), null);
+  assert.equal(keptBy({}, { ratchet: 2 }), null);
+  assert.equal(keptBy({}, { note: 50 }, { direction: 'random' }), null);
+  const chain = [{ velocity: 120 }, { note: 50, velocity: 10, tie: true }, { note: 52, tie: true }];
+  assert.equal(stepOutcome(sequenceOf(chain), 2).keptVelocity, 120);
 });

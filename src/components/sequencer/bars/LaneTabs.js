@@ -1,6 +1,7 @@
+import chunk from 'lodash/chunk.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LANES } from '../../../store/sequencer/lanes.js';
+import { LANE_NAMES } from '../../../store/sequencer/lanes.js';
 import { selectLane, useSequencerStore } from '../../../store/sequencerStore.js';
 import useMeasuredSize from '../../chassis/useMeasuredSize.js';
 import usePanelScale from '../../chassis/usePanelScale.js';
@@ -8,25 +9,29 @@ import SegmentedChoice from '../../controls/SegmentedChoice.js';
 
 const FULL_NAMES_POINTS = 490;
 
-export default function LaneTabs() {
+export default function LaneTabs({ rowCount }) {
   const { t } = useTranslation();
   const lane = useSequencerStore((state) => state.lane);
   const [size, onLayout] = useMeasuredSize();
   const scale = usePanelScale();
   const names = size?.width >= FULL_NAMES_POINTS * scale ? 'lanes' : 'lanesShort';
+  const options = LANE_NAMES.map((value) => ({
+    value,
+    label: t(`sequencer.${names}.${value}`),
+    accessibilityLabel: t(`sequencer.lanes.${value}`),
+    testID: `lane-tab-${value}`,
+  }));
   return (
-    <View onLayout={onLayout} style={styles.tabs}>
-      <SegmentedChoice
-        label={t('sequencer.lane')}
-        options={LANES.map((value) => ({
-          value,
-          label: t(`sequencer.${names}.${value}`),
-          accessibilityLabel: t(`sequencer.lanes.${value}`),
-        }))}
-        value={lane}
-        onChange={selectLane}
-        testID="lane-tab"
-      />
+    <View onLayout={onLayout} style={styles.tabs} testID="lane-tab">
+      {chunk(options, options.length / rowCount).map((row) => (
+        <SegmentedChoice
+          key={row[0].value}
+          label={t('sequencer.lane')}
+          options={row}
+          value={lane}
+          onChange={selectLane}
+        />
+      ))}
     </View>
   );
 }

@@ -2,8 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, withAlpha } from '../../../constants/theme.js';
 import { tapHaptic } from '../../../services/haptics.js';
-import { PAGE_STEPS, onPage } from '../../../store/sequencer/pages.js';
-import { choosePage, usePage, useSequencerStore } from '../../../store/sequencerStore.js';
+import {
+  choosePage,
+  isFollowing,
+  usePage,
+  useSequencerStore,
+} from '../../../store/sequencerStore.js';
+import { PAGE_STEPS, onPage } from '../../../utils/stepPages.js';
 import Display from '../../chassis/Display.js';
 import TouchSurface from '../../controls/TouchSurface.js';
 import PatternPicture from '../pictures/PatternPicture.js';
@@ -14,7 +19,7 @@ const INSET = 5;
 export default function PageButton({ page }) {
   const { t } = useTranslation();
   const isShown = usePage() === page;
-  const follows = useSequencerStore((state) => state.following) && isShown;
+  const follows = useSequencerStore(isFollowing) && isShown;
   const first = onPage(0, page);
   const frameColor = follows ? palette.amber : palette.text;
   return (

@@ -5,14 +5,12 @@ import { showSettings, useSequencerStore } from '../../../store/sequencerStore.j
 import PanelButton from '../../controls/PanelButton.js';
 import PatchStepper from '../../controls/PatchStepper.js';
 import useTouchSize from '../../controls/useTouchSize.js';
-import useOneUndo from '../gestures/useOneUndo.js';
 import PageButton from './PageButton.js';
 import RecordButton from './RecordButton.js';
 
 /** The editor's part of the top row: recording, the overview, the length and the settings. */
 export default function PatternBar() {
   const { t } = useTranslation();
-  const lengthGesture = useOneUndo('length');
   const size = useTouchSize();
   const areSettingsShown = useSequencerStore((state) => state.areSettingsShown);
   return (
@@ -27,7 +25,6 @@ export default function PatternBar() {
         path="seq.length"
         label={t('sequencer.length')}
         style={{ width: 3 * size + gaps.tight }}
-        {...lengthGesture}
       />
       <PanelButton
         icon="sliders"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { tapHaptic } from '../../../services/haptics.js';
+import { isRest } from '../../../session/edits/steps.js';
 import { usePatchStore } from '../../../store/patchStore.js';
-import { isRest } from '../../../store/sequencer/patternEdits.js';
 import { toggleRest } from '../../../store/sequencer/stepEdits.js';
 import { useSequencerStore } from '../../../store/sequencerStore.js';
 import PanelButton from '../../controls/PanelButton.js';

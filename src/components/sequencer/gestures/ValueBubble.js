@@ -1,12 +1,13 @@
+import isEqual from 'lodash/isEqual.js';
 import { memo, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { depth, palette, radii } from '../../../constants/theme.js';
 import { clamp } from '../../../preset/taper.js';
+import { LANES } from '../../../store/sequencer/lanes.js';
 import { useStep } from '../../../store/sequencer/stepViews.js';
 import Legend from '../../chassis/Legend.js';
 import { CONTAINED, LIFTED, MERGED } from '../../controls/isolation.js';
-import { laneText } from '../stepText.js';
 
 const WIDTH = 84;
 const HEIGHT = 30;
@@ -22,22 +23,22 @@ const Value = memo(function Value({ lane, index }) {
       numberOfLines={0}
       style={styles.value}
     >
-      {laneText(t, lane, useStep('heard', index))}
+      {LANES[lane].text(useStep('heard', index), t)}
     </Legend>
   );
 });
 
 /**
- * The value above a finger. Its ref has `show(index, x, y)` and `hide()`, so that a drag
+ * The value above a finger. Its ref has `show({ index, x, y })` and `hide()`, so that a drag
  * re-renders nothing around it. With no `headroom` left, it steps to the side of the finger.
  */
 export default function ValueBubble({ ref, lane, surfaceWidth, headroom }) {
   const [finger, setFinger] = useState(null);
-  useImperativeHandle(
-    ref,
-    () => ({ show: (index, x, y) => setFinger({ index, x, y }), hide: () => setFinger(null) }),
-    []
-  );
+  useImperativeHandle(ref, () => {
+    let shown = null;
+    const show = (next) => isEqual(next, shown) || setFinger((shown = next));
+    return { show, hide: () => show(null) };
+  }, []);
   if (!finger) return null;
 
   const top = finger.y - FINGER_CLEARANCE - HEIGHT;

@@ -5,18 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { palette, TOUCH_POINTS } from '../../../constants/theme.js';
 import { usePatchValue } from '../../../store/patchStore.js';
-import { laneRows } from '../../../store/sequencer/lanes.js';
-import { PAGE_STEPS, onPage } from '../../../store/sequencer/pages.js';
+import { LANES } from '../../../store/sequencer/lanes.js';
 import { usePage, useSequencerStore } from '../../../store/sequencerStore.js';
+import { PAGE_STEPS, onPage } from '../../../utils/stepPages.js';
 import Display from '../../chassis/Display.js';
 import useMeasuredSize from '../../chassis/useMeasuredSize.js';
 import { LIFTED } from '../../controls/isolation.js';
+import ValueBubble from '../gestures/ValueBubble.js';
+import PlayheadBand from '../pictures/PlayheadBand.js';
 import LaneColumn from './LaneColumn.js';
 import LaneGrid from './LaneGrid.js';
-import PlayheadBand from '../pictures/PlayheadBand.js';
 import TieLines from './TieLines.js';
 import useLanePainting from './useLanePainting.js';
-import ValueBubble from '../gestures/ValueBubble.js';
 
 const UNMEASURED = { width: 0, height: 0 };
 
@@ -28,7 +28,7 @@ export default function Lane({ lane }) {
   const root = usePatchValue('seq.root');
   const noteWindow = useSequencerStore((state) => state.noteWindow);
   const rows = useMemo(
-    () => laneRows(lane, { scale, root }, noteWindow),
+    () => LANES[lane].rowsIn({ scale, root }, noteWindow),
     [lane, scale, root, noteWindow]
   );
   const [size, onLayout] = useMeasuredSize();
@@ -36,7 +36,7 @@ export default function Lane({ lane }) {
   const bubble = useRef(null);
   const gesture = useLanePainting({ lane, page, rows, width, height, bubble });
   const first = onPage(0, page);
-  const isNotes = lane === 'note';
+  const isNotes = LANES[lane].picture === 'notes';
 
   return (
     <View style={styles.fill}>
@@ -51,11 +51,8 @@ export default function Lane({ lane }) {
           >
             {size ? (
               <>
-                <LaneGrid
-                  noteRows={isNotes ? rows : undefined}
-                  {...{ first, root, width, height }}
-                />
-                <PlayheadBand first={first} count={PAGE_STEPS} width={width} />
+                <LaneGrid noteRows={isNotes ? rows : undefined} {...{ root, width, height }} />
+                <PlayheadBand first={first} count={PAGE_STEPS} {...{ width, height }} />
                 {times(PAGE_STEPS, (column) => (
                   <LaneColumn
                     key={column}

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { palette, textStyles } from '../../../constants/theme.js';
+import { LANES } from '../../../store/sequencer/lanes.js';
 import { LiveSvg, Rect, Text } from '../../graphs/liveShapes';
-import { BAR_MARGIN, LANE_INSET, rowY } from './laneGeometry.js';
 import { stepColor } from '../stepColors.js';
-import { laneText } from '../stepText.js';
+import { BAR_MARGIN, LANE_INSET, rowY } from './laneGeometry.js';
 
 const CAP_POINTS = 3;
 const VALUE_POINTS = 16;
@@ -13,8 +12,8 @@ const fittedSize = (barWidth) => Math.max(textStyles.readout.fontSize, Math.min(
 
 /** A step's velocity, gate or probability. Its value is inside the bar, or on top of a low one. */
 export default function LaneBar({ lane, step, rows, width, height }) {
-  const { t } = useTranslation();
-  const color = stepColor(step);
+  const isUsed = LANES[lane].isUsed(step);
+  const color = isUsed ? stepColor(step) : palette.textMuted;
   const isHeard = color !== palette.textMuted;
   const floor = height - LANE_INSET;
   const top = Math.min(rowY(rows, step[lane], height), floor - CAP_POINTS);
@@ -32,7 +31,7 @@ export default function LaneBar({ lane, step, rows, width, height }) {
         fontSize={fittedSize(bar.width)}
         fill={isHeard ? palette.text : color}
       >
-        {laneText(t, lane, step)}
+        {isUsed ? LANES[lane].text(step) : '—'}
       </Text>
     </LiveSvg>
   );

@@ -2,21 +2,20 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, withAlpha } from '../../../constants/theme.js';
-import { laneField } from '../../../store/sequencer/lanes.js';
+import { LANES } from '../../../store/sequencer/lanes.js';
 import { nudgeStep } from '../../../store/sequencer/stepEdits.js';
 import { useStep } from '../../../store/sequencer/stepViews.js';
-import { useSequencerStore } from '../../../store/sequencerStore.js';
+import { selectStep, useSequencerStore } from '../../../store/sequencerStore.js';
 import { adjustAccess } from '../../controls/accessProps';
 import LaneBar from './LaneBar.js';
 import NoteBar from './NoteBar.js';
 import RatchetStack from './RatchetStack.js';
-import { laneText } from '../stepText.js';
 import TieCell from './TieCell.js';
 
-const PICTURES = { note: NoteBar, ratchet: RatchetStack, tie: TieCell };
+const PICTURES = { notes: NoteBar, bars: LaneBar, blocks: RatchetStack, switch: TieCell };
 
 const StepPicture = memo(function StepPicture({ index, ...picture }) {
-  const Picture = PICTURES[picture.lane] ?? LaneBar;
+  const Picture = PICTURES[LANES[picture.lane].picture];
   return <Picture step={useStep('written', index)} {...picture} />;
 });
 
@@ -25,7 +24,7 @@ function LaneColumn({ lane, index, rows, width, height }) {
   const { t } = useTranslation();
   const step = useStep('settledWritten', index);
   const isSelected = useSequencerStore((state) => state.selected === index);
-  const { min = 0, max = 1 } = laneField(lane);
+  const { min = 0, max = 1 } = LANES[lane].field;
   const label = t('sequencer.laneOfStep', {
     lane: t(`sequencer.lanes.${lane}`),
     number: index + 1,
@@ -34,11 +33,14 @@ function LaneColumn({ lane, index, rows, width, height }) {
     <View
       {...adjustAccess({
         label,
-        text: laneText(t, lane, step),
+        text: LANES[lane].text(step, t),
         min,
         max,
         value: Number(step[lane]),
-        onStep: (rowCount) => nudgeStep(lane, index, rowCount),
+        onStep(rowCount) {
+          selectStep(index, lane);
+          nudgeStep(lane, index, rowCount);
+        },
       })}
       style={[styles.column, isSelected && styles.selected]}
       testID={`seq.steps.${index}.${lane}`}

@@ -1,23 +1,16 @@
-import times from 'lodash/times.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Text } from 'react-native-svg';
-import { palette, textStyles, withAlpha } from '../../../constants/theme.js';
-import { PAGE_STEPS } from '../../../store/sequencer/pages.js';
-import { BAR_MARGIN, levelY, rowY } from './laneGeometry.js';
+import Svg, { Path } from 'react-native-svg';
+import { palette, withAlpha } from '../../../constants/theme.js';
+import { levelY, rowY } from './laneGeometry.js';
 
 const GROUPS = 4;
 const MIN_STRIPE_POINTS = 4;
-// Above the foot of the lane, clear of a bar on the lowest root.
-const NUMBER_BASELINE = 16;
 
 const band = (x, y, width, height) => `M${x} ${y}h${width}v${height}h${-width}z`;
 
-/**
- * The backdrop of a lane: groups of four steps. For notes it numbers them, from step `first`, and
- * has a row a degree, lit at the root.
- */
-function LaneGrid({ noteRows = [], first, root, width, height }) {
+/** The backdrop of a lane: groups of four steps. Notes also have a row a degree, lit at the root. */
+function LaneGrid({ noteRows = [], root, width, height }) {
   const groups = [1, 3].map((group) => band((group * width) / GROUPS, 0, width / GROUPS, height));
   const rowHeight = levelY(0, height) - levelY(1 / noteRows.length, height);
   const stripe = (note) => band(0, rowY(noteRows, note, height) - 0.5, width, 1);
@@ -29,18 +22,6 @@ function LaneGrid({ noteRows = [], first, root, width, height }) {
         <Path d={groups.join('')} fill={withAlpha(palette.text, 0.03)} />
         <Path d={degrees.join('')} fill={withAlpha(palette.text, 0.04)} />
         <Path d={roots.join('')} fill={withAlpha(palette.violet, 0.3)} />
-        {times(noteRows.length > 0 ? GROUPS : 0, (group) => (
-          <Text
-            key={group}
-            x={(group * width) / GROUPS + 2 * BAR_MARGIN}
-            y={height - NUMBER_BASELINE}
-            fontFamily={textStyles.readout.fontFamily}
-            fontSize={textStyles.readout.fontSize}
-            fill={palette.textMuted}
-          >
-            {first + (group * PAGE_STEPS) / GROUPS + 1}
-          </Text>
-        ))}
       </Svg>
     </View>
   );

@@ -1,7 +1,7 @@
 import { clamp } from '../../../preset/taper.js';
 import { G, LiveSvg, Rect } from '../../graphs/liveShapes';
-import { BAR_MARGIN, LANE_INSET, hitSpans, rowY } from './laneGeometry.js';
 import { brightness, stepColor } from '../stepColors.js';
+import { BAR_MARGIN, LANE_INSET, hitSpans, rowY } from './laneGeometry.js';
 
 /** A step in the note lane: a bar up to its pitch, capped by its hits at their gate's length. */
 export default function NoteBar({ step, rows, width, height }) {

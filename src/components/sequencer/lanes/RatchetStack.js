@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, withAlpha } from '../../../constants/theme.js';
-import { BAR_MARGIN, LANE_INSET } from './laneGeometry.js';
 import { stepColor } from '../stepColors.js';
+import { BAR_MARGIN, LANE_INSET } from './laneGeometry.js';
 
 /** A step's ratchet: one lit block for each hit. */
 export default function RatchetStack({ step, rows }) {

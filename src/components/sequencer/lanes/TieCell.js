@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, withAlpha } from '../../../constants/theme.js';
 import Glyph from '../../chassis/Glyph.js';
-import { BAR_MARGIN, LANE_INSET } from './laneGeometry.js';
 import { STEP_GLYPHS } from '../sequencerGlyphs.js';
 import { isJoined } from '../stepColors.js';
+import { BAR_MARGIN, LANE_INSET } from './laneGeometry.js';
 
 /** A step's tie switch. It is grey when there is no note before it to tie to. */
 export default function TieCell({ step }) {

@@ -1,11 +1,11 @@
 import times from 'lodash/times.js';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../../constants/theme.js';
-import { PAGE_STEPS, onPage } from '../../../store/sequencer/pages.js';
 import { useStepViews } from '../../../store/sequencer/stepViews.js';
+import { PAGE_STEPS, onPage } from '../../../utils/stepPages.js';
 import { LiveSvg, Path } from '../../graphs/liveShapes';
-import { rowY } from './laneGeometry.js';
 import { isJoined } from '../stepColors.js';
+import { rowY } from './laneGeometry.js';
 
 function tiePath(steps, { page, rows, width, height }) {
   const stepWidth = width / PAGE_STEPS;

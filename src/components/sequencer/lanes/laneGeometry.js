@@ -1,6 +1,4 @@
 import sortedIndex from 'lodash/sortedIndex.js';
-import { clamp } from '../../../preset/taper.js';
-import { PAGE_STEPS } from '../../../store/sequencer/pages.js';
 
 /** The space above and below a lane's bars. */
 export const LANE_INSET = 5;
@@ -8,15 +6,12 @@ export const LANE_INSET = 5;
 /** The space at each side of a bar. */
 export const BAR_MARGIN = 4;
 
-export const columnAt = (x, width) =>
-  clamp(Math.floor((x / width) * PAGE_STEPS), 0, PAGE_STEPS - 1);
-
 /** A point's height in a lane: 0 at the foot of the bars and 1 at their top. */
 export const levelAt = (y, height) => 1 - (y - LANE_INSET) / (height - 2 * LANE_INSET);
 
 export const levelY = (level, height) => LANE_INSET + (1 - level) * (height - 2 * LANE_INSET);
 
-/** The middle of the row that holds `value`, or of the nearest row. */
+/** The middle of the row that holds `value`, or of the next row above. */
 export function rowY(rows, value, height) {
   const row = Math.min(sortedIndex(rows, value), rows.length - 1);
   return levelY((row + 0.5) / rows.length, height);

@@ -1,65 +1,68 @@
-import { soundingPitch } from '../../../engine/playing/scales.js';
 import { tapHaptic } from '../../../services/haptics.js';
-import { getPatchValue } from '../../../store/patchStore.js';
-import { rowAt } from '../../../store/sequencer/lanes.js';
-import { onPage } from '../../../store/sequencer/pages.js';
+import { LANES, rowAt } from '../../../store/sequencer/lanes.js';
 import { setLaneValues } from '../../../store/sequencer/stepEdits.js';
-import { crossedColumns } from '../../../store/sequencer/stroke.js';
-import { selectStep } from '../../../store/sequencerStore.js';
-import { columnAt, levelAt, rowY } from './laneGeometry.js';
-import useFingers from '../gestures/useFingers.js';
+import { getStep } from '../../../store/sequencer/stepViews.js';
+import { holdView, selectStep } from '../../../store/sequencerStore.js';
+import { PAGE_STEPS, onPage } from '../../../utils/stepPages.js';
+import { Stroke } from '../../../utils/stroke.js';
+import useFingers from '../../controls/useFingers.js';
+import { levelAt, rowY } from './laneGeometry.js';
 
 // A touch this near the top of a bar only selects it, until the finger moves.
 const GRAB_POINTS = 6;
 const SLIP_POINTS = 4;
 
-function shownValue(lane, index) {
-  const sequence = getPatchValue('seq');
-  const value = sequence.steps[index][lane];
-  return lane === 'note' && value !== null ? soundingPitch(value, sequence) : value;
-}
-
 /** The gesture that paints one page of a lane. `bubble` is the ref of its ValueBubble. */
 export default function useLanePainting({ lane, page, rows, width, height, bubble }) {
-  const pointAt = ({ x, y }) => ({ column: columnAt(x, width), level: levelAt(y, height) });
+  return useFingers(
+    (landing) => {
+      const stroke = new Stroke({ width, count: PAGE_STEPS }, landing);
+      const stepUnder = () => onPage(stroke.column, page);
+      const before = LANES[lane].shown(getStep(stepUnder()));
+      const isSwitch = LANES[lane].picture === 'switch';
+      // A stroke through switches sets every step to the opposite of its first.
+      const valueAt = (y) => (isSwitch ? !before : rowAt(rows, levelAt(y, height)));
+      // The bubble keeps to the middle of a cell, so a move within one costs nothing.
+      const showValue = (y) =>
+        bubble.current.show({
+          index: stepUnder(),
+          x: ((stroke.column + 0.5) * width) / PAGE_STEPS,
+          y: isSwitch ? landing.y : rowY(rows, valueAt(y), height),
+        });
+      let painted = {};
+      const paintTo = (touch) => {
+        const pairs = stroke
+          .extendTo(touch)
+          .map(({ column, y }) => [onPage(column, page), valueAt(y)]);
+        const [index, value] = pairs.at(-1);
+        if (index === painted.index && value === painted.value) return;
+        setLaneValues(lane, pairs);
+        showValue(touch.y);
+        if (index !== (painted.index ?? index)) tapHaptic();
+        painted = { index, value };
+      };
 
-  return useFingers((landing) => {
-    let last = pointAt(landing);
-    const first = onPage(last.column, page);
-    const before = shownValue(lane, first);
-    // A stroke through the tie lane sets every step to the opposite of its first.
-    const valueAt = (level) => (lane === 'tie' ? !before : rowAt(rows, level));
-    const showValue = ({ x, y }) => bubble.current.show(onPage(last.column, page), x, y);
-    const paintTo = (touch) => {
-      const point = pointAt(touch);
-      const crossed = crossedColumns(last, point);
-      setLaneValues(
-        lane,
-        crossed.map(({ column, level }) => [onPage(column, page), valueAt(level)])
-      );
-      if (point.column !== last.column) tapHaptic();
-      last = point;
-    };
+      const hasBar = !isSwitch && before !== null;
+      const isOnBar = hasBar && Math.abs(rowY(rows, before, height) - landing.y) <= GRAB_POINTS;
+      let isMoving = false;
+      const releaseView = holdView();
+      tapHaptic();
+      selectStep(stepUnder(), lane);
+      if (isOnBar) showValue(landing.y);
+      else paintTo(landing);
 
-    const hasBar = lane !== 'tie' && before !== null;
-    const isOnBar = hasBar && Math.abs(rowY(rows, before, height) - landing.y) <= GRAB_POINTS;
-    let isMoving = false;
-    tapHaptic();
-    selectStep(first);
-    if (!isOnBar) paintTo(landing);
-    showValue(landing);
-
-    return {
-      move(touch) {
-        isMoving ||= Math.hypot(touch.x - landing.x, touch.y - landing.y) >= SLIP_POINTS;
-        if (!isMoving) return;
-        paintTo(touch);
-        showValue(touch);
-      },
-      lift() {
-        selectStep(onPage(last.column, page));
-        bubble.current?.hide();
-      },
-    };
-  });
+      return {
+        move(touch) {
+          isMoving ||= Math.hypot(touch.x - landing.x, touch.y - landing.y) >= SLIP_POINTS;
+          if (isMoving) paintTo(touch);
+        },
+        lift(touch) {
+          if (touch) selectStep(stepUnder(), lane);
+          bubble.current?.hide();
+          releaseView();
+        },
+      };
+    },
+    { testID: `lane-${lane}` }
+  );
 }

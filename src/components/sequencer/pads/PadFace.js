@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radii } from '../../../constants/theme.js';
-import { noteName } from '../../../utils/noteNames.js';
 import Legend from '../../chassis/Legend.js';
 import { CONTAINED } from '../../controls/isolation.js';
+import { isJoined, stepColor } from '../stepColors.js';
 import { padLight } from './padLight.js';
 import PadMarks from './PadMarks.js';
-import { isJoined, stepColor } from '../stepColors.js';
 import TieBridge from './TieBridge.js';
 
 const NAME_POINTS = 22;
@@ -15,11 +14,11 @@ const Cap = memo(function Cap({ light, playhead }) {
   return <View style={[styles.cap, light, playhead]} />;
 });
 
-const Name = memo(function Name({ pitch, ink, isStruck }) {
+const Name = memo(function Name({ name, ink, isStruck }) {
   const style = [styles.name, isStruck && styles.struck];
   return (
     <Legend kind="readout" size={12} color={ink} numberOfLines={0} style={style}>
-      {noteName(pitch)}
+      {name}
     </Legend>
   );
 });
@@ -32,7 +31,7 @@ function playheadStyle(visit, sounds) {
 
 /** What a pad shows, in parts that render apart. `visit` is 'fired', 'passed' or null. */
 export default function PadFace({ step, visit, ringColor }) {
-  const { pitch, probability, ratchet } = step;
+  const { name, probability, ratchet } = step;
   const sounds = step.kind !== 'rest';
   const isSkipped = visit === 'passed';
   const isDim = isSkipped || stepColor(step) === palette.textMuted;
@@ -42,7 +41,7 @@ export default function PadFace({ step, visit, ringColor }) {
     <>
       <Cap light={padLight(step)} playhead={playheadStyle(visit, sounds)} />
       {sounds ? <PadMarks {...{ probability, ratchet, ink }} /> : null}
-      {sounds ? <Name {...{ pitch, ink }} isStruck={isSkipped} /> : <View style={styles.dash} />}
+      {sounds ? <Name {...{ name, ink }} isStruck={isSkipped} /> : <View style={styles.dash} />}
       {ringColor ? <View style={[styles.ring, { borderColor: ringColor }]} /> : null}
       {step.tie ? (
         <TieBridge

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { TOUCH_POINTS } from '../../../constants/theme.js';
-import { PAGE_STEPS, onPage } from '../../../store/sequencer/pages.js';
 import { usePage } from '../../../store/sequencerStore.js';
+import { PAGE_STEPS, onPage } from '../../../utils/stepPages.js';
 import useMeasuredSize from '../../chassis/useMeasuredSize.js';
 import { LIFTED } from '../../controls/isolation.js';
+import ValueBubble from '../gestures/ValueBubble.js';
 import StepPad from './StepPad.js';
 import usePadTouch from './usePadTouch.js';
-import ValueBubble from '../gestures/ValueBubble.js';
 
 export default function PadRow({ style }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { palette } from '../../../constants/theme.js';
 import { useStep } from '../../../store/sequencer/stepViews.js';
 import { selectStep, useSequencerStore } from '../../../store/sequencerStore.js';
 import { pressAccess } from '../../controls/accessProps';
+import { describeStep } from './describeStep.js';
 import PadFace from './PadFace.js';
-import { describeStep } from '../stepText.js';
 
 function visitOf(playhead, index) {
   if (playhead?.step !== index) return null;

@@ -4,8 +4,8 @@ import { palette, withAlpha } from '../../../constants/theme.js';
 import { clamp } from '../../../preset/taper.js';
 import { stepOutcome } from '../../../store/sequencer/stepOutcome.js';
 import { useSequencerStore } from '../../../store/sequencerStore.js';
-import PlayheadBand from './PlayheadBand.js';
 import { isJoined } from '../stepColors.js';
+import PlayheadBand from './PlayheadBand.js';
 
 const FILLS = {
   bodies: withAlpha(palette.violet, 0.22),
@@ -38,7 +38,7 @@ function picturePaths(sequence, { low, high }, { first, count, width, height }) 
 
 /** A small live picture of `count` steps from `first`, with the playhead. */
 export default function PatternPicture(frame) {
-  const { first, count, width, height } = frame;
+  const { width, height } = frame;
   const noteWindow = useSequencerStore((state) => state.noteWindow);
   const sequence = useSequencerStore((state) => state.settled);
   const paths = picturePaths(sequence, noteWindow, frame);
@@ -49,7 +49,7 @@ export default function PatternPicture(frame) {
           <Path key={part} d={paths[part]} fill={fill} />
         ))}
       </Svg>
-      <PlayheadBand first={first} count={count} width={width} opacity={0.75} />
+      <PlayheadBand {...frame} opacity={0.75} />
     </View>
   );
 }

@@ -11,14 +11,14 @@ import PatchRotary from '../../controls/PatchRotary.js';
 import PatchStepper from '../../controls/PatchStepper.js';
 import { ARP_FIGURES } from '../pictures/arpFigures.js';
 import FigurePicture from '../pictures/FigurePicture.js';
-import useOneUndo from '../gestures/useOneUndo.js';
+import PatternLayerChoice from './PatternLayerChoice.js';
 import PictureCard from './PictureCard.js';
+import SwingRotary from './SwingRotary.js';
 
-const SETTINGS_POINTS = 180;
+const SETTINGS_POINTS = 290;
 
 export default function ArpPanel() {
   const { t } = useTranslation();
-  const swingGesture = useOneUndo('swing');
   const scale = usePanelScale();
   const chosen = usePatchValue('arp.mode');
   const renderMode = (mode) => (
@@ -50,11 +50,19 @@ export default function ArpPanel() {
         ))}
       </View>
       <Panel style={[styles.settings, { width: SETTINGS_POINTS * scale }]}>
-        <PatchStepper path="arp.octaves" label={t('sequencer.octaves')} />
-        <PatchPicker path="arp.rate" label={t('sequencer.rate')} columns={6} />
-        <View style={styles.knobs}>
+        <View style={styles.controls}>
+          <PatchStepper path="arp.octaves" label={t('sequencer.octaves')} style={styles.wide} />
+          <PatchPicker
+            path="arp.rate"
+            label={t('sequencer.rate')}
+            columns={6}
+            style={styles.narrow}
+          />
+        </View>
+        <View style={styles.controls}>
+          <PatternLayerChoice isStacked />
           <PatchRotary path="arp.gate" label={t('sequencer.lanes.gate')} />
-          <PatchRotary path="seq.swing" label={t('sequencer.swing')} {...swingGesture} />
+          <SwingRotary />
         </View>
       </Panel>
     </View>
@@ -66,5 +74,7 @@ const styles = StyleSheet.create({
   view: { margin: 2, marginBottom: gaps.tight },
   modes: { flex: 1, gap: gaps.normal },
   settings: { justifyContent: 'space-evenly' },
-  knobs: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  wide: { flex: 3 },
+  narrow: { flex: 2 },
 });

@@ -1,37 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { gaps, palette } from '../../../constants/theme.js';
+import { gaps } from '../../../constants/theme.js';
 import { DIRECTIONS } from '../../../preset/enumerations.js';
-import { setPatchValue, usePatchValue } from '../../../store/patchStore.js';
-import { clearPattern, copyPage, rotatePattern } from '../../../store/sequencer/stepEdits.js';
-import { usePage } from '../../../store/sequencerStore.js';
-import { PITCH_CLASS_NAMES } from '../../../utils/noteNames.js';
 import Panel from '../../chassis/Panel.js';
-import OptionPicker from '../../controls/OptionPicker.js';
-import PanelButton from '../../controls/PanelButton.js';
 import PatchPicker from '../../controls/PatchPicker.js';
-import PatchRotary from '../../controls/PatchRotary.js';
 import PatchSegments from '../../controls/PatchSegments.js';
-import useOneUndo from '../gestures/useOneUndo.js';
 import { DIRECTION_GLYPHS } from '../sequencerGlyphs.js';
+import PatternActions from './PatternActions.js';
+import PatternLayerChoice from './PatternLayerChoice.js';
+import RootPicker from './RootPicker.js';
+import SwingRotary from './SwingRotary.js';
 
-const ROOTS = PITCH_CLASS_NAMES.map((label, value) => ({ value, label }));
-
-/** It takes the lane's place, so the pads and the keys stay in reach while it is open. */
-export default function PatternSettings({ style }) {
+/**
+ * It takes the lane's place, so the keys stay in reach while it is open. It has two rows of
+ * buttons if `isWide`, and otherwise three, which editorLayout.js counts on.
+ */
+export default function PatternSettings({ isWide, style }) {
   const { t } = useTranslation();
-  const swingGesture = useOneUndo('swing');
-  const page = usePage();
-  const root = usePatchValue('seq.root');
-  const action = (name, icon, onPress, props) => (
-    <PanelButton
-      showLabel
-      label={t(`sequencer.actions.${name}`, { from: page + 1, to: 2 - page })}
-      style={styles.action}
-      testID={`pattern-${name}`}
-      {...{ icon, onPress, ...props }}
-    />
-  );
   return (
     <Panel role="group" aria-label={t('sequencer.settings')} style={[styles.panel, style]}>
       <View style={styles.rows}>
@@ -42,14 +27,7 @@ export default function PatternSettings({ style }) {
             labelOf={(scale) => t(`sequencer.scales.${scale}`)}
             style={styles.wide}
           />
-          <OptionPicker
-            label={t('sequencer.root')}
-            options={ROOTS}
-            value={root}
-            onChange={(value) => setPatchValue('seq.root', value)}
-            style={styles.narrow}
-            testID="seq.root"
-          />
+          <RootPicker style={styles.narrow} />
           <PatchPicker
             path="seq.rate"
             label={t('sequencer.rate')}
@@ -64,36 +42,27 @@ export default function PatternSettings({ style }) {
               label: t(`sequencer.directions.${value}`),
               iconPath: DIRECTION_GLYPHS[value],
             }))}
-            style={styles.directions}
           />
+          {isWide ? <PatternLayerChoice /> : null}
         </View>
         <View style={styles.row}>
-          {action('rotateLeft', 'left', () => rotatePattern(-1), {
-            accessibilityLabel: t('sequencer.actions.rotateLeftName'),
-          })}
-          {action('rotateRight', 'right', () => rotatePattern(1), {
-            accessibilityLabel: t('sequencer.actions.rotateRightName'),
-          })}
-          {action('copy', 'copy', copyPage)}
-          {action('clear', 'trash', clearPattern, { color: palette.red })}
+          <PatternActions />
         </View>
+        {isWide ? null : (
+          <View style={styles.row}>
+            <PatternLayerChoice />
+          </View>
+        )}
       </View>
-      <PatchRotary path="seq.swing" label={t('sequencer.swing')} {...swingGesture} />
+      <SwingRotary />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gaps.normal,
-    paddingRight: gaps.normal,
-  },
+  panel: { flexDirection: 'row', alignItems: 'center', gap: gaps.tight, paddingVertical: 2 },
   rows: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-evenly' },
   row: { flexDirection: 'row' },
   wide: { flex: 2 },
   narrow: { flex: 1.1 },
-  directions: { flexGrow: 0.6 },
-  action: { flexGrow: 1 },
 });
