@@ -25,6 +25,7 @@ import {
   toggle,
   whole,
 } from './fields.js';
+import { MOST_VOICES } from './polyphony.js';
 
 const FIXED = { modulatable: false };
 
@@ -106,7 +107,7 @@ const layer = (index) =>
     modEnv: envelope(600, 0, 300),
     voiceLfo: lfo(5, true),
     globalLfo: lfo(0.5, false),
-    voices: whole(1, 16, 16, 'count'),
+    voices: whole(1, MOST_VOICES, MOST_VOICES, 'count'),
     voiceMode: choice(['poly', 'mono', 'legato']),
     unison: choice(['off', 'three']),
     unisonDetune: continuous(0, 50, 12, 'cents'),

@@ -25,6 +25,10 @@ test('without unison, or with few voices, the cap is never reached', () => {
   assert.equal(countWith({ ...unison, ...allOscillators, voices: 3 }), 3);
 });
 
+test('mono and legato play one', () => {
+  for (const voiceMode of ['mono', 'legato']) assert.equal(countWith({ voiceMode }), 1);
+});
+
 test('noise is no oscillator, and six operators are one', () => {
   assert.equal(countWith({ ...unison, 'osc.0.level': 0, noiseLevel: 1 }), 16);
   assert.equal(countWith({ ...unison, engine: 'fm', 'fm.operatorCount': 6 }), 16);

@@ -33,10 +33,7 @@ const PRESET_RULES = {
     preset.category === 'bass' && phoneShareDb < -13 && `${shown(phoneShareDb)} dB above 250 Hz`,
   'has six voices, if it is a pad': ({ preset }) =>
     preset.category === 'pad' &&
-    preset.layers.some(
-      (layer, index) =>
-        layer.enabled && (layer.voiceMode !== 'poly' || countPlayableVoices(preset, index) < 6)
-    ) &&
+    preset.layers.some((layer, index) => layer.enabled && countPlayableVoices(preset, index) < 6) &&
     'has fewer',
 };
 

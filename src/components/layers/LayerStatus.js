@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { gaps, palette, SHORT_STAGE_POINTS } from '../../constants/theme.js';
 import { PARAMETERS } from '../../preset/parameters.js';
+import { countPlayableVoices } from '../../preset/polyphony.js';
 import { usePatchStore } from '../../store/patchStore.js';
 import Led from '../chassis/Led.js';
 import Legend from '../chassis/Legend.js';
 import useIsShort from '../chassis/useIsShort.js';
-import { countSoundingVoices } from './layerRules.js';
 import useLayerStatus from './useLayerStatus.js';
 
 const VOICE_LAMPS = range(PARAMETERS.get('layers.0.voices').max);
@@ -17,7 +17,7 @@ const VOICE_LAMPS = range(PARAMETERS.get('layers.0.voices').max);
 export default function LayerStatus({ layer: { index, accent } }) {
   const { t } = useTranslation();
   const status = useLayerStatus(index);
-  const count = usePatchStore(({ patch }) => countSoundingVoices(patch, index));
+  const count = usePatchStore(({ patch }) => countPlayableVoices(patch, index));
   const isShort = useIsShort(SHORT_STAGE_POINTS);
   const isHeard = status === 'voices' || status === 'capped';
   const isWarning = status === 'capped' || status === 'silenced';

@@ -1,4 +1,4 @@
-import { countPlayableVoices, isCableLive } from '../../preset/polyphony.js';
+import { countPlayableVoices, isModulated } from '../../preset/polyphony.js';
 
 /** The morph's share for a layer: A = 1 − m, B = m. */
 export function morphShare(morphAmount, layerIndex) {
@@ -12,15 +12,8 @@ export function morphShare(morphAmount, layerIndex) {
 export function layerStatus(patch, layerIndex, isFadedOut) {
   const layer = patch.layers[layerIndex];
   if (!layer.enabled) return 'off';
-  const isMorphPatched = patch.matrix.some(
-    (slot) => isCableLive(slot) && slot.destination === 'morphAmount'
-  );
   const hasNoShare = isFadedOut ?? morphShare(patch.morphAmount, layerIndex) === 0;
-  if (hasNoShare && !isMorphPatched) return 'silenced';
+  if (hasNoShare && !isModulated(patch, 'morphAmount')) return 'silenced';
   const isCapped = countPlayableVoices(patch, layerIndex) < layer.voices;
   return layer.voiceMode === 'poly' && isCapped ? 'capped' : 'voices';
-}
-
-export function countSoundingVoices(patch, layerIndex) {
-  return patch.layers[layerIndex].voiceMode === 'poly' ? countPlayableVoices(patch, layerIndex) : 1;
 }

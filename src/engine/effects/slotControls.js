@@ -1,4 +1,4 @@
-import { taperFloor } from '../../preset/taper.js';
+import { Taper } from '../../preset/taper.js';
 import { CONTROL_FRAMES } from '../dsp/rates.js';
 import { SETTING_NAMES, Settings } from './settings.js';
 
@@ -18,11 +18,8 @@ export class SlotControls {
     this.positions = new Float64Array(SLOT_CONTROLS);
     this.settings = new Settings();
 
-    // The rows are unpacked, as fromNormalized() would box a number at each modulated step.
     this.places = new Uint8Array(SLOT_CONTROLS);
-    this.floors = new Float64Array(SLOT_CONTROLS);
-    this.spans = new Float64Array(SLOT_CONTROLS).fill(1);
-    this.isLogarithmic = new Uint8Array(SLOT_CONTROLS);
+    this.tapers = new Array(SLOT_CONTROLS).fill(null);
     this.isWhole = new Uint8Array(SLOT_CONTROLS);
   }
 
@@ -34,12 +31,8 @@ export class SlotControls {
   useRows(rows) {
     for (let index = 1; index < SLOT_CONTROLS; index++) {
       const row = rows[index - 1];
-      const isLogarithmic = row.taper === 'logarithmic';
-      const floor = isLogarithmic ? taperFloor(row) : row.min;
       this.places[index] = SETTING_NAMES.indexOf(row.name);
-      this.floors[index] = floor;
-      this.spans[index] = isLogarithmic ? Math.log(row.max / floor) : row.max - floor;
-      this.isLogarithmic[index] = Number(isLogarithmic);
+      this.tapers[index] = new Taper(row);
       this.isWhole[index] = Number(row.integer);
     }
   }
@@ -48,11 +41,11 @@ export class SlotControls {
     const { settings } = this;
     settings.haveChanged = false;
     for (let index = 0; index < SLOT_CONTROLS; index++) {
-      const span = this.spans[index];
+      const taper = this.tapers[index];
       const sum = this.stored[index] + this.offsets[index];
       let target = sum > 0 ? Math.min(sum, 1) : 0;
       // Rounding before smoothing makes a stepped parameter glide between its steps.
-      if (this.isWhole[index] === 1) target = Math.round(target * span) / span;
+      if (this.isWhole[index] === 1) target = Math.round(target * taper.span) / taper.span;
 
       const gap = target - this.positions[index];
       if (gap === 0 && !jump) continue;
@@ -61,10 +54,9 @@ export class SlotControls {
       this.positions[index] = position;
       if (index === MIX) continue;
       settings.haveChanged = true;
-      settings.values[this.places[index]] =
-        this.isLogarithmic[index] === 1
-          ? this.floors[index] * Math.exp(position * span)
-          : this.floors[index] + position * span;
+      taper.position = position;
+      taper.findValue();
+      settings.values[this.places[index]] = taper.value;
     }
   }
 

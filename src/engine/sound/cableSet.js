@@ -6,9 +6,9 @@ const CAPACITY = 32;
 
 /** The live cables that end in one place. Their amounts glide, so that patching never clicks. */
 export class CableSet {
-  /** `indexOf(path)` gives a destination's index here, or undefined if it is elsewhere. */
-  constructor(indexOf) {
-    this.indexOf = indexOf;
+  /** `indices` maps the path of each destination here to its index. */
+  constructor(indices) {
+    this.indices = indices;
     this.count = 0;
     this.sources = new Uint8Array(CAPACITY);
     this.destinations = new Uint8Array(CAPACITY);
@@ -21,8 +21,9 @@ export class CableSet {
     if (immediate) this.count = 0;
     this.targets.fill(0);
     this.removeSpent(CAPACITY - matrix.length);
-    for (const slot of matrix) {
-      const destination = isCableLive(slot) ? this.indexOf(slot.destination) : undefined;
+    for (let index = 0; index < matrix.length; index++) {
+      const slot = matrix[index];
+      const destination = isCableLive(slot) ? this.indices.get(slot.destination) : undefined;
       if (destination !== undefined)
         this.targets[this.findOrAdd(SOURCE[slot.source], destination)] += slot.amount;
     }

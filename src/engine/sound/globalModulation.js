@@ -20,7 +20,7 @@ export class GlobalModulation {
     this.patch = patch;
     this.layers = layers;
     this.controls = controls;
-    this.cables = new CableSet((path) => INDICES.get(path));
+    this.cables = new CableSet(INDICES);
     this.sources = new Float64Array(SOURCE_COUNT);
     this.offsets = new Float64Array(PATHS.length);
     this.morph = new Smoother(MORPH_SMOOTHING_MS, sampleRate);

@@ -1,7 +1,6 @@
 import { countPlayableVoices } from '../../preset/polyphony.js';
-import { toNormalized } from '../../preset/taper.js';
 import { describeLfo } from '../voice/lfo.js';
-import { placeValue, SLOT_FIELDS, SLOT_PATHS, slotOf } from '../voice/slots.js';
+import { placeValue, SLOT_PATHS, SLOT_TAPERS } from '../voice/slots.js';
 import { describeStructure, structureKey } from '../voice/structure.js';
 import { CableSet } from './cableSet.js';
 
@@ -12,16 +11,18 @@ const MODULATED_POSITIONS = new Float64Array(SLOT_COUNT);
 /** A layer's part of the patch, as its voices read it, with every knob smoothed. */
 export class LayerSettings {
   constructor(patch, index) {
-    const prefix = `layers.${index}.`;
+    this.path = `layers.${index}`;
+    this.slotsByPath = new Map(SLOT_PATHS.map((path, slot) => [`${this.path}.${path}`, slot]));
     this.patch = patch;
     this.index = index;
     this.values = new Float64Array(SLOT_COUNT);
     this.positions = new Float64Array(SLOT_COUNT);
-    this.targetValues = new Float64Array(SLOT_COUNT).fill(NaN);
+    this.targetValues = new Float64Array(SLOT_COUNT);
     this.targetPositions = new Float64Array(SLOT_COUNT);
-    this.cables = new CableSet((path) =>
-      path.startsWith(prefix) ? slotOf(path.slice(prefix.length)) : undefined
-    );
+    this.cables = new CableSet(this.slotsByPath);
+    // What `read` has yet to take in. Choices are all that has no slot, and reading them allocates.
+    this.editedSlots = new Uint8Array(SLOT_COUNT).fill(1);
+    this.areChoicesEdited = true;
     // Goes up whenever `values` changes, so that voices copy them only then.
     this.revision = 0;
     this.isMoving = false;
@@ -34,29 +35,55 @@ export class LayerSettings {
     this.read(true);
   }
 
+  markEdited(path) {
+    const slot = this.slotsByPath.get(path);
+    if (slot !== undefined) this.editedSlots[slot] = 1;
+    else if (path === 'layers' || path.startsWith(this.path)) this.markAllEdited();
+  }
+
+  markAllEdited() {
+    this.editedSlots.fill(1);
+    this.areChoicesEdited = true;
+  }
+
   read(immediate) {
     const { patch } = this;
     const layer = patch.layers[this.index];
-    SLOT_KEYS.forEach((keys, slot) => {
-      // Pitch is the one slot that the patch doesn't store.
-      const value = keys.reduce((branch, key) => branch[key], layer) ?? 0;
-      if (value === this.targetValues[slot]) return;
-      this.targetValues[slot] = value;
-      this.targetPositions[slot] = toNormalized(SLOT_FIELDS[slot], value);
-    });
+    for (let slot = 0; slot < SLOT_COUNT; slot++)
+      if (this.editedSlots[slot] === 1) this.readSlot(layer, slot);
+    if (this.areChoicesEdited) this.readChoices(layer);
     if (immediate) {
       this.values.set(this.targetValues);
       this.positions.set(this.targetPositions);
     }
     this.cables.read(patch.matrix, immediate);
-    if (structureKey(layer) !== this.structure?.key) this.structure = describeStructure(layer);
-    this.voiceLfo = describeLfo(layer.voiceLfo, patch.seq.swing);
-    this.globalLfo = describeLfo(layer.globalLfo, patch.seq.swing);
-    this.voiceMode = layer.voiceMode;
-    this.voiceLimit = layer.voiceMode === 'poly' ? countPlayableVoices(patch, this.index) : 1;
-    this.enabled = layer.enabled;
+    this.voiceLfo.swing = layer.voiceLfo.followSwing ? patch.seq.swing : 0;
+    this.globalLfo.swing = layer.globalLfo.followSwing ? patch.seq.swing : 0;
+    this.voiceLimit = countPlayableVoices(patch, this.index);
     this.isMoving = true;
     this.revision++;
+  }
+
+  readSlot(layer, slot) {
+    const keys = SLOT_KEYS[slot];
+    const taper = SLOT_TAPERS[slot];
+    let value = layer;
+    for (let depth = 0; depth < keys.length; depth++) value = value[keys[depth]];
+    // Pitch is the one slot that the patch doesn't store.
+    taper.value = value ?? 0;
+    taper.findPosition();
+    this.targetValues[slot] = taper.value;
+    this.targetPositions[slot] = taper.position;
+    this.editedSlots[slot] = 0;
+  }
+
+  readChoices(layer) {
+    if (structureKey(layer) !== this.structure?.key) this.structure = describeStructure(layer);
+    this.voiceLfo = describeLfo(layer.voiceLfo);
+    this.globalLfo = describeLfo(layer.globalLfo);
+    this.voiceMode = layer.voiceMode;
+    this.enabled = layer.enabled;
+    this.areChoicesEdited = false;
   }
 
   glide(timing) {

@@ -84,12 +84,15 @@ export class Sound {
 
   patchChanged(path) {
     this.isEdited = true;
+    this.layers[0].settings.markEdited(path);
+    this.layers[1].settings.markEdited(path);
     if (path === 'morphAmount' || path === 'morphSource') this.takeMorphBack();
   }
 
   presetLoaded() {
     this.isEdited = true;
     this.isReloaded = true;
+    for (const layer of this.layers) layer.settings.markAllEdited();
     this.takeMorphBack();
   }
 
@@ -122,7 +125,8 @@ export class Sound {
     const { patch, isSilent, isReloaded } = this;
     this.isEdited = false;
     this.isReloaded = false;
-    for (const layer of this.layers) layer.settings.read(isSilent || isReloaded);
+    this.layers[0].settings.read(isSilent || isReloaded);
+    this.layers[1].settings.read(isSilent || isReloaded);
     this.modulation.cables.read(patch.matrix, isSilent || isReloaded);
     this.shared.hasGlobalCables = this.modulation.cables.count > 0;
     this.tweaks.dealCards();

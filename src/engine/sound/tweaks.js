@@ -1,8 +1,8 @@
+import { MOST_VOICES } from '../../preset/polyphony.js';
 import { Random } from '../dsp/random.js';
 import { Smoother } from '../dsp/smoother.js';
 import { Wear } from './wear.js';
 
-const CARD_COUNT = 32;
 const MOST_DETUNE_SEMITONES = 0.18;
 const MOST_CUTOFF_OCTAVES = 0.35;
 // What the supply would lose under an endless load. Eight voices take half of it.
@@ -11,9 +11,9 @@ const MOST_SAG_GAIN = 0.45;
 const HALF_SAG_VOICES = 8;
 const SMOOTHING_MS = 30;
 
-/** The errors of each voice's circuit board at full tolerance, sixteen to a layer. */
+/** The errors of each voice's circuit board at full tolerance, layer after layer. */
 export function createCards() {
-  return Array.from({ length: CARD_COUNT }, () => ({
+  return Array.from({ length: 2 * MOST_VOICES }, () => ({
     detuneSemitones: new Float64Array(2),
     cutoffOctaves: 0,
   }));

@@ -1,3 +1,5 @@
+import { MOST_VOICES } from '../../preset/polyphony.js';
+
 const NO_RELEASE_VELOCITY = 64;
 
 /** Gives a layer's voices their notes: poly, mono and legato, glide, and stealing. */
@@ -133,7 +135,7 @@ export class VoiceAssigner {
     const { layer } = this;
     const voice = layer.takeVoice();
     this.nextCard %= layer.settings.voiceLimit;
-    voice.start(layer.shared.cards[16 * layer.index + this.nextCard++], fadesIn);
+    voice.start(layer.shared.cards[MOST_VOICES * layer.index + this.nextCard++], fadesIn);
     return voice;
   }
 

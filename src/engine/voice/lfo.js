@@ -6,14 +6,15 @@ import { slotOf } from './slots.js';
 const EDGE_SMOOTHING = 0.7;
 
 /** What an LFO needs from its part of the preset, in the form that `Lfo` reads quickly. */
-export function describeLfo({ shape, steps, sync, syncDivision, retrigger, followSwing }, swing) {
+export function describeLfo({ shape, steps, sync, syncDivision, retrigger }) {
   return {
     shaper: LFO_SHAPERS[shape],
     steps: Float64Array.from(steps),
     // Swing delays every second bar of the stepped shape, and every second cycle of the others.
     stepsPerCycle: shape === 'stepped' ? steps.length : 1,
     cyclesPerBeat: sync && syncDivision ? 1 / DIVISION_BEATS[syncDivision] : 0,
-    swing: followSwing ? swing : 0,
+    // The layer keeps this up with the pattern's.
+    swing: 0,
     retrigger,
   };
 }

@@ -1,3 +1,4 @@
+import { countCopies } from '../../preset/polyphony.js';
 import { routeOperators } from './methods/fmRouting.js';
 import { bankOf } from './methods/tableBank.js';
 import { SUB_WAVE } from './methods/virtualAnalog.js';
@@ -17,7 +18,7 @@ export function structureKey({ engine, osc, fm, filters, filterRouting, unison }
 
 /** Those settings, in the form that a voice plays from. It never changes once made. */
 export function describeStructure(layer) {
-  const copies = layer.unison === 'three' ? 3 : 1;
+  const copies = countCopies(layer.unison);
   const routes = layer.engine === 'fm' ? routeOperators(layer.fm) : null;
   const carriers = routes?.filter((route) => route.isCarrier).length ?? 1;
   const filters = layer.filters.flatMap(({ enabled, type, mode }, index) =>
