@@ -5,7 +5,7 @@ import { tapHaptic } from '../../services/haptics.js';
 import { showToast } from '../../store/interfaceStore.js';
 import { getPatchValue } from '../../store/patchStore.js';
 import { cutAll, setHold, usePerformanceStore } from '../../store/performanceStore.js';
-import { togglePlay } from '../../store/sequencer/playMode.js';
+import { togglePlay, useCanStop } from '../../store/sequencer/playMode.js';
 import LedToggle from '../controls/LedToggle.js';
 import PanelButton from '../controls/PanelButton.js';
 import { tourTarget } from '../tour/tourTargets.js';
@@ -21,10 +21,10 @@ function panic() {
 export default function TransportStrip({ onOpen }) {
   const { t } = useTranslation();
   const hold = usePerformanceStore((state) => state.hold);
-  const playing = usePerformanceStore((state) => state.playing);
+  const canStop = useCanStop();
   const pressPlay = () => {
     // Play runs the sequencer, so a patch without one is taken to where it is switched on.
-    if (!playing && getPatchValue('playMode') !== 'seq') onOpen('Sequencer');
+    if (!canStop && getPatchValue('playMode') !== 'seq') onOpen('Sequencer');
     togglePlay();
   };
   return (
@@ -38,9 +38,9 @@ export default function TransportStrip({ onOpen }) {
       />
       <TempoControl />
       <PanelButton
-        icon={playing ? 'stop' : 'play'}
-        label={t(playing ? 'common.header.stop' : 'common.header.play')}
-        active={playing}
+        icon={canStop ? 'stop' : 'play'}
+        label={t(canStop ? 'common.header.stop' : 'common.header.play')}
+        active={canStop}
         accent={palette.green}
         color={palette.green}
         onPress={pressPlay}

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { LAYER_LETTERS, layerAccents, palette, shading, withAlpha } from '../../constants/theme.js';
 import { usePerformanceStore } from '../../store/performanceStore.js';
 import { noteName } from '../../utils/noteNames.js';
-import Legend from '../chassis/Legend.js';
 import Shading from '../chassis/Shading.js';
 import { pressAccess } from '../controls/accessProps';
 import { liftFinger, PLAIN_VELOCITY, putFinger } from './fingers.js';
+import KeyMarks from './KeyMarks.js';
 import useIsKeyLit from './useIsKeyLit.js';
 import useKeyZone from './useKeyZone.js';
-import ZoneMarks from './ZoneMarks.js';
 
 const SPOKEN_PRESS_MS = 400;
 
@@ -48,12 +47,7 @@ function PianoKey({ note, isBlack, frame }) {
           {light ? (
             <Shading colors={[withAlpha(light, 0.25), withAlpha(light, 0.95)]} radius={3} />
           ) : null}
-          {note % 12 === 0 ? (
-            <Legend color={palette.panelLight} style={styles.name}>
-              {name}
-            </Legend>
-          ) : null}
-          <ZoneMarks {...{ playedLayer, patternLayer, isBlack }} />
+          <KeyMarks name={note % 12 === 0 && name} {...{ playedLayer, patternLayer, isBlack }} />
         </View>
       </View>
     </View>
@@ -87,5 +81,4 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     boxShadow: '0 1px 0 rgba(255, 255, 255, 0.28)',
   },
-  name: { marginBottom: 4, letterSpacing: 0.4 },
 });

@@ -23,7 +23,11 @@ export default function PatternEditor() {
     areSettingsShown
   );
   return (
-    <View onLayout={onLayout} style={[styles.fill, stepBar === 'beside' && styles.row]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.fill, stepBar === 'beside' && styles.row]}
+      testID="pattern-editor"
+    >
       <View style={styles.fill}>
         <View style={isTall && styles.pastNames}>
           {showsPads ? <PadRow style={{ height: padHeight }} /> : null}

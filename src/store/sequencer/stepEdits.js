@@ -1,4 +1,5 @@
 // The editor's actions on single steps and on the whole pattern.
+import { synthEngine } from '../../services/audio/synthEngine.js';
 import {
   clearingEdits,
   isRest,
@@ -11,6 +12,7 @@ import {
 import { setPatchValue, setPatchValues, usePatchStore } from '../patchStore.js';
 import { selectStep, useSequencerStore } from '../sequencerStore.js';
 import { LANES } from './lanes.js';
+import { getStep } from './stepViews.js';
 
 const { getState, setState } = useSequencerStore;
 const getPatch = () => usePatchStore.getState().patch;
@@ -18,8 +20,17 @@ const getPatch = () => usePatchStore.getState().patch;
 /** Writes `[index, value]` pairs into one lane. */
 export const setLaneValues = (lane, pairs) => setPatchValues(laneEdits(lane, pairs));
 
+/** Lets an edit in `lane` be heard. The engine times the note, and skips it while a pattern runs. */
+export function auditionStep(lane, index) {
+  const { pitch, velocity, keptVelocity } = getStep(index);
+  if (!LANES[lane].isAuditioned || pitch === null || getState().playhead) return;
+  synthEngine.auditionNote(pitch, keptVelocity ?? velocity);
+}
+
 export function setLaneValue(lane, index, value) {
+  const before = getPatch();
   setLaneValues(lane, [[index, value]]);
+  if (getPatch() !== before) auditionStep(lane, index);
   selectStep(index);
 }
 
@@ -43,6 +54,7 @@ export function toggleRest(index) {
   const fields = wasRest ? (restedSteps[index] ?? { note: nearestNote(patch, index) }) : REST;
   if (!wasRest) setState({ restedSteps: { ...restedSteps, [index]: { note, tie } } });
   setPatchValue(`seq.steps.${index}`, fields);
+  auditionStep('note', index);
   selectStep(index);
 }
 

@@ -1,6 +1,6 @@
 import { tapHaptic } from '../../../services/haptics.js';
 import { LANES, rowAt } from '../../../store/sequencer/lanes.js';
-import { setLaneValues } from '../../../store/sequencer/stepEdits.js';
+import { auditionStep, setLaneValues } from '../../../store/sequencer/stepEdits.js';
 import { getStep } from '../../../store/sequencer/stepViews.js';
 import { holdView, selectStep } from '../../../store/sequencerStore.js';
 import { PAGE_STEPS, onPage } from '../../../utils/stepPages.js';
@@ -37,6 +37,7 @@ export default function useLanePainting({ lane, page, rows, width, height, bubbl
         const [index, value] = pairs.at(-1);
         if (index === painted.index && value === painted.value) return;
         setLaneValues(lane, pairs);
+        auditionStep(lane, index);
         showValue(touch.y);
         if (index !== (painted.index ?? index)) tapHaptic();
         painted = { index, value };

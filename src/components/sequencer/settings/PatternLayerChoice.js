@@ -4,10 +4,14 @@ import { gaps, LAYER_LETTERS, layerAccents, palette } from '../../../constants/t
 import { choosePatternLayer } from '../../../store/sequencer/playMode.js';
 import Legend from '../../chassis/Legend.js';
 import PatchSegments from '../../controls/PatchSegments.js';
+import useTouchSize from '../../controls/useTouchSize.js';
+
+const WIDTH_IN_BUTTONS = 3.5;
 
 /** The layer on which the pattern sounds. Its name is at its left, or above it if `isStacked`. */
 export default function PatternLayerChoice({ isStacked = false }) {
   const { t } = useTranslation();
+  const size = useTouchSize();
   const layers = LAYER_LETTERS.map((letter, index) => ({
     value: letter.toLowerCase(),
     label: letter,
@@ -23,6 +27,7 @@ export default function PatternLayerChoice({ isStacked = false }) {
         options={[{ value: 'both', label: t('sequencer.patternLayer.both') }, ...layers]}
         onChange={choosePatternLayer}
         accent={palette.text}
+        style={{ minWidth: WIDTH_IN_BUTTONS * size }}
       />
     </View>
   );
