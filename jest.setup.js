@@ -13,10 +13,10 @@ jest.mock('./src/services/audio/synthEngine.js', () => ({
   synthEngine: require('./src/services/audio/testing/localSynth.js').createLocalSynth(),
 }));
 // Seeing Node's Buffer, which no phone has, the decoder would take Expo's TextDecoder for Node's.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
   const { Buffer } = globalThis;
   globalThis.Buffer = undefined;
-  const decoder = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  const decoder = jest.requireActual('@exodus/bytes/encoding-browser.js');
   globalThis.Buffer = Buffer;
   return decoder;
 });

@@ -1,18 +1,23 @@
 import { FACTORY_INDEX } from '../src/preset/factory.js';
+import { openProfile, openTab } from './support/browserProfile.js';
 import { expect, test } from './support/fixtures.js';
 import {
   CUTOFF,
   cutoffOf,
   launchWith,
   openUserTab,
+  presetRow,
+  readDraftCutoffs,
   readStoredPresets,
   relaunch,
   saveAs,
   submitSave,
   typeCutoff,
   userPreset,
+  waitForMove,
   WITH_DARK_PAD_LOADED,
 } from './support/library.js';
+import { leaveRecords } from './support/storedPreset.js';
 
 test('an unsaved patch survives a relaunch, and asks before it is replaced', async ({
   app,
@@ -39,7 +44,7 @@ test('an unsaved patch survives a relaunch, and asks before it is replaced', asy
   await app.tap('prompt-discard');
   await expect(page.getByTestId('preset-name')).toHaveText('Dark Pad');
   await expect(page.getByTestId(`${CUTOFF}-value`)).toHaveText('640 Hz');
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('draft'))).toBeNull();
+  await expect.poll(() => readDraftCutoffs(page)).toEqual([]);
 });
 
 test('a corrupt record is reported, skipped and left untouched', async ({ app, page }) => {
@@ -50,6 +55,7 @@ test('a corrupt record is reported, skipped and left untouched', async ({ app, p
     draft: corrupt,
   });
   await expect(page.getByTestId('preset-name')).toHaveText(FACTORY_INDEX[0].name);
+  await expect(page.getByTestId('toast')).toContainText('An unsaved sound was damaged');
   await openUserTab(app);
   await expect(page.getByTestId('unreadable-notice')).toHaveText('1 preset could not be read');
   await saveAs(app, 'Bad');
@@ -57,27 +63,41 @@ test('a corrupt record is reported, skipped and left untouched', async ({ app, p
   expect((await readStoredPresets(page))['preset:bad']).toBe(corrupt);
 });
 
+/** Runs in the page: takes all the room that the site has, with bytes that can't be compressed. */
+async function fillStorage() {
+  const opening = indexedDB.open('filler');
+  opening.onupgradeneeded = () =>
+    opening.result.createObjectStore('noise', { autoIncrement: true });
+  await new Promise((resolve) => (opening.onsuccess = resolve));
+  const add = (size) =>
+    new Promise((resolve) => {
+      const transaction = opening.result.transaction('noise', 'readwrite');
+      transaction.objectStore('noise').add(crypto.getRandomValues(new Uint8Array(size)));
+      transaction.oncomplete = transaction.onabort = () => resolve(!transaction.error);
+    });
+  for (const size of [32_000, 1000]) while (await add(size));
+}
+
 test('full storage shows an error, and keeps the patch and the typed name', async ({
   app,
   page,
+  site,
 }) => {
+  const session = await page.context().newCDPSession(page);
+  const setQuota = (quotaSize) =>
+    session.send('Storage.overrideQuotaForOrigin', { origin: new URL(site.url).origin, quotaSize });
+  await setQuota(500_000);
   await launchWith(app, WITH_DARK_PAD_LOADED);
+  await waitForMove(page);
+  await page.evaluate(fillStorage);
+  await setQuota(1);
   await typeCutoff(app, 640);
-  await page.evaluate(() => {
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem(`filler-${size}`, 'x'.repeat(size));
-      } catch {
-        // Too large for what is left: try half.
-      }
-    }
-  });
   await app.tap('save');
   await submitSave(app, 'Second');
   await expect(page.getByRole('alert').filter({ hasText: 'storage is full' })).toBeVisible();
   await expect(page.getByTestId('dirty')).toBeVisible();
 
-  await page.evaluate(() => localStorage.removeItem(`filler-${2 ** 22}`));
+  await setQuota(undefined);
   await app.tap('save-confirm');
   await expect(page.getByTestId('preset-name')).toHaveText('Second');
   const stored = Object.values(await readStoredPresets(page));
@@ -88,19 +108,23 @@ for (const [moment, storedCutoff] of [
   ['before', 20000],
   ['after', 640],
 ]) {
-  test(`a reload just ${moment} a save’s write loses nothing`, async ({ app, page }) => {
+  test(`a reload just ${moment} a save’s write loses nothing, and saving goes on`, async ({
+    app,
+    page,
+  }) => {
     await launchWith(app, WITH_DARK_PAD_LOADED);
     await typeCutoff(app, 640);
-    await page.waitForFunction(() => localStorage.getItem('draft'));
+    await waitForMove(page);
     // From the preset's write onward nothing more reaches storage, as if the page had died.
     await page.evaluate((isWritten) => {
-      const { setItem } = Storage.prototype;
-      Storage.prototype.setItem = function dieAtPreset(key, text) {
-        const isPreset = key.startsWith('preset:');
-        if (!isPreset || isWritten) setItem.call(this, key, text);
-        if (!isPreset) return;
-        Storage.prototype.setItem = Storage.prototype.removeItem = () => {};
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function dieAtPreset(text, key) {
+        const request = put.call(this, text, key);
+        if (this.name !== 'stamps' || !key.startsWith('preset:')) return request;
+        if (!isWritten) this.transaction.abort();
+        IDBDatabase.prototype.transaction = Storage.prototype.setItem = null;
         window.hasDied = true;
+        return request;
       };
     }, moment === 'after');
     await app.tap('save');
@@ -111,5 +135,39 @@ for (const [moment, storedCutoff] of [
     await app.tap('tile-filters');
     await expect(page.getByTestId(`${CUTOFF}-value`)).toHaveText('640 Hz');
     expect(Object.values(await readStoredPresets(page)).map(cutoffOf)).toEqual([storedCutoff]);
+    await saveAs(app, 'Dark Pad');
   });
 }
+
+test('a kill of the whole browser loses neither a save just confirmed nor an edit', async ({
+  site,
+}, testInfo) => {
+  const folder = testInfo.outputPath('profile');
+  const first = await openProfile(folder, site.url, (page) =>
+    leaveRecords(page, WITH_DARK_PAD_LOADED)
+  );
+  const editing = await openTab(first.context, site.url);
+  await typeCutoff(editing, 300);
+  await expect.poll(() => readDraftCutoffs(editing.page)).toEqual([300]);
+
+  await first.page.bringToFront();
+  await typeCutoff(first, 640);
+  await first.tap('save');
+  await submitSave(first, 'Kept');
+  await first.page.waitForFunction(() => document.body.textContent.includes('Saved “Kept”'));
+  await first.kill();
+
+  const second = await openProfile(folder, site.url);
+  try {
+    await openUserTab(second);
+    await expect(presetRow(second.page, 'Kept')).toBeVisible();
+    const kept = Object.values(await readStoredPresets(second.page)).filter((text) =>
+      text.includes('"Kept"')
+    );
+    expect(kept.map(cutoffOf)).toEqual([640]);
+    await expect(second.page.getByTestId('dirty')).toBeVisible();
+    expect(await readDraftCutoffs(second.page)).toContain(300);
+  } finally {
+    await second.context.close();
+  }
+});

@@ -1,6 +1,7 @@
 // Working the preset flow, and looking at what it has stored.
 import { expect } from '@playwright/test';
 import { createInitPreset } from '../../src/preset/index.js';
+import { leaveRecords } from './storedPreset.js';
 
 export const userPreset = (id, name, category = 'pad') => ({
   ...createInitPreset(),
@@ -12,25 +13,46 @@ export const userPreset = (id, name, category = 'pad') => ({
 
 /** Launches over storage that holds `records`, text or JSON by key, with the tour done. */
 export async function launchWith(app, records = {}) {
-  await app.page.addInitScript(
-    (entries) => {
-      if (window !== window.top || localStorage.length > 0) return;
-      for (const [key, value] of entries) {
-        localStorage.setItem(key, typeof value === 'string' ? value : JSON.stringify(value));
-      }
-    },
-    Object.entries({ settings: { tourDone: true }, ...records })
-  );
+  await leaveRecords(app.page, { settings: { tourDone: true }, ...records });
   await relaunch(app);
 }
 
 export const relaunch = (app) => app.launch({ skipTour: false });
 
-/** The stored text of every user preset, by key. */
-export const readStoredPresets = (page) =>
-  page.evaluate(() =>
-    Object.fromEntries(Object.entries(localStorage).filter(([key]) => key.startsWith('preset:')))
+/** The text in IndexedDB of every key that begins with `start`, by key. */
+export const readStored = (page, start) =>
+  page.evaluate(async (from) => {
+    const settled = (request) =>
+      new Promise((resolve, reject) => {
+        request.onsuccess = () => resolve(request.result);
+        request.onerror = () => reject(request.error);
+      });
+    const database = await settled(indexedDB.open('twinlayer'));
+    const store = database.transaction('records').objectStore('records');
+    const range = IDBKeyRange.bound(from, `${from}\uffff`);
+    const [keys, texts] = await Promise.all(
+      [store.getAllKeys(range), store.getAll(range)].map(settled)
+    );
+    database.close();
+    return Object.fromEntries(keys.map((key, index) => [key, texts[index]]));
+  }, start);
+
+export const waitForMove = (page) =>
+  page.waitForFunction(
+    () => !Object.keys(localStorage).some((key) => /^(preset:|settings)/.test(key))
   );
+
+/** The stored text of every user preset, by key. */
+export async function readStoredPresets(page) {
+  await waitForMove(page);
+  return readStored(page, 'preset:');
+}
+
+/** The cutoff in each draft that is on disk. */
+export async function readDraftCutoffs(page) {
+  const texts = Object.values(await readStored(page, 'draft'));
+  return texts.map((text) => JSON.parse(text).patch.layers[0].filters[0].cutoff).sort();
+}
 
 export const presetRow = (page, name) =>
   page.getByTestId('preset-list').getByRole('button', { name: new RegExp(`^${name},`) });

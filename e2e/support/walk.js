@@ -1,7 +1,7 @@
 import { loadFactoryPresets } from '../../src/preset/factory.js';
 import { expect } from './fixtures.js';
 import { attachMidi } from './midi.js';
-import { startWithPreset } from './storedPreset.js';
+import { leaveRecords } from './storedPreset.js';
 
 // One walk through the app. Each stop is the controls that lead there, then what must be on show.
 const STOPS = [
@@ -30,14 +30,20 @@ const STOPS = [
   [['preset-next'], 'prompt-discard'],
   [['prompt-save'], 'save-name'],
   [['save-cancel', 'browse', 'tab-user'], 'bin-mine'],
-  [['bin-mine'], 'delete-confirm'],
+  [['share'], 'export-backup'],
+  [['transfer-close', 'unreadable-open'], 'unreadable-export'],
+  [['transfer-close', 'bin-mine'], 'delete-confirm'],
 ];
 
 /** Visits every screen, page and dialog, and awaits `check(shown)` at each. */
 export async function walkThroughApp({ page, site, touch }, check) {
   const midi = await attachMidi(page);
   const preset = { ...loadFactoryPresets()[0], id: 'mine', origin: 'user' };
-  await startWithPreset(page, preset, { tourDone: false });
+  await leaveRecords(page, {
+    'preset:mine': preset,
+    'preset:damaged': '{',
+    settings: { lastPresetId: 'mine' },
+  });
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto(site.url);
   await midi.plug('keys', 'Keys');

@@ -14,6 +14,7 @@ import useBrowserBack from '../components/chassis/useBrowserBack';
 import HeaderBar from '../components/header/HeaderBar.js';
 import KeyboardDeck from '../components/keyboard/KeyboardDeck.js';
 import HomeScreenHint from '../components/library/HomeScreenHint.js';
+import TransferDialog from '../components/library/transfer/TransferDialog.js';
 import UnsavedPrompt from '../components/library/UnsavedPrompt.js';
 import { palette, shading, SMALLEST_STAGE_POINTS } from '../constants/theme.js';
 import { pluginHost } from '../services/pluginHost';
@@ -104,6 +105,7 @@ export default function Instrument() {
       <KeyboardDeck />
       <UnsavedPrompt />
       <HomeScreenHint />
+      <TransferDialog />
     </SafeAreaView>
   );
 }

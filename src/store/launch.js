@@ -1,32 +1,20 @@
-import { FACTORY_INDEX } from '../preset/factory.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
+import { subscribeToDrops } from '../services/files/files';
 import { pluginHost } from '../services/pluginHost';
-import { claimDraft } from '../services/storage/draftRecord.js';
 import { subscribeToPresetRecords } from '../services/storage/presetRecords.js';
+import { subscribeToStarsRecord } from '../services/storage/starsRecord.js';
 import { keepDraft } from './draftKeeper.js';
 import { showToast, useInterfaceStore } from './interfaceStore.js';
-import { refreshLibrary } from './libraryStore.js';
+import { followOtherTab } from './libraryStore.js';
 import { startMidi } from './midiStore.js';
-import { clearHistory, loadPatch, onLoad } from './patchStore.js';
-import { cancelPrompt, fetchPreset, showNotices } from './presetFlow.js';
-import { restoreSettings, useSettingsStore } from './settingsStore.js';
+import { rememberTabPreset, restorePatch } from './patchRestoring.js';
+import { clearHistory, onLoad } from './patchStore.js';
+import { cancelPrompt } from './presetFlow.js';
+import { importFiles } from './presetImport.js';
+import { restoreSettings } from './settingsStore.js';
+import { refreshStars } from './starStore.js';
 
 const subscriptions = [];
-
-async function restorePatch() {
-  const draft = await claimDraft().catch(() => null);
-  if (draft) {
-    loadPatch(draft.patch, draft.baseline);
-    showToast('library.draftRestored');
-    showNotices(draft.notices);
-    return;
-  }
-  const { lastPresetId } = useSettingsStore.getState();
-  const { preset, notices } =
-    (lastPresetId && (await fetchPreset(lastPresetId))) || (await fetchPreset(FACTORY_INDEX[0].id));
-  loadPatch(preset);
-  showNotices(notices);
-}
 
 /** Stops what `launch` started. */
 export function shutDown() {
@@ -45,13 +33,16 @@ export async function launch() {
   if (!pluginHost) {
     await restorePatch();
     clearHistory();
+    subscriptions.push(rememberTabPreset());
     startMidi();
   }
   subscriptions.push(
     pluginHost ? pluginHost.subscribeNotices(showToast) : keepDraft(),
     // A host's word is final, also while the user is being asked about the patch.
     onLoad(cancelPrompt),
-    subscribeToPresetRecords(refreshLibrary)
+    subscribeToPresetRecords(followOtherTab),
+    subscribeToStarsRecord(refreshStars),
+    subscribeToDrops(importFiles)
   );
   useInterfaceStore.setState({ launched: true });
 }

@@ -1,16 +1,18 @@
 import { Mutex } from 'async-mutex';
-import pick from 'lodash/pick.js';
+import isEqual from 'lodash/isEqual.js';
 import { create } from 'zustand';
 import { FACTORY_INDEX, loadFactoryPreset } from '../preset/factory.js';
-import { readPresetRecord, readPresetRecords } from '../services/storage/presetRecords.js';
-import { shareUnchanged } from '../session/patchValues.js';
-import { markPatchUnsaved, usePatchStore } from './patchStore.js';
+import { readPresetRecord } from '../services/storage/presetRecords.js';
+import { listChanges } from '../session/patchValues.js';
+import { readIndex } from './libraryIndex.js';
+import { markPatchSaved, markPatchUnsaved, usePatchStore } from './patchStore.js';
 import { compareNames, filterPresets } from './presetSearch.js';
+import { refreshStars } from './starStore.js';
 
 export const useLibraryStore = create(() => ({
   /** `{ id, name, category, origin }` of each readable user preset, by name. */
   userPresets: [],
-  unreadableCount: 0,
+  unreadableIds: [],
   oversizedCount: 0,
   /** 'reading' until storage first answers, then 'ready' or 'failed'. */
   status: 'reading',
@@ -22,36 +24,58 @@ const { getState, setState } = useLibraryStore;
 
 const reading = new Mutex();
 
-const summarize = ({ preset }) => pick(preset, ['id', 'name', 'category', 'origin']);
-
-/** Reads the user presets from storage, shows them and returns their records. Can reject. */
-export function readLibrary() {
-  return reading.runExclusive(async () => {
-    const { records, ...counts } = await readPresetRecords();
-    const summaries = records.map(summarize).sort(compareNames);
-    const userPresets = shareUnchanged(getState().userPresets, summaries);
-    setState({ ...counts, userPresets, status: 'ready' });
-    return records;
+function show(entries) {
+  const { userPresets } = getState();
+  const summaries = entries.flatMap(({ summary }) => summary ?? []).sort(compareNames);
+  setState({
+    userPresets: isEqual(summaries, userPresets) ? userPresets : summaries,
+    unreadableIds: entries.flatMap(({ id, fault }) => (fault ? id : [])),
+    oversizedCount: entries.filter(({ fault }) => fault === 'tooLarge').length,
+    status: 'ready',
   });
 }
 
-/** Brings the lists up to date with storage. Never rejects. */
+/** Reads what has changed in storage, shows the user presets and returns them. Can reject. */
+export function readLibrary() {
+  return reading.runExclusive(async () => {
+    show(await readIndex(show));
+    return getState().userPresets;
+  });
+}
+
+/** Brings the lists, the stars and the loaded preset up to date with storage. Never rejects. */
 export async function refreshLibrary() {
   try {
-    await readLibrary();
-    await noticeLostBaseline();
+    await Promise.all([readLibrary(), refreshStars()]);
+    await followStoredPreset();
   } catch {
     setState({ status: 'failed' });
   }
 }
 
-/** If the loaded preset has left storage, its sound now exists only here. */
-async function noticeLostBaseline() {
-  const { baseline } = usePatchStore.getState();
-  if (baseline?.origin !== 'user') return;
-  if (getState().userPresets.some((preset) => preset.id === baseline.id)) return;
-  const record = await readPresetRecord(baseline.id).catch(() => null);
-  if (!record && usePatchStore.getState().baseline === baseline) markPatchUnsaved(baseline.id);
+/** Another tab has written presets. A library that nothing has listed yet can stay unread. */
+export const followOtherTab = () =>
+  getState().status === 'reading' && !reading.isLocked() ? followStoredPreset() : refreshLibrary();
+
+const hasSameSound = (first, second) => listChanges(first, second).length === 0;
+
+/** Has the loaded preset follow its record, where that was deleted, renamed or given its sound. */
+export async function followStoredPreset() {
+  const before = usePatchStore.getState();
+  const { id, origin } = before.patch;
+  if (origin !== 'user') return;
+  const stored = (await readPresetRecord(id).catch(() => null))?.preset;
+  const version = usePatchStore.getState();
+  const { patch, baseline } = version;
+  if (patch.id !== id || baseline !== before.baseline || isEqual(stored ?? null, baseline)) return;
+  if (!stored) return markPatchUnsaved(id);
+  const { name, category, tempo } = stored;
+  const isRenamed = baseline && hasSameSound(stored, baseline) && tempo === baseline.tempo;
+  if (isRenamed || hasSameSound(stored, patch)) return markPatchSaved(stored, version);
+  // The baseline keeps the sound that was loaded, so that saving over the other one asks first.
+  if (baseline && (name !== baseline.name || category !== baseline.category)) {
+    markPatchSaved({ ...baseline, name, category });
+  }
 }
 
 /** A user or factory preset as `{ preset, notices }`, or null. Rejects if it is unreadable. */

@@ -171,7 +171,7 @@ describe('the library', () => {
     Object.assign(disk.records, damaged);
     disk.fails = (_, key) => key === 'preset:locked';
     expect((await tab.save('Wrong')).outcome).toBe('saved');
-    expect(tab.library()).toMatchObject({ unreadableCount: 5, oversizedCount: 1 });
+    expect([tab.library().unreadableIds.length, tab.library().oversizedCount]).toEqual([5, 1]);
     expect(tab.library().userPresets.map(({ name }) => name)).toEqual(['Dark Pad', 'Wrong']);
     expect(disk.records).toMatchObject(damaged);
   });

@@ -60,7 +60,7 @@ test('no order of saves, deletes and failures in two tabs loses or changes a pre
     for (const step of steps) {
       let calls = 0;
       disk.fails = () => calls++ >= step.diesAtCall;
-      disk.capacity = step.isFull ? Object.values(disk.records).join('').length : Infinity;
+      disk.capacity = step.isFull ? disk.size() : Infinity;
       const before = presetsOn(disk);
       const agreedKey = await perform(tabs[step.tabIndex], disk, step);
       await settle();

@@ -1,13 +1,14 @@
 import deburr from 'lodash/deburr.js';
 import memoize from 'lodash/memoize.js';
+import { foldCase, toNameKey } from '../utils/nameKey.js';
 
-/** Going through upper case also matches ß with ss, and a final sigma with the other one. */
-const foldCase = (text) => text.toUpperCase().toLowerCase();
-
-/** The preset that has this cleaned name, by preference `ownId`'s. Case is ignored, accents are not. */
+/** The preset that has this name or its look-alike, by preference `ownId`'s. Accents count. */
 export function findNamesake(presets, name, ownId) {
-  const namesakes = presets.filter((preset) => foldCase(preset.name) === foldCase(name));
-  return namesakes.find(({ id }) => id === ownId) ?? namesakes[0];
+  const namesakes = presets.filter((preset) => toNameKey(preset.name) === toNameKey(name));
+  // Release 1.0.0 let look-alikes be stored, and among those the very name decides.
+  const exact = namesakes.filter((preset) => foldCase(preset.name) === foldCase(name));
+  const nearest = exact.length > 0 ? exact : namesakes;
+  return nearest.find(({ id }) => id === ownId) ?? nearest[0];
 }
 
 function foldForSearch(text) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { gaps, palette } from '../../constants/theme.js';
 import { setFilter } from '../../store/libraryStore.js';
 import { requestNewPreset } from '../../store/presetFlow.js';
+import { openShareMenu } from '../../store/transferStore.js';
 import Legend from '../chassis/Legend.js';
 import usePanelScale from '../chassis/usePanelScale.js';
 import PanelButton from '../controls/PanelButton.js';
@@ -34,6 +35,12 @@ export default function BrowserToolbar({ filter, count }) {
       >
         {t('library.count', { count })}
       </Legend>
+      <PanelButton
+        icon="share"
+        label={t('library.transfer.menu')}
+        onPress={openShareMenu}
+        testID="share"
+      />
       <PanelButton
         showLabel
         icon="plus"

@@ -1,30 +1,48 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { pluginHost } from '../pluginHost';
+// JSON text by key: async-storage on phones, and IndexedDB on the web. A write that has resolved
+// is on disk, and writes land in the order of their calls.
+import * as database from './database';
+import { KEY_PREFIX } from './keyPrefix.js';
 
-// A plug-in's storage belongs to its host's origin, where other keys are not ours.
-export const KEY_PREFIX = pluginHost ? 'twinlayer:' : '';
+const withPrefix = (key) => KEY_PREFIX + key;
+const withoutPrefix = (key) => key.slice(KEY_PREFIX.length);
+
+/** For each key, as from `Promise.allSettled`, its text or null. */
+export const readTexts = (keys) => database.readTexts(keys.map(withPrefix));
 
 /** The text stored under a key, or null. */
-export const readText = (key) => AsyncStorage.getItem(KEY_PREFIX + key);
-
-/** Writes one key in one step: it holds either its old record or the whole new one. */
-export const writeText = (key, text) => AsyncStorage.setItem(KEY_PREFIX + key, text);
-
-export const removeKey = (key) => AsyncStorage.removeItem(KEY_PREFIX + key);
-
-export async function listKeys(start) {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys
-    .filter((key) => key.startsWith(KEY_PREFIX + start))
-    .map((key) => key.slice(KEY_PREFIX.length));
+export async function readText(key) {
+  const [{ status, value, reason }] = await readTexts([key]);
+  if (status === 'rejected') throw reason;
+  return value;
 }
+
+/** Writes `[key, text]` pairs, and removes a key whose text is null. No key is left half written. */
+export const writeTexts = (entries) =>
+  database.writeTexts(entries.map(([key, text]) => [withPrefix(key), text]));
+
+export const writeText = (key, text) => writeTexts([[key, text]]);
+
+export const removeKey = (key) => writeText(key, null);
+
+/** Replaces a key's text with `change(text)`, and lets no other write come in between. */
+export const updateText = (key, change) => database.updateText(withPrefix(key), change);
+
+/** Covers a write that a closing page may not live to finish. Call it just before that write. */
+export const leaveText = (key, text) => database.leaveText(withPrefix(key), text);
+
+/** The keys that begin with `start`, each with a stamp that changes whenever it is written. */
+export async function listStamps(start) {
+  const stamps = await database.listStamps(withPrefix(start));
+  return new Map(stamps.map(([key, stamp]) => [withoutPrefix(key), stamp]));
+}
+
+/** Calls back when another tab changes a key that begins with `start`. Returns how to stop. */
+export const subscribeToKeys = (start, listener) =>
+  database.subscribeToWrites((keys) => {
+    if (keys.some((key) => key.startsWith(withPrefix(start)))) listener();
+  });
 
 /** Browsers throw QuotaExceededError; SQLite on Android and files on iOS say it in words. */
 export function isStorageFull(error) {
   return /quota|is full|SQLITE_FULL|space/i.test(`${error?.name} ${error?.message}`);
-}
-
-/** An id that no other record, tab or device will pick. */
-export function createRecordId() {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 12)}`;
 }

@@ -1,22 +1,18 @@
-import { Mutex } from 'async-mutex';
 import attempt from 'lodash/attempt.js';
 import isPlainObject from 'lodash/isPlainObject.js';
 import { readRecord } from '../../preset/schema.js';
-import { readText, writeText } from './keyValueStorage.js';
+import { readText, updateText } from './keyValueStorage.js';
 
 const KEY = 'settings';
 
-const writing = new Mutex();
-
-/** The stored fields, unchecked. A missing or damaged record has none. */
-export async function readSettingsRecord() {
-  const record = attempt(readRecord, await readText(KEY));
+function parseSettings(text) {
+  const record = attempt(readRecord, text);
   return isPlainObject(record) ? record : {};
 }
 
+/** The stored fields, unchecked. A missing or damaged record has none. */
+export const readSettingsRecord = async () => parseSettings(await readText(KEY));
+
 /** Changes only the given fields, and so keeps what another tab or a newer version stored. */
-export function writeSettingsRecord(changes) {
-  return writing.runExclusive(async () => {
-    await writeText(KEY, JSON.stringify({ ...(await readSettingsRecord()), ...changes }));
-  });
-}
+export const writeSettingsRecord = (changes) =>
+  updateText(KEY, (text) => JSON.stringify({ ...parseSettings(text), ...changes }));

@@ -10,8 +10,3 @@ export function subscribeToLeaving(listener) {
   });
   return () => subscription.remove();
 }
-
-/** On a phone, nothing else writes to the app's storage. */
-export function subscribeToOtherWriters() {
-  return () => {};
-}

@@ -16,10 +16,3 @@ export function subscribeToLeaving(listener) {
     window.removeEventListener('pagehide', listener);
   };
 }
-
-/** Calls back with the key that another tab has written, or null when it cleared them all. */
-export function subscribeToOtherWriters(listener) {
-  const onStorage = (event) => listener(event.key);
-  window.addEventListener('storage', onStorage);
-  return () => window.removeEventListener('storage', onStorage);
-}

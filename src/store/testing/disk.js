@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createInitPreset } from '../../preset/initialPreset.js';
 
 /** A stored user preset, with any top-level `fields` changed. */
@@ -9,7 +10,14 @@ export const userRecord = (id, name, fields) =>
  * `fails(method, key)` says so, and a write when it would pass `capacity` characters.
  */
 export function createDisk(records = {}) {
-  const disk = { records, capacity: Infinity, fails: () => false, reads: [] };
+  const disk = {
+    records,
+    capacity: Infinity,
+    fails: () => false,
+    reads: [],
+    claims: {},
+    lock: new Mutex(),
+  };
 
   const call =
     (method, perform) =>
@@ -35,5 +43,6 @@ export function createDisk(records = {}) {
 
   disk.read = (key) => JSON.parse(disk.records[key] ?? null);
   disk.keys = (start) => Object.keys(disk.records).filter((key) => key.startsWith(start));
+  disk.size = () => Object.values(disk.records).join('').length;
   return disk;
 }

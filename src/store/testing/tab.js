@@ -1,3 +1,5 @@
+import omitBy from 'lodash/omitBy.js';
+import uniqueId from 'lodash/uniqueId.js';
 import { createEngine } from '../../engine/index.js';
 import { createSignal } from '../../services/audio/signal.js';
 
@@ -7,6 +9,8 @@ export const CUTOFF = 'layers.0.filters.0.cutoff';
 const SHARED_MODULES = [
   '../../preset/factory.js',
   '../../preset/schema.js',
+  '../../services/files/fileText.js',
+  '../../services/storage/writeStamps.js',
   '../../services/translation.js',
   'valibot',
   'zustand',
@@ -17,9 +21,13 @@ const openTabs = [];
 /** Waits for every storage call that is under way. */
 export const settle = () => new Promise(jest.requireActual('timers').setImmediate);
 
-/** Launches a fresh copy of all the stores over `disk`, as a new tab or a relaunch does. */
-export async function openTab(disk, { pluginHost = null } = {}) {
+/**
+ * Launches a fresh copy of all the stores over `disk`, as a new tab or a relaunch does. `memory` is
+ * what outlasts the tab's reloads.
+ */
+export async function openTab(disk, { pluginHost = null, memory = {} } = {}) {
   const leaving = createSignal();
+  const savedFiles = [];
 
   jest.resetModules();
   for (const [path, exported] of SHARED_MODULES) jest.doMock(path, () => exported);
@@ -27,8 +35,18 @@ export async function openTab(disk, { pluginHost = null } = {}) {
   jest.doMock('../../services/pluginHost', () => ({ pluginHost }));
   jest.doMock('../../services/storage/storageLifecycle', () => ({
     requestPersistentStorage: () => {},
-    subscribeToOtherWriters: () => () => {},
     subscribeToLeaving: leaving.subscribe,
+  }));
+  jest.doMock('../../services/storage/tabs', () => ({
+    withStorageLock: (operation) => disk.lock.runExclusive(operation),
+    claimKey: async (key) => (disk.claims[key] ??= tab) === tab,
+    createTabId: uniqueId,
+    recallForTab: (name) => memory[name] ?? null,
+    rememberForTab: (name, text) => (memory[name] = text),
+  }));
+  jest.doMock('../../services/files/files', () => ({
+    saveFile: async (file) => savedFiles.push(file),
+    subscribeToDrops: () => () => {},
   }));
   const tab = {
     ...require('../../services/audio/synthEngine.js'),
@@ -37,9 +55,14 @@ export async function openTab(disk, { pluginHost = null } = {}) {
     ...require('../libraryStore.js'),
     ...require('../patchStore.js'),
     ...require('../performanceStore.js'),
+    ...require('../presetExport.js'),
     ...require('../presetFlow.js'),
+    ...require('../presetImport.js'),
     ...require('../presetSaving.js'),
     ...require('../settingsStore.js'),
+    ...require('../starStore.js'),
+    ...require('../transferStore.js'),
+    savedFiles,
     patch: () => tab.usePatchStore.getState().patch,
     isDirty: () => tab.usePatchStore.getState().dirty,
     toast: () => tab.useInterfaceStore.getState().toast?.key,
@@ -50,6 +73,16 @@ export async function openTab(disk, { pluginHost = null } = {}) {
     async leave() {
       leaving.emit();
       await settle();
+    },
+    /** Ends the tab with no warning. */
+    kill() {
+      tab.shutDown();
+      disk.claims = omitBy(disk.claims, (claimant) => claimant === tab);
+    },
+    async reload() {
+      await tab.leave();
+      tab.kill();
+      return openTab(disk, { memory });
     },
   };
   tab.synthEngine.startEngine(createEngine);

@@ -1,2 +1,0 @@
-/** On a phone there is no other tab to wait for. */
-export const withStorageLock = (operation) => operation();
