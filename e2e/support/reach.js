@@ -5,7 +5,7 @@
 export function findControlsOutOfReach() {
   const TOUCH_POINTS = 44;
   const CONTROLS = '[tabindex="0"], input, [role=img][aria-label], [data-testid^="key-"]';
-  // Keys and steps stand in long rows, and graphs are dragged from anywhere.
+  // Keys and steps stand in long rows.
   const MAY_BE_SMALL = /^(key-|step-\d|seq\.steps\.|lfo-step-\d)/;
 
   const scrollerOf = ({ parentElement: parent }) => {
@@ -44,7 +44,8 @@ export function findControlsOutOfReach() {
       // A step's face lets touches through to the lane that holds it.
       if (getComputedStyle(control).pointerEvents === 'none')
         return Boolean(hit?.contains(control));
-      return index === spots.length - 1 && Boolean(scroller?.contains(hit));
+      const isRowEnd = index === spots.length - 1 && width >= 3 * TOUCH_POINTS;
+      return isRowEnd && Boolean(hit?.closest('[role=button]'));
     };
     return spots.every(isReached) ? null : 'is covered or cut off';
   }
@@ -59,6 +60,6 @@ export function findControlsOutOfReach() {
     const fault = faultOf(control);
     return fault ? [`${control.dataset.testid ?? control.ariaLabel}: ${fault}`] : [];
   });
-  scrolled.forEach((scroller) => scroller.scrollTo(0, 0));
+  scrolled.forEach((scroller) => Object.assign(scroller, { scrollTop: 0, scrollLeft: 0 }));
   return faults;
 }

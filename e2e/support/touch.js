@@ -5,8 +5,10 @@
 export async function attachTouch(page) {
   const session = await page.context().newCDPSession(page);
   const fingers = new Map();
-  let nextId = 0;
   let lastSpot = null;
+
+  // As a touch screen does, this gives each finger the lowest id that is free.
+  const freeId = (id = 0) => (fingers.has(id) ? freeId(id + 1) : id);
 
   const dispatch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -23,7 +25,7 @@ export async function attachTouch(page) {
 
   /** Puts a finger down, and returns it. */
   async function down(target, at) {
-    const point = { ...(await pointOf(target, at)), id: nextId++ };
+    const point = { ...(await pointOf(target, at)), id: freeId() };
     fingers.set(point.id, point);
     // A hand takes a moment to aim at what a tap has uncovered. A bare point is tapped at once.
     const isNearLast = lastSpot && Math.hypot(point.x - lastSpot.x, point.y - lastSpot.y) < 40;
@@ -68,7 +70,7 @@ export async function attachTouch(page) {
     tapQuickly: (...points) =>
       Promise.all(
         points.flatMap((point) => {
-          const finger = { ...point, id: nextId++ };
+          const finger = { ...point, id: freeId() };
           lastSpot = point;
           return [
             dispatch('touchStart', [...fingers.values(), finger]),
