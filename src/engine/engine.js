@@ -3,10 +3,11 @@ import { createInitPreset } from '../preset/initialPreset.js';
 import { PARAMETERS, PATCH_FIELDS } from '../preset/parameters.js';
 import { bindPlayingCalls } from './calls.js';
 import { MidiReceiver } from './midi/midiReceiver.js';
+import { finish } from './finish.js';
 import { writePath, writePreset } from './patchWriter.js';
 import { Performer } from './playing/performer.js';
 import { Sound } from './sound/sound.js';
-import { ALL_WAVES, bankOf } from './voice/methods/tableBank.js';
+import { buildTables } from './voice/methods/tableBank.js';
 import { MIX_LEFT, MIX_RIGHT } from './voice/scratch.js';
 
 const LIVE_MORPH = { ...PARAMETERS.get('morphAmount'), nullable: true };
@@ -55,13 +56,11 @@ class Engine {
   }
 }
 
-/** The synthesizer. docs/developers/engine.md lists its calls and events. */
-export function createEngine({ sampleRate, seed = 1, onEvent } = {}) {
+/** An engine's `calls`, and its `layers`, which so far make each voice only when it is needed. */
+export function assembleEngine({ sampleRate, seed = 1, onEvent } = {}) {
   if (!(sampleRate >= 8000 && sampleRate <= 384000)) {
     throw new RangeError(`sampleRate must be from 8000 to 384000, not ${sampleRate}`);
   }
-  // Built now, as building a wave's tables on its first use would interrupt the sound.
-  ALL_WAVES.forEach(bankOf);
   const engine = new Engine(sampleRate, seed | 0, onEvent);
   const { patch, sound, performer } = engine;
   const midi = new MidiReceiver({ performer, patch, controls: sound.controls, emit: sound.emit });
@@ -111,5 +110,17 @@ export function createEngine({ sampleRate, seed = 1, onEvent } = {}) {
     },
     render: engine.render.bind(engine),
   };
+  return { calls, layers: sound.layers };
+}
+
+/** createEngine in small steps, for an audio thread that has other work. */
+export function* buildEngine(options) {
+  // Built now, as making tables or voices on their first use would interrupt the sound.
+  yield* buildTables();
+  const { calls, layers } = assembleEngine(options);
+  for (const layer of layers) yield* layer.fillPool();
   return calls;
 }
+
+/** The synthesizer. docs/developers/engine.md lists its calls and events. */
+export const createEngine = (options) => finish(buildEngine(options));

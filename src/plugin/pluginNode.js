@@ -23,20 +23,24 @@ export class PluginNode extends WamNode {
     await modulesByContext.get(context);
     const node = new PluginNode(module);
     await node._initialize();
-    // In small pieces, because the host's other tracks share the audio thread.
-    const needsWarmth = !(context instanceof OfflineAudioContext);
-    while (needsWarmth && !(await node.#ask('warmUp')));
+    const isLive = !(context instanceof OfflineAudioContext);
+    while (!(await node.#ask('prepare', { isLive })));
+    node.#connectInstrument();
     return node;
   }
 
   constructor(module) {
     // The input is unused, but hosts connect one to every plug-in.
     super(module, { numberOfInputs: 1, numberOfOutputs: 1, outputChannelCount: [2] });
+    this.context.addEventListener('statechange', this.#followContext);
+  }
+
+  /** The instrument sends its first patch at once, so it waits for the engine. */
+  #connectInstrument() {
     const send = (message) => this.port.postMessage(message);
     this.instrument = createInstrument(send);
     const relay = relayHeardEvents(this.context, { send, emit: this.instrument.receiveEvent });
     this.port.addEventListener('message', ({ data }) => data.events && relay(data.events));
-    this.context.addEventListener('statechange', this.#followContext);
   }
 
   #followContext = () => this.context.state === 'closed' && this.#stopWaiting();
@@ -53,12 +57,12 @@ export class PluginNode extends WamNode {
     this.#stopWaiting();
   }
 
-  #ask(question) {
+  #ask(question, content) {
     const id = this._generateMessageId();
     return new Promise((resolve) => {
       this.#unanswered.add(resolve);
       this._pendingResponses[id] = (answer) => this.#unanswered.delete(resolve) && resolve(answer);
-      this.port.postMessage({ id, question });
+      this.port.postMessage({ id, question, content });
     });
   }
 

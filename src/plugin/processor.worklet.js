@@ -1,5 +1,5 @@
 import { decodeMidi, warmUp } from '../engine/index.js';
-import { createMessageEngine } from '../services/audio/messageEngine.js';
+import { buildMessageEngine } from '../services/audio/messageEngine.js';
 import { identifier } from './descriptor.json';
 import { dueSeconds, transportAt } from './hostTime.js';
 
@@ -8,6 +8,7 @@ const SEED = 1;
 const SUSTAIN_PEDAL = 64;
 
 const moduleScope = globalThis.webAudioModules.getModuleScope(identifier);
+// One for all instances, which may be taking their steps in turn.
 const warming = warmUp(sampleRate);
 
 const decodeHostMidi = ({ bytes }) => decodeMidi(bytes, 'host');
@@ -19,16 +20,33 @@ const endsNotes = (midi) =>
 class PluginProcessor extends moduleScope.WamProcessor {
   constructor(options) {
     super(options);
-    this.synth = createMessageEngine({ sampleRate, seed: SEED, port: this.port });
+    this.synth = null;
+    this.preparing = null;
     this.renderedFrames = 0;
+  }
+
+  *prepare(isLive) {
+    if (isLive) while (!warming.next().done) yield;
+    this.synth = yield* buildMessageEngine({ sampleRate, seed: SEED, port: this.port });
+  }
+
+  /**
+   * The host's other tracks share this thread, so a live instance works only until the clock's next
+   * millisecond, and is then asked again. True once the engine is ready.
+   */
+  prepareFurther(isLive) {
+    this.preparing ??= this.prepare(isLive);
+    const startMs = Date.now();
+    while (!this.preparing.next().done) if (isLive && Date.now() !== startMs) return false;
+    return true;
   }
 
   _onMessage(message) {
     const { call, question, id, content } = message.data;
     if (call) return this.synth.receive(message.data);
     if (question) {
-      this.synth.flush();
-      const answer = question === 'warmUp' && warming.next().done;
+      this.synth?.flush();
+      const answer = question === 'prepare' && this.prepareFurther(content.isLive);
       return this.port.postMessage({ id, response: question, content: answer });
     }
     if (content?.event) content.event = this.withTime(content.event);
@@ -88,6 +106,7 @@ class PluginProcessor extends moduleScope.WamProcessor {
 
   process(inputs, outputs, parameters) {
     if (this._destroyed) return false;
+    if (this.synth === null) return true;
     this.renderedFrames = 0;
     if (this.hasEventsDue()) super.process(inputs, outputs, parameters);
     else this.synth.engine.render(outputs[0][0], outputs[0][1]);

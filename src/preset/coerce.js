@@ -10,7 +10,11 @@ const isNumber = (value) => typeof value === 'number' && !Number.isNaN(value);
 export function coerceValue(field, value, current) {
   if (field.children) return coerceBranch(field, value, current);
   if (field.kind === 'series') return coerceSeries(field, value, current);
-  if (field.options) return field.options.includes(value) ? value : current;
+  if (field.options) {
+    // The table's own string: V8 drops compiled code that meets a copy, as a message carries.
+    const index = field.options.indexOf(value);
+    return index < 0 ? current : field.options[index];
+  }
   if (value === null && field.nullable) return null;
   if (!isNumber(value)) return current;
   return clamp(field.integer ? Math.round(value) : value, field.min, field.max);

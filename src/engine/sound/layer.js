@@ -23,7 +23,15 @@ export class Layer {
     // The first `activeCount` are in use, oldest first.
     this.activeCount = 0;
     this.newestVoice = null;
-    this.voices = Array.from({ length: VOICE_POOL_SIZE }, () => new Voice(this));
+    this.voices = [];
+  }
+
+  /** Makes the voices ahead of need, one at each step. */
+  *fillPool() {
+    while (this.voices.length < VOICE_POOL_SIZE) {
+      yield;
+      this.voices.push(new Voice(this));
+    }
   }
 
   takeVoice() {
@@ -36,6 +44,7 @@ export class Layer {
       }
       return faintest;
     }
+    if (this.activeCount === this.voices.length) this.voices.push(new Voice(this));
     return this.voices[this.activeCount++];
   }
 

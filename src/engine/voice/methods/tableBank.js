@@ -1,6 +1,7 @@
 // Band-limited tables: for each frame of a wave, one table per half octave of bandwidth. They
 // don't depend on the sample rate, so every engine in a page shares them.
 import FFT from 'fft.js';
+import { finish } from '../../finish.js';
 import { SUB_WAVE } from './virtualAnalog.js';
 import { METHOD_WAVES } from './waves.js';
 
@@ -44,38 +45,70 @@ function createSynthesizer(size) {
   };
 }
 
-function buildFrames(wave, synthesize) {
-  const frames = Array.from({ length: wave.frameCount }, (_, frame) => wave.partials(frame));
-  const silence = synthesize(frames[0], 0);
-  const complete = frames.map((partials) => synthesize(partials, partials.sines.length - 1));
-  return frames.map((partials, frame) =>
-    LEVEL_HARMONICS.map((harmonics) => {
-      if (harmonics === 0) return silence;
-      if (harmonics >= partials.sines.length - 1) return complete[frame];
-      // An additive frame without its top partials is an earlier frame.
-      if (wave.topHarmonics)
-        return complete[wave.topHarmonics.findLastIndex((top) => top <= harmonics)];
-      return synthesize(partials, harmonics);
-    })
-  );
+/** A full-size transform in cold code takes several blocks, so short ones get it compiled first. */
+function* warmTransform() {
+  for (const size of [64, 128, 256, 512]) {
+    const transform = new FFT(size);
+    const [input, output] = [size, 2 * size].map((length) => new Float64Array(length).fill(0.5));
+    for (let run = 0; run < 16; run++) yield transform.realTransform(output, input);
+  }
 }
 
+/** Yields after each table and each analysis. */
+function* buildFrames(wave, synthesize) {
+  const complete = [];
+  const frames = [];
+  let silence = null;
+  for (let frame = 0; frame < wave.frameCount; frame++) {
+    const partials = wave.partials(frame);
+    const count = partials.sines.length - 1;
+    yield;
+    yield (silence ??= synthesize(partials, 0));
+    yield complete.push(synthesize(partials, count));
+    const levels = [];
+    for (const harmonics of LEVEL_HARMONICS) {
+      if (harmonics === 0) levels.push(silence);
+      else if (harmonics >= count) levels.push(complete[frame]);
+      // An additive frame without its top partials is an earlier frame.
+      else if (wave.topHarmonics)
+        levels.push(complete[wave.topHarmonics.findLastIndex((top) => top <= harmonics)]);
+      else yield levels.push(synthesize(partials, harmonics));
+    }
+    frames.push(levels);
+  }
+  return frames;
+}
+
+const ALL_WAVES = new Set([SUB_WAVE, ...Object.values(METHOD_WAVES).flatMap(Object.values)]);
 const banks = new Map();
 
-/** Where a wave's tables start, as `frames[frame][level]`, and how to read them. */
-export function bankOf(wave) {
-  if (!banks.has(wave)) {
+function* buildBanks() {
+  yield* warmTransform();
+  const synthesizers = {};
+  for (const wave of ALL_WAVES) {
     const tableBits = (wave.pulseOf ?? wave).tableBits ?? DEFAULT_TABLE_BITS;
+    yield (synthesizers[tableBits] ??= createSynthesizer(2 ** tableBits));
     banks.set(wave, {
       frames: wave.pulseOf
-        ? bankOf(wave.pulseOf).frames
-        : buildFrames(wave, createSynthesizer(2 ** tableBits)),
+        ? banks.get(wave.pulseOf).frames
+        : yield* buildFrames(wave, synthesizers[tableBits]),
       fractionBits: 32 - tableBits,
       isPulse: Boolean(wave.pulseOf),
       isAdditive: Boolean(wave.topHarmonics),
     });
   }
-  return banks.get(wave);
 }
 
-export const ALL_WAVES = [SUB_WAVE, ...Object.values(METHOD_WAVES).flatMap(Object.values)];
+// One for the page, since two engines may be taking their steps in turn.
+const building = buildBanks();
+
+/** Builds whatever tables are still missing, one at each step. */
+export function* buildTables() {
+  while (!building.next().done) yield;
+}
+
+/** Where a wave's tables start, as `frames[frame][level]`, and how to read them. */
+export function bankOf(wave) {
+  if (!banks.has(wave)) finish(building);
+  return banks.get(wave);
+}
