@@ -45,7 +45,12 @@ export class MidiReceiver {
     this.devices = new Map();
   }
 
-  handleMidi(event) {
+  handleMidi(events) {
+    if (Array.isArray(events)) for (const event of events) this.handle(event);
+    else this.handle(events);
+  }
+
+  handle(event) {
     const deviceId = event?.deviceId ?? null;
     const channel = orDefault(CHANNEL, event?.channel);
     switch (event?.type) {

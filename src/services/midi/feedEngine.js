@@ -1,4 +1,5 @@
 import { isSetupEvent } from '../../engine/midi/midiDevice.js';
+import { gatherFloods } from './gatherFloods.js';
 
 /** Several controllers' whole setup, on all their channels. */
 const MAX_WAITING_EVENTS = 1024;
@@ -9,14 +10,15 @@ const MAX_WAITING_EVENTS = 1024;
  */
 export function feedEngine(synthEngine) {
   const waiting = [];
+  const send = gatherFloods((events) => synthEngine.handleMidi(events));
   const isListening = () => ['running', 'interrupted'].includes(synthEngine.getStatus().state);
 
   synthEngine.subscribeStatus(() => {
-    if (isListening()) for (const event of waiting.splice(0)) synthEngine.handleMidi(event);
+    if (isListening() && waiting.length > 0) synthEngine.handleMidi(waiting.splice(0));
   });
 
   return (event) => {
-    if (isListening()) synthEngine.handleMidi(event);
+    if (isListening()) send(event);
     else if (isSetupEvent(event) && waiting.push(event) > MAX_WAITING_EVENTS) waiting.shift();
   };
 }

@@ -1,10 +1,11 @@
 import { createMidiSource } from './createMidiSource.js';
+import { gatherFloods } from './gatherFloods.js';
 
 /** The WebView page's end of Android MIDI. Returns the handler for React Native's messages. */
 export function createPageMidi({ sendToWorklet, report }) {
   const source = createMidiSource({
     requestAccess: () => navigator.requestMIDIAccess(),
-    onEvent: (event) => sendToWorklet({ call: 'handleMidi', args: [event] }),
+    onEvent: gatherFloods((events) => sendToWorklet({ call: 'handleMidi', args: [events] })),
     onStatus: (midi) => report({ midi }),
   });
 
