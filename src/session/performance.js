@@ -1,6 +1,5 @@
 // How the instrument is being played: all that a new engine needs besides the patch. Each table
 // gives the part of this state that an engine call, or an engine event, changes.
-import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { TEMPO } from '../preset/parameters.js';
 
@@ -29,7 +28,8 @@ export const pickLasting = (performance) => pick(performance, Object.keys(LASTIN
 
 function showKey({ downKeys }, note, down) {
   if (Boolean(downKeys[note]) === down) return null;
-  return { downKeys: down ? { ...downKeys, [note]: true } : omit(downKeys, note) };
+  const { [note]: lifted, ...others } = downKeys;
+  return { downKeys: down ? { ...others, [note]: true } : others };
 }
 
 const configure = ({ setup }, changes) => ({ setup: { ...setup, ...changes } });

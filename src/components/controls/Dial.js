@@ -31,13 +31,13 @@ const KNURL_DASHES = [GROOVE_WIDTH, GROOVE_PITCH - GROOVE_WIDTH];
 const knurlOffset = (position) => GROOVE_WIDTH / 2 + (1 - position) * SWEEP_RADIANS * KNURL_RADIUS;
 
 /** A rotary's picture: a ring lit from `origin` to `position`, both 0–1, around the knob. */
-export default function Dial({ size, position, origin, accent, isTouched, dimmed }) {
+export default function Dial({ size, position, origin, accent, isTouched, isMoving, dimmed }) {
   const arc = arcBetween(origin, position);
   const glow = isTouched ? 0.38 : 0.1 + 0.14 * Math.abs(position - origin);
   return (
     <View style={[styles.dial, { width: size, height: size }, dimmed && styles.dimmed]}>
       <KnobBody diameter={Math.round(size * 0.32) * 2} />
-      <LiveSvg width={size} height={size} viewBox="0 0 44 44" isResting={!isTouched}>
+      <LiveSvg width={size} height={size} viewBox="0 0 44 44" isResting={!isTouched && !isMoving}>
         <Circle
           cx={CENTRE}
           cy={CENTRE}

@@ -30,7 +30,7 @@ const Label = memo(function Label({ text, height }) {
 /**
  * A knob with its label above and its value below: 60 × 76 points on a phone, and 66 high on a
  * short screen. All of that is one target, on which a drag turns the value, a tap types it and a
- * double tap on the knob resets it.
+ * double tap on the knob resets it. `isMoving` is for one that a controller is turning.
  */
 export default function Rotary({
   label,
@@ -44,6 +44,7 @@ export default function Rotary({
   size = 44,
   disabled = false,
   dimmed = disabled,
+  isMoving = false,
   style,
   testID,
 }) {
@@ -83,7 +84,7 @@ export default function Rotary({
             position={toNormalized(field, value)}
             origin={restingPosition(field)}
             accent={dimmed ? palette.textMuted : accent}
-            {...{ isTouched, dimmed }}
+            {...{ isTouched, isMoving, dimmed }}
           />
           <Legend
             kind="readout"

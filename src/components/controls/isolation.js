@@ -9,6 +9,9 @@ export const CONTAINED = onWeb({ contain: 'size layout' });
 /** The view is painted on a layer of its own, so the shadows under it are not blurred afresh. */
 export const LIFTED = onWeb({ willChange: 'opacity' });
 
+/** The view is painted once, on a layer that its transform then moves. */
+export const SLIDING = onWeb({ willChange: 'transform' });
+
 /**
  * The view is painted as a part of its parent. Chromium sorts the whole page into layers again
  * when any other view moves.

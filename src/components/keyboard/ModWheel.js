@@ -1,18 +1,27 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { depth, palette, shading, withAlpha } from '../../constants/theme.js';
 import { continuous } from '../../preset/fields.js';
 import { setModWheel, usePerformanceStore } from '../../store/performanceStore.js';
 import Legend from '../chassis/Legend.js';
 import Shading from '../chassis/Shading.js';
 import Well from '../chassis/Well.js';
+import { SLIDING } from '../controls/isolation.js';
+import SteadyDetector from '../controls/SteadyDetector.js';
 import useFieldAccess from '../controls/useFieldAccess.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import useValueDrag from '../controls/useValueDrag.js';
 
 const WHEEL = continuous(0, 1, 0, 'fraction');
 const RIDGE_POINTS = 6;
+
+const Ridges = memo(function Ridges({ height }) {
+  const length = Math.ceil(height / RIDGE_POINTS);
+  return Array.from({ length }, (_, index) => <View key={index} style={styles.ridge} />);
+});
+
+const shiftedBy = (translateY) => ({ transform: [{ translateY }] });
 
 /** A ribbed wheel that stays where it is left. A double tap returns it to 0. */
 export default function ModWheel({ height }) {
@@ -23,24 +32,22 @@ export default function ModWheel({ height }) {
   const travel = height - 30;
   const [gesture] = useValueDrag({ ...control, sweepPoints: height * 0.8, editsPatch: false });
   const access = useFieldAccess({ ...control, label: t('common.keyboard.wheel') });
-  const ridges = Math.ceil(height / RIDGE_POINTS);
   return (
-    <GestureDetector gesture={gesture}>
-      <View {...access} style={[styles.strip, { width }]} testID="mod-wheel">
+    <SteadyDetector gesture={gesture}>
+      <View {...access} collapsable={false} style={[styles.strip, { width }]} testID="mod-wheel">
         <Well />
         <View style={styles.drum}>
           <Shading colors={shading.wheel} />
-          <View style={{ transform: [{ translateY: -((value * travel) % RIDGE_POINTS) }] }}>
-            {Array.from({ length: ridges }, (_, index) => (
-              <View key={index} style={styles.ridge} />
-            ))}
+          <View style={[styles.moving, shiftedBy(-((value * travel) % RIDGE_POINTS))]}>
+            <Ridges height={height} />
           </View>
-          <View style={[styles.level, { height: `${value * 100}%` }]} />
-          <View style={[styles.mark, { transform: [{ translateY: -value * travel }] }]} />
+          <View style={[styles.moving, styles.level, shiftedBy((1 - value) * travel)]}>
+            <View style={styles.mark} />
+          </View>
         </View>
         <Legend style={styles.name}>{t('common.keyboard.wheelShort')}</Legend>
       </View>
-    </GestureDetector>
+    </SteadyDetector>
   );
 }
 
@@ -48,21 +55,9 @@ const styles = StyleSheet.create({
   strip: { paddingHorizontal: 8, paddingTop: 7, paddingBottom: 4, cursor: 'pointer' },
   drum: { flex: 1, overflow: 'hidden', borderRadius: 4, pointerEvents: 'none' },
   ridge: { height: RIDGE_POINTS, borderTopWidth: 2, borderColor: 'rgba(0, 0, 0, 0.45)' },
-  level: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    backgroundColor: withAlpha(palette.violet, 0.22),
-  },
-  mark: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 1,
-    height: 3,
-    backgroundColor: palette.violet,
-    ...depth.glow(palette.violet),
-  },
+  // Sliding a part that is painted already costs a swept wheel no layout and no blur.
+  moving: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', ...SLIDING },
+  level: { backgroundColor: withAlpha(palette.violet, 0.22) },
+  mark: { height: 3, backgroundColor: palette.violet, ...depth.glow(palette.violet) },
   name: { alignSelf: 'center', letterSpacing: 0.4 },
 });

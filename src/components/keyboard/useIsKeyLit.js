@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { usePerformanceStore } from '../../store/performanceStore.js';
+import { oncePerFrame } from '../../utils/oncePerFrame.js';
 
 const useLitKeys = create(() => usePerformanceStore.getState().downKeys);
 
@@ -8,11 +9,9 @@ const lightKeys = () => useLitKeys.setState(usePerformanceStore.getState().downK
 
 // React Native holds a message for the WebView until the task that sent it has ended, with the
 // render that it caused. So on a phone a key lights in the next task, and its note goes first.
-usePerformanceStore.subscribe(({ downKeys }, before) => {
-  if (downKeys === before.downKeys) return;
-  if (Platform.OS === 'web') lightKeys();
-  else setTimeout(lightKeys, 0);
-});
+const showKeys = Platform.OS === 'web' ? oncePerFrame(lightKeys) : () => setTimeout(lightKeys, 0);
+
+usePerformanceStore.subscribe(({ downKeys }, before) => downKeys === before.downKeys || showKeys());
 
 export default function useIsKeyLit(note) {
   return useLitKeys((keys) => Boolean(keys[note]));

@@ -1,10 +1,10 @@
 import range from 'lodash/range.js';
-import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
 import { palette, typefaces } from '../../constants/theme.js';
 import { clamp } from '../../preset/taper.js';
 import { usePatchValue } from '../../store/patchStore.js';
 import { isBlackKey } from '../../utils/noteNames.js';
+import { G, LiveSvg, Path, Rect, Text } from '../graphs/liveShapes';
 import { LAYERS } from '../sections/useSelectedLayer.js';
 import { morphShare } from './layerRules.js';
 import useHeardMorph from './useHeardMorph.js';
@@ -17,7 +17,7 @@ const LETTERED_HEIGHT = 12;
 export default function KeyZones({ width, height }) {
   const isSplit = usePatchValue('layerMode') === 'split';
   const splitNote = usePatchValue('splitNote');
-  const morphAmount = useHeardMorph();
+  const morph = useHeardMorph();
   const enabled = [usePatchValue('layers.0.enabled'), usePatchValue('layers.1.enabled')];
 
   const margin = clamp(height * 0.07, 3, 16);
@@ -36,7 +36,7 @@ export default function KeyZones({ width, height }) {
     : LAYERS.map(() => [margin, width - margin]);
 
   return (
-    <Svg width={width} height={height} aria-hidden>
+    <LiveSvg width={width} height={height} isResting={!morph.isLive} aria-hidden>
       <Rect
         x={margin}
         y={keysTop}
@@ -60,7 +60,7 @@ export default function KeyZones({ width, height }) {
             <Rect
               {...{ x: left, y: top, width: right - left, height: barHeight, rx: 4 }}
               fill={color}
-              fillOpacity={enabled[index] ? 0.55 * morphShare(morphAmount, index) : 0}
+              fillOpacity={enabled[index] ? 0.55 * morphShare(morph.amount, index) : 0}
               stroke={color}
               strokeDasharray={enabled[index] ? undefined : '2 4'}
             />
@@ -82,6 +82,6 @@ export default function KeyZones({ width, height }) {
       {isSplit && (
         <Path d={`M${xOf(splitNote)} 0V${height}`} stroke={palette.amber} strokeWidth={1.5} />
       )}
-    </Svg>
+    </LiveSvg>
   );
 }

@@ -4,10 +4,12 @@ import useHeardMorph from './useHeardMorph.js';
 
 /** Follows the morph's controller until it is turned by hand. */
 export default function MorphRotary({ style }) {
+  const { amount, isLive } = useHeardMorph();
   return (
     <ParameterRotary
       name="morphAmount"
-      value={useHeardMorph()}
+      value={amount}
+      isMoving={isLive}
       accent={palette.text}
       style={style}
     />

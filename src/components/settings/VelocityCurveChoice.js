@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SHORT_STAGE_POINTS } from '../../constants/theme.js';
 import { SETTINGS_FIELDS, updateSettings, useSettingsStore } from '../../store/settingsStore.js';
 import Display from '../chassis/Display.js';
+import useIsShort from '../chassis/useIsShort.js';
 import CaptionedChoice from './CaptionedChoice.js';
 import VelocityCurvePicture from './VelocityCurvePicture.js';
 
 export default function VelocityCurveChoice() {
   const { t } = useTranslation();
   const velocityCurve = useSettingsStore((settings) => settings.velocityCurve);
+  const isShort = useIsShort(SHORT_STAGE_POINTS);
   return (
     <>
       <CaptionedChoice
@@ -20,9 +23,11 @@ export default function VelocityCurveChoice() {
         onChange={(value) => updateSettings({ velocityCurve: value })}
         testID="velocityCurve"
       />
-      <Display aria-hidden style={styles.display}>
-        {(size) => <VelocityCurvePicture curve={velocityCurve} {...size} />}
-      </Display>
+      {isShort ? null : (
+        <Display aria-hidden style={styles.display}>
+          {(size) => <VelocityCurvePicture curve={velocityCurve} {...size} />}
+        </Display>
+      )}
     </>
   );
 }
