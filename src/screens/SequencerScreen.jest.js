@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import PadFace from '../components/sequencer/pads/PadFace.js';
 import { createInitPreset } from '../preset/index.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
 import { tapHaptic } from '../services/haptics.js';
-import { getPatchValue, loadPatch, setPatchValues } from '../store/patchStore.js';
+import { getPatchValue, loadPatch, setPatchValues, undo } from '../store/patchStore.js';
 import { setPlaying } from '../store/performanceStore.js';
 import { holdView, useSequencerStore } from '../store/sequencerStore.js';
 import SequencerScreen from './SequencerScreen.js';
@@ -23,6 +24,26 @@ const perform = (testID, actionName = 'activate') =>
 
 const tick = (step, fields) =>
   act(() => synthEngine.emit({ type: 'step', step, fired: true, transposition: 0, ...fields }));
+
+function layOut(testID, width, height) {
+  fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout: { width, height } } });
+}
+
+/** A finger on a lane of 800 × 120. Android gives every finger after the first the type 3. */
+function touch(lane, phase, id, column, y) {
+  const event = { changedTouches: [{ id, x: 25 + 50 * column, y }], pointerType: id > 0 ? 3 : 0 };
+  act(() => getByGestureTestId(`lane-${lane}`).handlers[`onTouches${phase}`](event));
+}
+
+function enterValue(text) {
+  fireEvent.changeText(screen.getByTestId('value-input'), text);
+  perform('value-confirm');
+}
+
+const firstValues = (lane, count) =>
+  getPatchValue('seq.steps')
+    .slice(0, count)
+    .map((step) => step[lane]);
 
 /** The pads that `action` renders, as [step index, visit]. Each step has a note of its own. */
 function padsRenderedBy(action) {
@@ -44,9 +65,7 @@ beforeEach(() => {
       </NavigationContainer>
     </GestureHandlerRootView>
   );
-  fireEvent(screen.getByTestId('lane-note'), 'layout', {
-    nativeEvent: { layout: { width: 800, height: 120 } },
-  });
+  layOut('lane-note', 800, 120);
 });
 
 test('the playhead re-renders only the pads that it enters and leaves', () => {
@@ -87,6 +106,7 @@ test('a pad tells the pitch that will sound, and all that its step will do', () 
 test('a screen reader edits every lane, rests a step and undoes', () => {
   for (const lane of ['note', 'velocity', 'gate', 'probability', 'ratchet', 'tie']) {
     perform(`lane-tab-${lane}`);
+    layOut(`lane-${lane}`, 800, 120);
     perform(`seq.steps.2.${lane}`, lane === 'probability' ? 'decrement' : 'increment');
   }
   const edited = { note: 43, velocity: 91, gate: 0.55, probability: 95, ratchet: 2, tie: true };
@@ -134,6 +154,87 @@ test('what a screen reader is told of a step waits for the end of a gesture', ()
   expect(screen.getByTestId('step-3')).toHaveAccessibleName(/C5/);
 });
 
+test('two thumbs paint one lane, as one undo', () => {
+  perform('lane-tab-gate');
+  layOut('lane-gate', 800, 120);
+  touch('gate', 'Down', 0, 0, 0);
+  touch('gate', 'Down', 1, 4, 120);
+  touch('gate', 'Move', 0, 1, 0);
+  touch('gate', 'Up', 0, 1, 0);
+  touch('gate', 'Move', 1, 3, 120);
+  touch('gate', 'Up', 1, 3, 120);
+  expect(firstValues('gate', 5)).toEqual([1, 1, 0.5, 0.05, 0.05]);
+  act(() => void undo());
+  expect(firstValues('gate', 5)).toEqual([0.5, 0.5, 0.5, 0.5, 0.5]);
+});
+
+test('a stroke ends when its lane leaves the screen', () => {
+  touch('note', 'Down', 0, 0, 0);
+  perform('lane-tab-gate');
+  perform('page-1');
+  expect(useSequencerStore.getState()).toMatchObject({ fingerCount: 0, lane: 'gate', page: 1 });
+});
+
+test('a typed value goes to its step, though the page flips under the dialog', () => {
+  perform('step-2');
+  perform('page-0');
+  perform('step-value-value');
+  tick(16);
+  expect(screen.getByTestId('step-18', { includeHiddenElements: true })).toBeTruthy();
+  enterValue('G5');
+  expect([2, 18].map((index) => getPatchValue(`seq.steps.${index}.note`))).toEqual([79, 58]);
+});
+
+test('Copy page does what it says, wherever the playhead is', () => {
+  tick(16);
+  perform('pattern-settings');
+  tick(17);
+  expect(screen.getByTestId('pattern-copy')).toHaveTextContent('Copy page 1 to 2');
+  perform('pattern-copy');
+  expect([0, 16].map((index) => getPatchValue(`seq.steps.${index}.note`))).toEqual([40, 40]);
+  perform('page-1');
+  tick(0);
+  expect(screen.getByTestId('pattern-copy')).toHaveTextContent('Copy page 2 to 1');
+});
+
+test('on a tablet, − and + change the lane that was touched', () => {
+  layOut('pattern-editor', 1160, 540);
+  layOut('lane-gate', 800, 120);
+  touch('gate', 'Down', 0, 2, 120);
+  touch('gate', 'Up', 0, 2, 120);
+  perform('step-value-increase');
+  expect(getPatchValue('seq.steps.2')).toMatchObject({ note: FIRST_NOTE + 2, gate: 0.1 });
+});
+
+test('C minor names its notes with flats, and reads them back', () => {
+  act(() => setPatchValues({ 'seq.scale': 'minor', 'seq.steps.0.note': 51 }));
+  expect(screen.getByTestId('step-0')).toHaveTextContent('E♭3');
+  expect(screen.getByTestId('seq.steps.0.note')).toHaveAccessibilityValue({ text: 'E♭3' });
+  perform('step-value-value');
+  expect(screen.getByTestId('value-input')).toHaveDisplayValue('E♭3');
+  enterValue('A♭3');
+  expect(screen.getByTestId('step-0')).toHaveAccessibleName(/^Step 1, A♭3/);
+});
+
+test('a tied step says that its velocity is not used', () => {
+  act(() => setPatchValues({ 'seq.steps.1.tie': true }));
+  perform('lane-tab-velocity');
+  perform('step-1');
+  expect(screen.getByTestId('step-1')).not.toHaveAccessibleName(/Velocity/);
+  expect(screen.getByTestId('editor-hint')).toHaveTextContent(/^Step 2 is tied/);
+});
+
+test('the hints say what the keys do once the pattern has a layer', () => {
+  perform('pattern-settings');
+  perform('patternLayer-b');
+  expect(screen.getByTestId('editor-hint')).toHaveTextContent(/line on layer B.* play layer A/);
+  act(() => setPatchValues({ layerMode: 'split' }));
+  perform('playMode-arp');
+  expect(screen.getByTestId('mode-hint')).toHaveTextContent(/^Keys from C4 up feed the arpeggio/);
+  perform('patternLayer-a');
+  expect(screen.getByTestId('mode-hint')).toHaveTextContent(/^Keys below C4 feed/);
+});
+
 test('leaving the screen disarms recording', () => {
   perform('record-step');
   expect(useSequencerStore.getState().recording).toBe('step');
@@ -141,8 +242,10 @@ test('leaving the screen disarms recording', () => {
   expect(useSequencerStore.getState().recording).toBe('off');
 });
 
-test('Off mode offers both patterns, and Arp mode its settings', () => {
+test('Off mode offers swing and both patterns, and Arp mode its settings', () => {
   perform('playMode-off');
+  perform('seq.swing', 'increment');
+  expect(getPatchValue('seq.swing')).toBeGreaterThan(0);
   perform('begin-arp');
   perform('arp.mode-downUp');
   perform('arp.octaves-increase');

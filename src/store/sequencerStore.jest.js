@@ -14,7 +14,13 @@ import {
   undo,
   usePatchStore,
 } from './patchStore.js';
-import { pressKey, releaseKey, setPlaying, usePerformanceStore } from './performanceStore.js';
+import {
+  pressKey,
+  releaseKey,
+  setHold,
+  setPlaying,
+  usePerformanceStore,
+} from './performanceStore.js';
 import { choosePatternLayer, setPlayMode, togglePlay } from './sequencer/playMode.js';
 import { recordRest, recordTie, setPadHeld, setRecordingMode } from './sequencer/recording.js';
 import { clearPattern, nudgeStep, setLaneValue, toggleRest } from './sequencer/stepEdits.js';
@@ -172,7 +178,42 @@ test('Play switches the sequencer on from Off, and explains itself in Arp mode',
     true,
   ]);
   setPlayMode('arp');
+  synthEngine.deliverEvents();
   togglePlay();
   expect(usePerformanceStore.getState().playing).toBe(false);
   expect(useInterfaceStore.getState().toast.key).toBe('sequencer.hints.arpPlay');
+});
+
+test.each(['seq', 'arp'])('the Play button stops a line that Hold has latched, in %s', (mode) => {
+  setPlayMode(mode);
+  setHold(true);
+  pressKey(48, 100);
+  releaseKey(48);
+  synthEngine.play(0.01);
+  expect(usePerformanceStore.getState().running).toBe(true);
+  togglePlay();
+  synthEngine.play(0.01);
+  expect(usePerformanceStore.getState()).toMatchObject({
+    running: false,
+    playing: false,
+    hold: true,
+  });
+  setHold(false);
+});
+
+test('an edited step sounds briefly while stopped, on the layer of the pattern', () => {
+  const heard = [];
+  const stopListening = synthEngine.subscribe(({ type, layer, note }) => {
+    if (type === 'noteOn' || type === 'noteOff') heard.push([type, layer, note]);
+  });
+  choosePatternLayer('b');
+  setPatchValue('seq.scale', 'minor');
+  nudgeStep('note', 3, 2);
+  nudgeStep('probability', 3, -1);
+  synthEngine.play(0.25);
+  stopListening();
+  expect(heard).toEqual([
+    ['noteOn', 1, 51],
+    ['noteOff', 1, 51],
+  ]);
 });

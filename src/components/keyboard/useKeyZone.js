@@ -1,18 +1,24 @@
-import { useShallow } from 'zustand/shallow';
+import memoize from 'lodash/memoize.js';
 import { keyRole, patternLayerOf } from '../../engine/playing/keyRole.js';
 import { usePatchStore } from '../../store/patchStore.js';
 import { usePerformanceStore } from '../../store/performanceStore.js';
+
+// Equal zones are one object, so an edit re-renders no key that it leaves alone.
+const zone = memoize(
+  (role, playedLayer, patternLayer) => ({ role, playedLayer, patternLayer }),
+  (...parts) => parts.join()
+);
 
 function zoneOf(patch, note, isRecording) {
   const patternLayer = patternLayerOf(patch);
   if (patternLayer === null) {
     const side = patch.layerMode === 'split' ? Number(note >= patch.splitNote) : null;
-    return { role: null, playedLayer: side, patternLayer };
+    return zone(null, side, null);
   }
-  if (isRecording) return { role: 'plays', playedLayer: patternLayer, patternLayer: null };
+  if (isRecording) return zone('plays', patternLayer, null);
   const { drivesPattern, plays, layer } = keyRole(patch, note);
-  if (!drivesPattern) return { role: 'plays', playedLayer: layer, patternLayer: null };
-  return { role: plays ? 'both' : 'pattern', playedLayer: layer, patternLayer };
+  if (!drivesPattern) return zone('plays', layer, null);
+  return zone(plays ? 'both' : 'pattern', layer, patternLayer);
 }
 
 /**
@@ -22,5 +28,5 @@ function zoneOf(patch, note, isRecording) {
  */
 export default function useKeyZone(note) {
   const isRecording = usePerformanceStore(({ recording }) => recording !== 'off');
-  return usePatchStore(useShallow(({ patch }) => zoneOf(patch, note, isRecording)));
+  return usePatchStore(({ patch }) => zoneOf(patch, note, isRecording));
 }
