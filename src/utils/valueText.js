@@ -42,7 +42,7 @@ const UNITS = {
       value ? `${value < 0 ? 'L' : 'R'} ${Math.round(Math.abs(value) * 100)}` : 'C',
     factors: { '%': 0.01, l: -0.01, r: 0.01 },
   },
-  note: { round: Math.round, format: noteName, factors: {} },
+  note: { round: Math.round, format: (value) => noteName(value), factors: {} },
   pitchClass: { round: Math.round, format: (value) => PITCH_CLASS_NAMES[value], factors: {} },
   ratio: { round: toPlaces(2), format: (value) => `×${value}`, factors: { x: 1, '×': 1 } },
   percent: plainUnit('%', 0),
