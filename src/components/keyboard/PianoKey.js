@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LAYER_LETTERS, layerAccents, palette, shading, withAlpha } from '../../constants/theme.js';
@@ -30,7 +30,15 @@ function PianoKey({ note, isBlack, frame }) {
   const letter = LAYER_LETTERS[playedLayer];
   const accent = layerAccents[playedLayer ?? patternLayer ?? 0];
   const light = isDown ? accent : isLatched && palette.amber;
+  // A gradient measures itself as it mounts or changes size, so both stay, and the top only slides.
+  const [lastLight, setLastLight] = useState(null);
+  if (light && light !== lastLight) setLastLight(light);
   const lip = Math.min(Math.round(frame.height * (isBlack ? 0.14 : 0.07)), isBlack ? 12 : 8);
+  const travel = {
+    marginTop: -4 - lip,
+    marginBottom: lip,
+    transform: [{ translateY: isDown ? lip - 1 : 0 }],
+  };
   return (
     <View
       role="button"
@@ -42,10 +50,15 @@ function PianoKey({ note, isBlack, frame }) {
       testID={`key-${note}`}
     >
       <View style={[styles.body, isBlack ? styles.ebony : styles.ivory, isDown && styles.sunk]}>
-        <View style={[styles.top, isBlack && styles.ebonyTop, { marginBottom: isDown ? 1 : lip }]}>
+        <View style={[styles.top, isBlack && styles.ebonyTop, travel]}>
           <Shading colors={isBlack ? shading.ebony : shading.ivory} radius={isBlack ? 2 : 4} />
-          {light ? (
-            <Shading colors={[withAlpha(light, 0.25), withAlpha(light, 0.95)]} radius={3} />
+          {lastLight ? (
+            <View style={[StyleSheet.absoluteFill, !light && styles.unlit]}>
+              <Shading
+                colors={[withAlpha(lastLight, 0.25), withAlpha(lastLight, 0.95)]}
+                radius={3}
+              />
+            </View>
           ) : null}
           <KeyMarks name={note % 12 === 0 && name} {...{ playedLayer, patternLayer, isBlack }} />
         </View>
@@ -74,8 +87,9 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 3,
     boxShadow: '1px 3px 4px rgba(0, 0, 0, 0.55)',
   },
+  unlit: { opacity: 0 },
   sunk: { boxShadow: '0 1px 1px rgba(0, 0, 0, 0.5)' },
-  top: { flex: 1, marginTop: -4, alignItems: 'center', justifyContent: 'flex-end' },
+  top: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   ebonyTop: {
     marginHorizontal: 2.5,
     borderRadius: 2,
