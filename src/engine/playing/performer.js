@@ -62,10 +62,10 @@ export class Performer {
       return;
     }
     const isRecorded = isKeyPress && recorder.mode !== 'off';
-    const overlaps = keys.all.some((key) => key.down && key.layer === null);
     const curved = applyVelocityCurve(this.velocityCurve, orDefault(inputs.VELOCITY, velocity));
     const key = keys.press(address, curved, expression, isRecorded);
-    if (isRecorded) recorder.keyPressed(key, overlaps);
+    const overlaps = (other) => other !== key && other.down && other.layer === null;
+    if (isRecorded) recorder.keyPressed(key, keys.all.some(overlaps));
     this.settle();
     if (key.role.drivesPattern && this.player.pattern === this.arpeggio) this.arpeggio.keyAdded();
   }
