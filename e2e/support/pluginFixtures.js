@@ -5,6 +5,11 @@ import { SAMPLE_RATE } from '../../src/engine/testing/measure.js';
 import { samplesFromBase64 } from './audioTap.js';
 import { test as base, DIST, expect } from './fixtures.js';
 
+const ISOLATION = {
+  'Cross-Origin-Opener-Policy': 'same-origin',
+  'Cross-Origin-Embedder-Policy': 'require-corp',
+};
+
 export const midi = (time, ...bytes) => ({ type: 'wam-midi', time, data: { bytes } });
 
 export const transport = (time, data) => ({
@@ -34,7 +39,7 @@ async function bounceInPage({ state, events, frames, sampleRate }) {
   return window.audioTap.toBase64(buffer.getChannelData(0));
 }
 
-/** `host` is the demo host page, open on one origin, with the plug-in loaded from another. */
+/** `host` is the demo host page, cross-origin isolated on one origin, with the plug-in loaded from another. */
 export const test = base.extend({
   host: async ({ page, site, guard, audio }, provide, testInfo) => {
     const folder = testInfo.outputPath('host');
@@ -44,7 +49,7 @@ export const test = base.extend({
       path.join(folder, 'plugin/index.js'),
       `export { default } from '${site.url}plugin/index.js';`
     );
-    const server = await serveFolder(folder);
+    const server = await serveFolder(folder, { headers: ISOLATION });
     guard.origins.push(new URL(server.url).origin);
     await page.setViewportSize({ width: 900, height: 1000 });
     await page.goto(`${server.url}plugin-host/`);
@@ -62,6 +67,7 @@ export const test = base.extend({
 
     await provide({
       audio,
+      pluginUrl: `${site.url}plugin/index.js`,
       panel: page.frameLocator('#panel iframe'),
       getState: callNode('getState'),
       setState: callNode('setState'),

@@ -19,6 +19,7 @@ export async function buildPlugin(webAppFolder, outFolder) {
   };
   await cp(webAppFolder, plugin('panel'), { recursive: true });
   await cp(inProject('src/plugin/descriptor.json'), plugin('descriptor.json'));
+  await cp(inProject('assets/plugin-thumbnail.png'), plugin('thumbnail.png'));
   await writeFile(plugin('index.js'), await bundle('src/plugin/index.js', { ...MODULE, define }));
   await mkdir(host('.'));
   await cp(inProject('src/plugin/demo/index.html'), host('index.html'));

@@ -32,6 +32,8 @@ export function createInstrument(send) {
 
   return {
     synthEngine,
+    /** Where the panel was left, which it keeps here for its next opening. */
+    view: {},
     receiveEvent: (event) => reports.emit({ event }),
     getState: () => writeHostState(session),
 

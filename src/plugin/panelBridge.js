@@ -2,7 +2,7 @@
  * The `pluginHost` of one opening of the panel: the instance's own engine and session. These outlive
  * the panel, so `close` ends its subscriptions and whatever it left in progress.
  */
-export function openPanelBridge({ synthEngine, subscribeNotices }) {
+export function openPanelBridge({ synthEngine, view, subscribeNotices }) {
   const { session } = synthEngine;
   const subscriptions = new Set();
   const heldKeys = new Map();
@@ -33,6 +33,7 @@ export function openPanelBridge({ synthEngine, subscribeNotices }) {
         synthEngine.noteOff(layer, note, ...rest);
       },
     },
+    view,
     subscribeNotices: untilClosed(subscribeNotices),
 
     close() {

@@ -1,11 +1,13 @@
 import { decodeMidi, warmUp } from '../engine/index.js';
 import { buildMessageEngine } from '../services/audio/messageEngine.js';
 import { identifier } from './descriptor.json';
-import { dueSeconds, transportAt } from './hostTime.js';
+import { createEventTimer, isPlaying, transportAt } from './hostTime.js';
 
 // The same project must bounce to the same samples.
 const SEED = 1;
 const SUSTAIN_PEDAL = 64;
+const ALL_NOTES_OFF = 123;
+const CONTROL_CHANGE = 0xb0;
 
 const moduleScope = globalThis.webAudioModules.getModuleScope(identifier);
 // One for all instances, which may be taking their steps in turn.
@@ -22,6 +24,9 @@ class PluginProcessor extends moduleScope.WamProcessor {
     super(options);
     this.synth = null;
     this.preparing = null;
+    this.timeEvent = createEventTimer(sampleRate);
+    this.hasHostTempo = false;
+    this.isHostPlaying = false;
     this.renderedFrames = 0;
   }
 
@@ -49,17 +54,22 @@ class PluginProcessor extends moduleScope.WamProcessor {
       const answer = question === 'prepare' && this.prepareFurther(content.isLive);
       return this.port.postMessage({ id, response: question, content: answer });
     }
-    if (content?.event) content.event = this.withTime(content.event);
+    if (content?.event) content.event = this.admit(content.event, false);
     return super._onMessage(message);
   }
 
+  /** Other processors' events come in here, and the host's own as messages. */
   scheduleEvents(...events) {
-    super.scheduleEvents(...events.map(this.withTime));
+    for (const event of events) super.scheduleEvents(this.admit(event, true));
   }
 
   /** The SDK sorts by time, and would leave an event with none waiting behind later ones. */
-  withTime(event) {
-    return { ...event, time: dueSeconds(event, currentTime) };
+  admit(event, isFromProcessor) {
+    const timed = this.timeEvent(event, currentTime, isFromProcessor);
+    // Not every host takes back what it had scheduled when it stops.
+    const isStop = timed.type === 'wam-transport' && !isPlaying(timed.data);
+    if (isStop && this.isHostPlaying && timed.time <= currentTime) this.clearEvents();
+    return timed;
   }
 
   /** A host that stops drops its scheduled note-offs too, which would leave those notes stuck. */
@@ -86,6 +96,15 @@ class PluginProcessor extends moduleScope.WamProcessor {
   _onTransport(data) {
     const seconds = (currentFrame + this.renderedFrames) / sampleRate;
     this.synth.engine.setTransport(transportAt(data, seconds));
+    // The engine reports only a change, but the panel gives up the tempo even if it is the same.
+    if (data.tempo > 0 && !this.hasHostTempo) this.synth.report({ type: 'tempo', bpm: data.tempo });
+    this.hasHostTempo ||= data.tempo > 0;
+    // The note-offs of a host that has stopped may never come.
+    if (this.isHostPlaying && !isPlaying(data)) {
+      this._onMidi({ bytes: [CONTROL_CHANGE, SUSTAIN_PEDAL, 0] });
+      this._onMidi({ bytes: [CONTROL_CHANGE, ALL_NOTES_OFF, 0] });
+    }
+    this.isHostPlaying = isPlaying(data);
   }
 
   _process(startFrame, endFrame, inputs, outputs) {

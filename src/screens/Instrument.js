@@ -4,6 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import compact from 'lodash/compact.js';
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -18,6 +19,7 @@ import TransferDialog from '../components/library/transfer/TransferDialog.js';
 import UnsavedPrompt from '../components/library/UnsavedPrompt.js';
 import { palette, shading, SMALLEST_STAGE_POINTS } from '../constants/theme.js';
 import { pluginHost } from '../services/pluginHost';
+import { useInterfaceStore } from '../store/interfaceStore.js';
 import { useSettingsStore } from '../store/settingsStore.js';
 import { HOME_ROUTE, ROUTES } from './routes.js';
 import ScreenFrame, { ZOOM_MS } from './ScreenFrame.js';
@@ -45,6 +47,10 @@ const SCREEN_OPTIONS = {
   transitionSpec: { open: WAIT, close: WAIT },
 };
 
+// A plug-in's panel reopens where it was left.
+const FIRST_SCREENS = compact([HOME_ROUTE, useInterfaceStore.getState().section]);
+const FIRST_STATE = { routes: FIRST_SCREENS.map((name) => ({ name })) };
+
 const frameScreen = (screen) => <ScreenFrame {...screen} />;
 
 // A screen that is already in the stack is returned to, not opened twice.
@@ -53,8 +59,9 @@ const goBack = () => navigation.canGoBack() && navigation.goBack();
 
 /** The header and the keyboard, which stay in place, and the stack of screens between them. */
 export default function Instrument() {
-  const [fullScreens, setFullScreens] = useState([HOME_ROUTE]);
+  const [fullScreens, setFullScreens] = useState(FIRST_SCREENS);
   const shownRoute = fullScreens.at(-1);
+  const section = shownRoute === HOME_ROUTE ? null : shownRoute;
   const [canNavigate, setCanNavigate] = useState(false);
   const isPowered = useAudioStatus().state === 'running';
   const isTourDue = useSettingsStore((state) => isPowered && !state.tourDone && !pluginHost);
@@ -64,6 +71,8 @@ export default function Instrument() {
     open(HOME_ROUTE);
     open('Tour');
   }, [canNavigate, isTourDue]);
+
+  useEffect(() => useInterfaceStore.setState({ section }), [section]);
 
   // An overlay answers Back by itself.
   useBrowserBack(goBack, fullScreens.length - 1);
@@ -75,7 +84,7 @@ export default function Instrument() {
     <SafeAreaView inert={!isPowered} style={styles.chassis}>
       <Shading colors={shading.chassis} />
       <HeaderBar
-        section={shownRoute === HOME_ROUTE ? null : shownRoute}
+        section={section}
         editsLayer={ROUTES[shownRoute].editsLayer}
         onOpen={open}
         onBack={goBack}
@@ -84,6 +93,7 @@ export default function Instrument() {
         <View style={styles.stage}>
           <NavigationContainer
             ref={navigation}
+            initialState={FIRST_STATE}
             theme={NAVIGATION_THEME}
             documentTitle={DOCUMENT_TITLE}
             onReady={() => setCanNavigate(true)}

@@ -7,11 +7,11 @@ import { SECTIONS } from '../components/chassis/sections.js';
 import { gaps } from '../constants/theme.js';
 
 export default function MainPanelScreen({ navigation }) {
-  const [stage, onLayout] = useMeasuredSize();
+  const [stage, onLayout, ref] = useMeasuredSize();
   const gap = Math.round(gaps.normal * usePanelScale());
   const tiles = stage ? layOutTiles(stage, gap) : [];
   return (
-    <View style={styles.stage} onLayout={onLayout}>
+    <View style={styles.stage} ref={ref} onLayout={onLayout}>
       {tiles.map(({ frame, zoomFrom }, index) => (
         <SectionTile
           key={SECTIONS[index].route}

@@ -13,9 +13,9 @@ export default function SettingsScreen({ navigation }) {
   // Opened directly, since the tour offers itself only while standalone and with audio running.
   const restartTour = () => navigation.replace('Tour');
   return (
-    <SectionFrame row style={pluginHost && styles.single}>
+    <SectionFrame row style={pluginHost && styles.hosted}>
       {pluginHost ? null : <MidiInputsPanel />}
-      {pluginHost ? null : <ControllerPanel />}
+      <ControllerPanel />
       <GeneralPanel onRestartTour={restartTour}>
         {pluginHost ? <SettingsNote>{t('settings.hosted')}</SettingsNote> : <MidiClockSwitch />}
       </GeneralPanel>
@@ -24,5 +24,5 @@ export default function SettingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  single: { alignSelf: 'center', width: '100%', maxWidth: 420 },
+  hosted: { alignSelf: 'center', width: '100%', maxWidth: 640 },
 });

@@ -1,5 +1,6 @@
 import uniqueId from 'lodash/uniqueId.js';
 import { create } from 'zustand';
+import { pluginHost } from '../services/pluginHost';
 
 export const useInterfaceStore = create(() => ({
   launched: false,
@@ -7,7 +8,17 @@ export const useInterfaceStore = create(() => ({
   octaveShift: 0,
   /** `{ id, key, values }` or null. The id tells a repeated message from the one before it. */
   toast: null,
+  /** The section or other screen on show, or null on the main panel. */
+  section: null,
+  ...pluginHost?.view,
 }));
+
+// A plug-in's panel starts afresh each time that it is opened, and should be where it was left.
+if (pluginHost?.view) {
+  useInterfaceStore.subscribe(({ selectedLayer, octaveShift, section }) =>
+    Object.assign(pluginHost.view, { selectedLayer, octaveShift, section })
+  );
+}
 
 export function selectLayer(selectedLayer) {
   useInterfaceStore.setState({ selectedLayer });

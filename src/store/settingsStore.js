@@ -40,6 +40,8 @@ export const useSettingsStore = create(() => ({
   ...mapValues(SETTINGS_FIELDS, 'initial'),
   midiInputs: [],
   lastPresetId: null,
+  // A plug-in's session is older than its panel.
+  ...synthEngine.session.performanceStore.getState().setup,
 }));
 
 /** The changes that a failed write left behind, which the next write takes along. */
@@ -50,10 +52,10 @@ const isValid = (value, name) => Object.hasOwn(SCHEMAS, name) && v.is(SCHEMAS[na
 const isStored = (_, name) => !(pluginHost && HOSTED_SETTINGS.includes(name));
 
 function apply(changes) {
-  const configuration = pick(changes, ENGINE_SETTINGS);
-  if (!isEmpty(configuration)) synthEngine.configure(configuration);
   if ('language' in changes) i18n.changeLanguage(changes.language);
   useSettingsStore.setState(changes);
+  const configuration = pick(changes, ENGINE_SETTINGS);
+  if (!isEmpty(configuration)) synthEngine.configure(configuration);
   if ('tempo' in changes) synthEngine.setTempo(changes.tempo);
 }
 
@@ -84,12 +86,15 @@ export async function restoreSettings() {
   apply(pickBy(pickBy(record, isValid), isStored));
 }
 
-synthEngine.subscribe((event) => {
-  if (event.type === 'configured') updateSettings(pick(event, ENGINE_SETTINGS));
-});
-
-// The session has the tempo in force, which a preset or an undo can set too. The next launch starts from it.
-synthEngine.session.performanceStore.subscribe(({ tempo, isTempoExternal }, before) => {
-  if (tempo === before.tempo || isTempoExternal) return;
-  if (tempo !== useSettingsStore.getState().tempo) updateSettings({ tempo });
+// The session has the tempo and MIDI setup in force, which a preset, a controller or a host can set too.
+synthEngine.session.performanceStore.subscribe(({ tempo, isTempoExternal, setup }, before) => {
+  const changes = {
+    ...(setup !== before.setup && setup),
+    ...(tempo !== before.tempo && !isTempoExternal && { tempo }),
+  };
+  const settings = useSettingsStore.getState();
+  const news = pickBy(changes, (value, name) => value !== settings[name]);
+  if (isEmpty(news)) return;
+  useSettingsStore.setState(news);
+  updateSettings(news);
 });

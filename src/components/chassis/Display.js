@@ -4,12 +4,12 @@ import useMeasuredSize from './useMeasuredSize.js';
 
 /** A recessed screen. A function child is given its `{ width, height }` once it is laid out. */
 export default function Display({ style, children, ...viewProps }) {
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout, ref] = useMeasuredSize();
   const isMeasured = typeof children === 'function';
   return (
     <View style={[styles.display, style]} {...viewProps}>
       {isMeasured ? (
-        <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
+        <View style={StyleSheet.absoluteFill} ref={ref} onLayout={onLayout}>
           {size && children(size)}
         </View>
       ) : (

@@ -28,7 +28,7 @@ export default function TempoControl() {
   const { t } = useTranslation();
   const size = useTouchSize();
   const tempo = usePerformanceStore((state) => state.tempo);
-  const isExternal = usePerformanceStore((state) => state.isTempoExternal) || Boolean(pluginHost);
+  const isExternal = usePerformanceStore((state) => state.isTempoExternal);
   const [gesture, isTouched] = useValueDrag({
     field: WHOLE_TEMPO,
     value: tempo,

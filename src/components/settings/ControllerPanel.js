@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/theme.js';
+import { pluginHost } from '../../services/pluginHost';
 import { SETTINGS_FIELDS, updateSettings, useSettingsStore } from '../../store/settingsStore.js';
 import LedToggle from '../controls/LedToggle.js';
 import OptionPicker from '../controls/OptionPicker.js';
@@ -8,6 +9,7 @@ import ValueStepper from '../controls/ValueStepper.js';
 import SettingsPanel from './SettingsPanel.js';
 import VelocityCurveChoice from './VelocityCurveChoice.js';
 
+/** A plug-in has only the MPE setup, since its host chooses the channel and the velocities. */
 export default function ControllerPanel() {
   const { t } = useTranslation();
   const midiChannel = useSettingsStore((settings) => settings.midiChannel);
@@ -22,17 +24,19 @@ export default function ControllerPanel() {
   return (
     <SettingsPanel title={t('settings.controller')} share={5}>
       <View style={styles.row}>
-        <OptionPicker
-          label={t('settings.channel')}
-          options={channels}
-          value={midiChannel}
-          text={mpeEnabled ? t('settings.channelUnderMpe') : undefined}
-          disabled={mpeEnabled}
-          accent={palette.green}
-          onChange={(value) => updateSettings({ midiChannel: value })}
-          style={styles.wide}
-          testID="midiChannel"
-        />
+        {pluginHost ? null : (
+          <OptionPicker
+            label={t('settings.channel')}
+            options={channels}
+            value={midiChannel}
+            text={mpeEnabled ? t('settings.channelUnderMpe') : undefined}
+            disabled={mpeEnabled}
+            accent={palette.green}
+            onChange={(value) => updateSettings({ midiChannel: value })}
+            style={styles.wide}
+            testID="midiChannel"
+          />
+        )}
         <LedToggle
           label={t('settings.mpe')}
           value={mpeEnabled}
@@ -50,7 +54,7 @@ export default function ControllerPanel() {
         onChange={(value) => updateSettings({ mpeBendRange: value })}
         testID="mpeBendRange"
       />
-      <VelocityCurveChoice />
+      {pluginHost ? null : <VelocityCurveChoice />}
     </SettingsPanel>
   );
 }

@@ -43,6 +43,7 @@ export function* buildMessageEngine({ sampleRate, seed, port }) {
   return {
     engine,
     flush,
+    report: onEvent,
     /** Call this after each block. */
     postEvents() {
       if (waitedBlocks < LONGEST_WAIT_BLOCKS) waitedBlocks += 1;
