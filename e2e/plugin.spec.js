@@ -4,6 +4,7 @@ import { FACTORY_INDEX, loadFactoryPreset } from '../src/preset/factory.js';
 import { createEffectSlot, createInitPreset, parsePreset } from '../src/preset/index.js';
 import { expect } from './support/fixtures.js';
 import { AUDIBLE_LEVEL, findNote, findNotes, findOnsets, noteAmplitude } from './support/listen.js';
+import { readStored } from './support/library.js';
 import { midi, test, transport } from './support/pluginFixtures.js';
 
 const CUTOFF = 'layers.0.filters.0.cutoff';
@@ -239,10 +240,13 @@ test('two instances share a user library, and no patch, draft or style', async (
   await touch.tap(secondPanel.getByText('From the host'));
   await expect.poll(secondState).toEqual(presetOf(await host.getState()));
 
-  const { keys, styleCount } = await page.evaluate(() => ({
-    keys: Object.keys(localStorage),
-    styleCount: document.styleSheets.length + document.adoptedStyleSheets.length,
-  }));
+  const keys = [
+    ...Object.keys(await readStored(page, '')),
+    ...(await page.evaluate(() => Object.keys(localStorage))),
+  ];
+  const styleCount = await page.evaluate(
+    () => document.styleSheets.length + document.adoptedStyleSheets.length
+  );
   expect(keys.filter((key) => !key.startsWith('twinlayer:') || key.includes('draft'))).toEqual([]);
   expect(styleCount, 'only the host page’s own').toBe(1);
 });
