@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
-import { relaunch, saveAs } from './support/library.js';
-import { findNotes, SILENT_LEVEL } from './support/listen.js';
+import { launchWith, relaunch, saveAs } from './support/library.js';
+import { AUDIBLE_LEVEL, findNotes, noteAmplitude, SILENT_LEVEL } from './support/listen.js';
 import {
   hearNextPass,
   hearSteps,
@@ -9,6 +9,11 @@ import {
   stepFramesAt,
   typeValue,
 } from './support/sequencerLine.js';
+
+const BROWSER_WINDOWS = [
+  { width: 844, height: 300 },
+  { width: 667, height: 331 },
+];
 
 const notesOf = (steps) => steps.map((step) => step?.note ?? null);
 const attacksOf = (steps) => steps.map((step) => step?.attacks ?? 0);
@@ -113,7 +118,87 @@ test('a line is programmed by touch, edited as it runs, saved and heard again', 
   expectLine(await hearSteps(app, { startFrame: await startPlaying(app), count: 16, tempo }));
 });
 
-test('step recording writes notes, a rest, a tie and a slide, as one undo', async ({ app }) => {
+test('a bass line runs on A under keys on B, and comes back at its tempo', async ({ app }) => {
+  const tempo = 150;
+  const bass = [48, 55, 51, 53];
+  const line = [...bass, ...bass];
+  const RIGHT = 1;
+  // The line is heard on the left, and the keys on the right.
+  await openSequencer(app, tempo, ({ layers, seq }) => {
+    [layers[0].pan, layers[1].pan] = [-1, 1];
+    seq.length = bass.length;
+    bass.forEach((note, index) => (seq.steps[index].note = note));
+  });
+  await app.tap('playMode-seq');
+  await app.tap('pattern-settings');
+  await app.tap('patternLayer-a');
+  await expect(app.page.getByTestId('key-67')).toHaveAccessibleName('G4, plays layer B');
+
+  const startFrame = await startPlaying(app);
+  for (const notes of [[60, 64, 67], [71], [69]]) {
+    const lift = await app.holdKeys(notes);
+    await expect
+      .poll(async () => {
+        const keys = await app.audio.capture(0.3, RIGHT);
+        return Math.min(...notes.map((note) => noteAmplitude(keys, note)));
+      })
+      .toBeGreaterThan(AUDIBLE_LEVEL);
+    await lift();
+  }
+  const count = Math.ceil(((await app.audio.mark()) - startFrame) / stepFramesAt(tempo)) + 1;
+  const played = notesOf(await hearSteps(app, { startFrame, count, tempo }));
+  expect(played).toEqual(played.map((_, tick) => bass[tick % bass.length]));
+
+  await saveAs(app, 'Duet');
+  await app.tap('play');
+  await app.page.getByTestId('tempo').press('End');
+  await expect(app.page.getByTestId('tempo')).toContainText('300');
+  await relaunch(app);
+  await expect(app.page.getByTestId('tempo')).toContainText(String(tempo));
+  const again = await hearSteps(app, { startFrame: await startPlaying(app), count: 8, tempo });
+  expect([notesOf(again), attacksOf(again)]).toEqual([line, line.map(() => 1)]);
+});
+
+test('every mode fits a phone browser’s window, in Spanish too', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await launchWith(app, { settings: { tourDone: true, language: 'es' } });
+  await app.tap('tile-sequencer');
+  // The controls that leave the screen's frame, and the texts that are cut short.
+  const findMisfits = () =>
+    page.getByTestId('screen-Sequencer').evaluate((screen) => {
+      const frame = screen.getBoundingClientRect();
+      const isOutside = (part) => {
+        const { right, bottom } = part.getBoundingClientRect();
+        return right > frame.right + 0.5 || bottom > frame.bottom + 0.5;
+      };
+      const isCut = (part) => part.scrollWidth > part.clientWidth;
+      return [
+        ...[...screen.querySelectorAll('[tabindex]')].filter(isOutside),
+        ...[...screen.querySelectorAll('[dir=auto]')].filter(isCut),
+      ].map((part) => part.ariaLabel ?? part.textContent);
+    });
+  for (const button of [
+    'playMode-off',
+    'playMode-arp',
+    'playMode-seq',
+    'record-step',
+    'pattern-settings',
+  ]) {
+    await app.tap(button);
+    for (const size of BROWSER_WINDOWS) {
+      await page.setViewportSize(size);
+      await expect.poll(findMisfits, { message: `${button}, ${size.width}` }).toEqual([]);
+    }
+  }
+  await app.tap('pattern-settings');
+  const [hint, lane] = await Promise.all(
+    ['editor-hint', 'lane-note'].map((id) => page.getByTestId(id).boundingBox())
+  );
+  expect(hint.y + hint.height).toBeLessThanOrEqual(lane.y);
+  expect(lane.height).toBeGreaterThan(75);
+});
+
+test('step recording writes notes, a rest, a tie and a slide, each one undo', async ({ app }) => {
   const tempo = 100;
   await openSequencer(app, tempo);
   await app.tap('playMode-seq');
@@ -134,9 +219,9 @@ test('step recording writes notes, a rest, a tie and a slide, as one undo', asyn
   expect(notesOf(steps)).toEqual([60, null, 64, 64, 67, 69]);
   expect(attacksOf(steps)).toEqual([1, 0, 1, 0, 1, 0]);
 
-  await app.tap('undo');
-  await expect(app.page.getByTestId('undo')).toBeDisabled();
+  await app.tap('sequencer-undo');
   await expect(app.page.getByTestId('step-5')).toHaveText('C3');
+  await expect(app.page.getByTestId('step-4')).toHaveText('G4');
 });
 
 test('real-time recording puts a note where it was played, as long as it was', async ({ app }) => {
