@@ -70,10 +70,15 @@ test('a cable goes where its own finger goes, and only a hold removes it', async
   await expect(reading(page, 'matrix.1.amount')).toHaveText(amount);
 });
 
-test('a swipe that misses every control stays in the app', async ({ app, page }) => {
+test('stray fingers neither leave the page nor zoom it', async ({ app, page }) => {
   await app.drag({ x: 3, y: 150 }, { x: 700, y: 150 });
   await page.waitForTimeout(500);
   await expect(page.getByTestId('tile-layers')).toBeVisible();
+
+  const finger = await app.down('tile-filters');
+  await app.dragBy('tile-envelopes', 200, 100);
+  await finger.up();
+  expect(await page.evaluate(() => window.visualViewport.scale)).toBe(1);
 });
 
 test('a knob’s dialog does not open on a screen that was left', async ({ app, page }) => {

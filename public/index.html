@@ -12,9 +12,10 @@
       #root {
         height: 100%;
       }
-      /* A drag that misses a control must not scroll, refresh, leave or select the page. */
+      /* A drag that misses a control must not scroll, refresh, leave, zoom or select the page. */
       html {
         overscroll-behavior: none;
+        touch-action: pan-x pan-y;
       }
       body {
         overflow: hidden;
