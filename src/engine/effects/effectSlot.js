@@ -11,6 +11,9 @@ const CUT_FADE_SECONDS = 0.006;
 /** After a cut, the effect stays shut until the voices that were cut have faded too. */
 const CUT_SHUT_SECONDS = 0.01;
 
+// Reading an object's number by a computed name would box it at every knob move.
+const BEATS = new Map(Object.entries(DIVISION_BEATS));
+
 /** A period's summed magnitudes at about −105 dBFS. */
 const SILENT_LEVEL = 2 * CONTROL_FRAMES * 5e-6;
 
@@ -60,7 +63,7 @@ export class EffectSlot {
   set(slot) {
     this.wanted = slot.bypass ? 'empty' : slot.algorithm;
     this.wantsSync = slot.sync !== null && EFFECT_CATALOG[this.wanted]?.synced !== undefined;
-    if (this.wantsSync) this.context.sync.wantedBeats = DIVISION_BEATS[slot.sync];
+    if (this.wantsSync) this.context.sync.wantedBeats = BEATS.get(slot.sync);
     this.controls.store(slot);
   }
 

@@ -1,4 +1,5 @@
 import { NOISE_SCALE, nextNoiseState } from '../../dsp/random.js';
+import { whiteNoiseGain } from '../../dsp/rates.js';
 import { amplify, mixInto } from '../parts/buffers.js';
 import { MIN_DELAY_FRAMES } from '../parts/delayLine.js';
 import { Governor } from '../parts/governor.js';
@@ -25,13 +26,13 @@ export class Cassette {
     this.contact = new Wander(context, 6);
     this.contactGain = context.createRamp();
     // The same hiss per hertz at any sample rate, so its whole power grows with the rate.
-    const bandwidth = context.sampleRate / 48000;
-    this.governor = new Governor(context, HISS_POWER_RATIO * bandwidth);
+    const noiseGain = whiteNoiseGain(context.sampleRate);
+    this.governor = new Governor(context, HISS_POWER_RATIO * noiseGain ** 2);
     this.hissLeft = context.createBuffer();
     this.hissRight = context.createBuffer();
     this.hissGain = context.createRamp();
     this.noise = Int32Array.of(context.random.state);
-    this.noiseScale = HISS_LEVEL * NOISE_SCALE * Math.sqrt(bandwidth);
+    this.noiseScale = HISS_LEVEL * NOISE_SCALE * noiseGain;
     this.tone = createLowPass(context);
     this.headBump = createHighPass(context, HEAD_BUMP_HZ, 1);
   }
