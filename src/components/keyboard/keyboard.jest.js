@@ -22,6 +22,7 @@ const perform = (testID, actionName) =>
 const played = () => synthEngine.calls.map(([name, , note]) => `${name} ${note}`);
 
 beforeEach(() => {
+  jest.useFakeTimers();
   render(<KeyboardDeck />);
   fireEvent(screen.getByTestId('keyboard'), 'layout', { nativeEvent: { layout: BED } });
   synthEngine.calls.length = 0;
@@ -77,7 +78,6 @@ test('the octave shift moves the keys, and a held note keeps its pitch', () => {
 });
 
 test('a screen reader plays a short note and moves the wheel', () => {
-  jest.useFakeTimers();
   perform('key-61', 'activate');
   expect(played()).toEqual(['noteOn 61']);
   act(() => jest.advanceTimersByTime(1000));
