@@ -109,6 +109,25 @@ test('a save reads no other preset again', async () => {
   );
 });
 
+test('a large library is listed from its outline, and then from its records', async () => {
+  for (const index of range(100))
+    disk.records[`preset:${index}`] = userRecord('copy', `Sound ${index}`);
+  await tab.refreshLibrary();
+  delete disk.records['preset:dark'];
+  disk.records['preset:bass'] = '{';
+  tab = await tab.reload();
+  disk.reads = [];
+  const shown = [];
+  tab.useLibraryStore.subscribe(({ userPresets }) =>
+    shown.push([userPresets.length, disk.reads.includes('preset:0')])
+  );
+  await tab.refreshLibrary();
+  expect(shown).toEqual([
+    [101, false],
+    [100, true],
+  ]);
+});
+
 test('an import that fills storage says how far it got, and can be run again', async () => {
   const texts = range(5).map((index) =>
     userRecord(`id-${index}`, 'Dark Pad', { splitNote: index })

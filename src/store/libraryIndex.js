@@ -1,9 +1,6 @@
 // What the lists need of each stored preset. A record is read again only once it has been written.
-import attempt from 'lodash/attempt.js';
-import isString from 'lodash/isString.js';
 import pick from 'lodash/pick.js';
-import { CATEGORIES } from '../preset/enumerations.js';
-import { cleanName, readRecord } from '../preset/schema.js';
+import { readOutline, writeOutline } from '../services/storage/outlineRecord.js';
 import {
   listPresetStamps,
   parsePresetRecord,
@@ -11,8 +8,8 @@ import {
 } from '../services/storage/presetRecords.js';
 import { mapInSlices } from '../utils/mapInSlices.js';
 
-// Checking a record takes ten times as long as reading it, so more than these are listed first.
-const MOST_CHECKED_FIRST = 100;
+// More than these take long enough to read that their outline is shown first.
+const MOST_READ_FIRST = 100;
 
 /** By id: `{ id, stamp }`, and a readable preset's `summary` or another's `fault`. */
 const entries = new Map();
@@ -28,24 +25,24 @@ function check({ id, text }) {
   }
 }
 
-function glance({ id, text }) {
-  const { name, category } = attempt(readRecord, text) ?? {};
-  if (!isString(name) || !CATEGORIES.includes(category)) return { id };
-  return { id, summary: { id, name: cleanName(name), category, origin: 'user' } };
+async function glance(stamps) {
+  const outline = (await readOutline()).filter(({ id }) => stamps.has(id));
+  return outline.map((preset) => ({ id: preset.id, summary: { ...preset, origin: 'user' } }));
 }
 
-/** An entry for each stored record. `onGlance` may be given them sooner, not all checked yet. */
+/** An entry for each stored record. `onGlance` may be given likely ones sooner. */
 export async function readIndex(onGlance) {
   const stamps = await listPresetStamps();
+  const isLarge = stamps.size > MOST_READ_FIRST;
+  const likely = isLarge && entries.size === 0 ? await glance(stamps) : [];
+  if (likely.length > 0) onGlance(likely);
   for (const [id, { stamp, fault }] of entries) {
     if (!stamps.has(id) || stamps.get(id) !== stamp || fault === 'refused') entries.delete(id);
   }
   const changed = await readPresetTexts([...stamps.keys()].filter((id) => !entries.has(id)));
-  if (changed.length > MOST_CHECKED_FIRST) {
-    onGlance([...entries.values(), ...(await mapInSlices(changed, glance))]);
-  }
   for (const entry of await mapInSlices(changed, check)) {
     entries.set(entry.id, { ...entry, stamp: stamps.get(entry.id) });
   }
+  if (isLarge) writeOutline([...stamps.keys()].flatMap((id) => entries.get(id)?.summary ?? []));
   return [...entries.values()];
 }

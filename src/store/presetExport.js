@@ -20,7 +20,10 @@ const saveJson = (name, contents) =>
   saveFile({ name, extension: 'json', mimeType: 'application/json', contents });
 
 /** The key decides a record's id. All else stays as it is stored, in whichever format. */
-const toFileText = ({ id, text }) => JSON.stringify({ ...readRecord(text), id });
+const toFileText = ({ id, text }) =>
+  text.includes(`"id":${JSON.stringify(id)},`)
+    ? text.trim()
+    : JSON.stringify({ ...readRecord(text), id });
 
 /** Never rejects, and takes a double tap for one. */
 async function runExport(save) {

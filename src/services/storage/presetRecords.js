@@ -31,9 +31,10 @@ export async function listPresetStamps() {
 
 /** `{ id, text }` for each of these that still exists. `text` is null if storage refuses it. */
 export async function readPresetTexts(ids) {
-  const batches = await Promise.all(
-    chunk(ids, KEYS_PER_READ).map((some) => readTexts(some.map((id) => KEY_START + id)))
-  );
+  const batches = [];
+  for (const some of chunk(ids, KEYS_PER_READ)) {
+    batches.push(await readTexts(some.map((id) => KEY_START + id)));
+  }
   return batches
     .flat()
     .flatMap(({ value }, index) => (value === null ? [] : { id: ids[index], text: value ?? null }));
