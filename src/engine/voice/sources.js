@@ -41,7 +41,7 @@ export class Sources {
       voice.pitch === this.pitch &&
       voice.tolerance === this.tolerance;
     if (!isUnchanged || !this.isSettled) this.followSettings(voice, timing, jump);
-    if (structure.routes !== null) this.fm.update(structure, values, timing, jump);
+    if (structure.routes !== null) this.fm.update(structure, values, timing, jump, isUnchanged);
   }
 
   followSettings(voice, timing, jump) {

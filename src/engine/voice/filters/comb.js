@@ -45,7 +45,7 @@ export class CombFilter {
     let feedback = this.feedback.value;
     let inputGain = this.inputGain.value;
     let { writeIndex } = this;
-    for (let frame = from; frame < to; frame++) {
+    for (let frame = from | 0; frame < to; frame++) {
       const wholeFrames = delay | 0;
       const newer = line[(writeIndex - wholeFrames) & mask];
       const older = line[(writeIndex - wholeFrames - 1) & mask];

@@ -84,7 +84,7 @@ export class FormantFilter {
     let follow3 = poles3.lowFollow.value;
     let gain3 = level3.value;
     let { band: band3, low: low3 } = poles3;
-    for (let frame = from; frame < to; frame++) {
+    for (let frame = from | 0; frame < to; frame++) {
       const sample = 0.5 * signals[frame];
       const error1 = gain1 * sample - low1;
       const next1 = keep1 * band1 + coupling1 * error1;

@@ -6,6 +6,8 @@ import { TwoPole } from './twoPole.js';
 
 const signals = SIGNALS;
 
+// A cutoff that moves by less than this share can step there, with its buzz 85 dB down.
+const LARGEST_STEP = 0.003;
 // Half of the excess feedback has given way at this output power.
 const KNEE_POWER = 2 / 3;
 // The output's square is smoothed twice, first at this speed, as its top ripple would fold back.
@@ -30,6 +32,7 @@ export class FourPoleFilter {
     this.loop = new FeedbackLoop(sampleRate, circuit);
     this.warped = 1;
     this.factoredGain = -1;
+    this.isSteady = false;
     this.inputGain = new Ramp();
     this.ringing = new TwoPole();
     this.damped = new TwoPole();
@@ -46,15 +49,20 @@ export class FourPoleFilter {
 
   update(settings, timing, jump) {
     const { loop, ringing, damped } = this;
-    this.warped = this.circuit.cornerRatio * Math.tan(settings.cutoffHz * this.radiansPerHz);
+    const warped = this.circuit.cornerRatio * Math.tan(settings.cutoffHz * this.radiansPerHz);
+    const isNear = !jump && timing.onGrid && Math.abs(warped - this.warped) < LARGEST_STEP * warped;
+    this.warped = warped;
     loop.update(this, settings, timing, jump);
-    if (loop.linearGain !== this.factoredGain) this.factor();
+    const refactors = loop.linearGain !== this.factoredGain;
+    if (refactors) this.factor();
+    const steps = jump || (isNear && !refactors && !loop.isNeeded);
+    this.isSteady = steps && !loop.isNeeded;
     ringing.band += loop.kick;
-    ringing.warped = this.warped * this.ringingRatio;
-    damped.warped = this.warped * this.dampedRatio;
-    ringing.aim(timing, jump);
-    damped.aim(timing, jump);
-    this.inputGain.aim(timing, jump);
+    ringing.warped = warped * this.ringingRatio;
+    damped.warped = warped * this.dampedRatio;
+    ringing.aim(timing, steps);
+    damped.aim(timing, steps);
+    this.inputGain.aim(timing, steps);
   }
 
   /** Splits the chain plus the feedback into (u² − spread u + product)(u² + spread u + product). */
@@ -72,8 +80,44 @@ export class FourPoleFilter {
   }
 
   process(from, to) {
+    if (this.isSteady) this.processSteady(from, to);
+    else this.processMoving(from, to);
+  }
+
+  /** The commonest case, with no ramps and no outer loop, in half the time. */
+  processSteady(from, to) {
+    const { ringing, damped } = this;
+    const keep1 = ringing.bandKeep.value;
+    const coupling1 = ringing.coupling.value;
+    const follow1 = ringing.lowFollow.value;
+    const keep2 = damped.bandKeep.value;
+    const coupling2 = damped.coupling.value;
+    const follow2 = damped.lowFollow.value;
+    // Each pair passes on the sum of two states, which is twice their mean.
+    const inputGain = 0.25 * this.inputGain.value;
+    let { band: band1, low: low1 } = ringing;
+    let { band: band2, low: low2 } = damped;
+    for (let frame = from | 0; frame < to; frame++) {
+      const error1 = inputGain * signals[frame] - low1;
+      const next1 = low1 + coupling1 * band1 + follow1 * error1;
+      band1 = keep1 * band1 + coupling1 * error1;
+      const error2 = low1 + next1 - low2;
+      const next2 = low2 + coupling2 * band2 + follow2 * error2;
+      band2 = keep2 * band2 + coupling2 * error2;
+      signals[frame] = low2 + next2;
+      low1 = next1;
+      low2 = next2;
+    }
+    ringing.band = band1;
+    ringing.low = low1;
+    damped.band = band2;
+    damped.low = low2;
+  }
+
+  processMoving(from, to) {
     const { ringing, damped, loop } = this;
-    const { isNeeded, bassFollowing, powerFollowing } = loop;
+    const isLooped = loop.isNeeded === true;
+    const { bassFollowing, powerFollowing } = loop;
     const { bassMakeUp } = this.circuit;
     const perLostBass = 1 / (1 - bassMakeUp);
     const keepStep1 = ringing.bandKeep.step;
@@ -92,9 +136,9 @@ export class FourPoleFilter {
     let inputGain = this.inputGain.value;
     let { band: band1, low: low1 } = ringing;
     let { band: band2, low: low2 } = damped;
-    for (let frame = from; frame < to; frame++) {
+    for (let frame = from | 0; frame < to; frame++) {
       let input = inputGain * signals[frame];
-      if (isNeeded) {
+      if (isLooped) {
         const { excess, squelch, square, power, bass } = loop;
         const extra = (excess.value * KNEE_POWER) / (KNEE_POWER + power);
         const bassGain = squelch.value * ((1 - inputGain) * perLostBass + extra);
@@ -114,7 +158,6 @@ export class FourPoleFilter {
         excess.value += excess.step;
         squelch.value += squelch.step;
       }
-      // Each pair passes on the sum of two states, which is twice their mean.
       const error1 = 0.25 * input - low1;
       const next1 = low1 + coupling1 * band1 + follow1 * error1;
       band1 = keep1 * band1 + coupling1 * error1;

@@ -1,14 +1,23 @@
+import { CONTROL_FRAMES } from '../../dsp/rates.js';
 import { Envelope } from '../envelope.js';
 import { slotOf } from '../slots.js';
 import { MOST_COPIES, startPhase } from '../unison.js';
 import { RateChooser } from './fmBandwidth.js';
 import { FmCopy } from './fmCopy.js';
 import { DEPTH_PER_RADIAN } from './fmLoop.js';
-import { OPERATOR_COUNT } from './fmRouting.js';
+import { OPERATOR_COUNT, OPERATOR_HZ, OPERATOR_LEVELS } from './fmRouting.js';
 import { PHASE_CYCLE } from './phase.js';
+
+const operatorHz = OPERATOR_HZ;
+const levels = OPERATOR_LEVELS;
 
 // Over the sum of two samples: a saw at 60%, and breaking into noise at the top.
 const FULL_FEEDBACK_RADIANS = 0.7 * Math.PI;
+// While nothing but slow envelopes move, one ramp lasts this long. It strays from a decay of this
+// time by 90 dB less than the level. The feedback doesn't ramp, so it must hardly move at all.
+const LONG_RAMP_FRAMES = 4 * CONTROL_FRAMES;
+const SLOW_ENVELOPE_MS = 2400;
+const SLOW_FEEDBACK_RADIANS_PER_FRAME = 0.002 / LONG_RAMP_FRAMES;
 const FEEDBACK_SLOT = slotOf('fm.feedback');
 
 const PATHS = Array.from({ length: OPERATOR_COUNT }, (_, index) => `fm.operators.${index}`);
@@ -24,14 +33,17 @@ export class FmOscillator {
   constructor(sampleRate, copyRatios) {
     this.copyRatios = copyRatios;
     this.envelopes = PATHS.map((path) => new Envelope(`${path}.env`, sampleRate));
-    this.frequenciesHz = new Float64Array(OPERATOR_COUNT);
-    this.levels = new Float64Array(OPERATOR_COUNT);
     this.rates = new RateChooser(sampleRate);
     this.copies = Array.from({ length: MOST_COPIES }, (_, copy) => new FmCopy(copy, sampleRate));
     this.phasePerHz = PHASE_CYCLE / sampleRate;
     this.nyquistHz = sampleRate / 2;
     this.feedbackRadians = 0;
     this.feedbackDepth = 0;
+    // The timing of the operators' ramps, and how far they reach past the voice's next control point.
+    this.ramp = { framesLeft: CONTROL_FRAMES, perFrame: 1 / CONTROL_FRAMES };
+    this.framesAhead = 0;
+    this.stage = -1;
+    this.isSlow = false;
     this.hz = 440;
     this.level = 0;
   }
@@ -41,30 +53,46 @@ export class FmOscillator {
       this.copies[copy].reset(startPhase(copy, random));
   }
 
-  update(structure, values, timing, jump) {
+  /** `isUnchanged` says that the pitch and every setting are as they were at the last call. */
+  update(structure, values, timing, jump, isUnchanged) {
     const { routes, copies } = structure;
-    this.followSettings(structure, values, timing);
-    for (let first = 0; first < routes.length; first = routes[first].stackTop + 1) {
-      this.rates.update(this, routes, first, timing, jump);
-      for (let copy = 0; copy < copies; copy++)
-        this.copies[copy].aim(this, routes, first, timing, jump);
-    }
-    for (let copy = 0; copy < copies; copy++) this.copies[copy].findTopOctave(timing);
+    const { ramp, rates } = this;
+    // All operators are struck and released together, so one envelope's stage shows either.
+    const isCalm = isUnchanged && timing.onGrid && this.envelopes[0].stage === this.stage;
+    this.framesAhead -= timing.framesLeft;
+    if (isCalm && this.framesAhead >= 0) return;
+    const isLong = isCalm && this.isSlow && !rates.hasMoved;
+    ramp.framesLeft = isLong ? LONG_RAMP_FRAMES : timing.framesLeft;
+    ramp.perFrame = 1 / ramp.framesLeft;
+    this.framesAhead = ramp.framesLeft - timing.framesLeft;
+    this.followSettings(structure, values);
+    rates.update(this, routes, ramp, jump);
+    for (let copy = 0; copy < copies; copy++) this.copies[copy].aim(this, routes, ramp, jump);
   }
 
-  followSettings({ routes, carrierGain }, values, timing) {
-    const { envelopes, frequenciesHz, levels } = this;
+  followSettings({ routes, carrierGain }, values) {
+    const { envelopes } = this;
+    const frames = this.ramp.framesLeft;
+    let isSlow = true;
     for (let index = 0; index < routes.length; index++) {
-      const { isFixed, isCarrier } = routes[index];
-      envelopes[index].advance(values, timing.framesLeft);
+      const isFixed = routes[index].isFixed === true;
+      const isCarrier = routes[index].isCarrier === true;
+      const envelope = envelopes[index];
+      envelope.advance(values, frames);
+      if (envelope.timeMs < SLOW_ENVELOPE_MS && envelope.level !== envelope.previousLevel)
+        isSlow = false;
       const hz = isFixed ? values[FIXED_HZ_SLOTS[index]] : this.hz * values[RATIO_SLOTS[index]];
-      const level = hz < this.nyquistHz ? values[LEVEL_SLOTS[index]] * envelopes[index].level : 0;
-      frequenciesHz[index] = hz;
+      const level = hz < this.nyquistHz ? values[LEVEL_SLOTS[index]] * envelope.level : 0;
+      operatorHz[index] = hz;
       levels[index] = isCarrier ? level * this.level * carrierGain : level;
     }
-    this.feedbackRadians =
+    const radians =
       FULL_FEEDBACK_RADIANS * values[FEEDBACK_SLOT] * envelopes[routes.length - 1].level;
-    this.feedbackDepth = (0.5 * DEPTH_PER_RADIAN * this.feedbackRadians) | 0;
+    this.isSlow =
+      isSlow && Math.abs(radians - this.feedbackRadians) < frames * SLOW_FEEDBACK_RADIANS_PER_FRAME;
+    this.stage = envelopes[0].stage;
+    this.feedbackRadians = radians;
+    this.feedbackDepth = (0.5 * DEPTH_PER_RADIAN * radians) | 0;
   }
 
   renderCopy(frames, { routes }, copy) {

@@ -1,4 +1,7 @@
-import { FULL_INDEX_RADIANS, OPERATOR_COUNT } from './fmRouting.js';
+import { FULL_INDEX_RADIANS, OPERATOR_COUNT, OPERATOR_HZ, OPERATOR_LEVELS } from './fmRouting.js';
+
+const operatorHz = OPERATOR_HZ;
+const levels = OPERATOR_LEVELS;
 
 const HIGHEST_HEARD_HZ = 20000;
 
@@ -16,8 +19,11 @@ const FEEDBACK_HARMONICS = 4.4;
 const NOISY_RADIANS = 2;
 
 // A stack comes down again only this far under the limit, so that vibrato doesn't keep crossing it.
-const FALLING_MARGIN = 0.95;
+const FALLING_MARGIN = 0.97;
 const FADE_FRAMES = 128;
+// The choice is made again when any setting has risen by this much, and otherwise this often.
+const NOTICED_RISE = 1.01;
+const UPDATES_PER_CHOICE = 32;
 
 /** A stack runs at the sample rate, or one or two octaves above it. */
 export const RATE_COUNT = 3;
@@ -36,28 +42,61 @@ export class RateChooser {
     this.heardHz = Math.min(HIGHEST_HEARD_HZ, sampleRate / 2);
     this.bandwidthHz = 0;
     this.octaves = new Float64Array(OPERATOR_COUNT);
+    this.wanted = new Int32Array(OPERATOR_COUNT);
+    this.hasMoved = false;
+    // Each operator's frequency and level, up to which the choice holds.
+    this.ceilings = new Float64Array(2 * OPERATOR_COUNT);
+    this.feedbackCeiling = 0;
+    this.updatesLeft = 0;
   }
 
-  update(fm, routes, first, timing, jump) {
-    const { octaves } = this;
-    this.measure(fm, routes, first);
-    const now = jump ? 0 : octaves[first];
-    let wanted = 0;
-    while (wanted < RATE_COUNT - 1) {
-      const limitHz = this.sampleRate * (1 << wanted) - this.heardHz;
-      if (this.bandwidthHz <= (now > wanted ? FALLING_MARGIN * limitHz : limitHz)) break;
-      wanted++;
-    }
+  update(fm, routes, timing, jump) {
+    const { octaves, wanted } = this;
+    if (jump || --this.updatesLeft <= 0 || this.hasRisen(fm, routes)) this.choose(fm, routes, jump);
+    else if (!this.hasMoved) return;
+    this.hasMoved = false;
     const most = jump ? RATE_COUNT : timing.framesLeft / FADE_FRAMES;
-    octaves[first] = wanted > now + most ? now + most : wanted < now - most ? now - most : wanted;
+    for (let first = 0; first < routes.length; first = routes[first].stackTop + 1) {
+      const now = octaves[first];
+      octaves[first] = Math.max(now - most, Math.min(now + most, wanted[first]));
+      if (octaves[first] !== now) this.hasMoved = true;
+    }
+  }
+
+  hasRisen({ feedbackRadians }, routes) {
+    const { ceilings } = this;
+    for (let index = 0; index < routes.length; index++) {
+      if (operatorHz[index] > ceilings[2 * index] || levels[index] > ceilings[2 * index + 1])
+        return true;
+    }
+    return feedbackRadians > this.feedbackCeiling;
+  }
+
+  choose(fm, routes, jump) {
+    const { ceilings, wanted } = this;
+    this.updatesLeft = UPDATES_PER_CHOICE;
+    this.feedbackCeiling = NOTICED_RISE * fm.feedbackRadians;
+    for (let index = 0; index < routes.length; index++) {
+      ceilings[2 * index] = NOTICED_RISE * operatorHz[index];
+      ceilings[2 * index + 1] = NOTICED_RISE * levels[index];
+    }
+    for (let first = 0; first < routes.length; first = routes[first].stackTop + 1) {
+      this.measure(fm, routes, first);
+      let octave = 0;
+      for (; octave < RATE_COUNT - 1; octave++) {
+        const margin = !jump && wanted[first] > octave ? FALLING_MARGIN : 1;
+        if (this.bandwidthHz <= margin * (this.sampleRate * (1 << octave) - this.heardHz)) break;
+      }
+      wanted[first] = octave;
+    }
   }
 
   /** Sets `bandwidthHz` to the highest partial that matters of the stack that starts at `first`. */
-  measure({ frequenciesHz, levels, feedbackRadians }, routes, first) {
+  measure({ feedbackRadians }, routes, first) {
     this.bandwidthHz = 0;
     for (let index = routes[first].stackTop; index >= first; index--) {
       const { modulators, isCarrier } = routes[index];
-      const hz = frequenciesHz[index];
+      const hz = operatorHz[index];
       let reachHz = hz;
       let highestHz = hz;
       if (index === routes.length - 1 && feedbackRadians > 0 && levels[index] > 0) {

@@ -1,10 +1,24 @@
-// FM's inner loops. They read a lane's operators and leave them as they were, and add carriers to
-// `OVERSAMPLED`. Phases and modulation are 2³² to a cycle, and gains are integers too.
+// FM's inner loops. They read a lane's `state` and add carriers to `OVERSAMPLED`. The lane moves
+// its operators on afterwards. Phases and modulation are 2³² to a cycle, and gains are integers too.
 import { OVERSAMPLED } from '../../dsp/halfBand.js';
 import { FULL_INDEX_RADIANS, OPERATOR_COUNT } from './fmRouting.js';
 import { PHASE_CYCLE } from './phase.js';
 
 const output = OVERSAMPLED;
+
+/**
+ * Where things lie in a lane's state, which is one array because V8 checks each one that a function
+ * touches: four numbers for each operator, then for each stream of feedback its last sample and
+ * the sum of its last two.
+ */
+export const LAYOUT = {
+  PHASE: 0,
+  INCREMENT: OPERATOR_COUNT,
+  GAIN: 2 * OPERATOR_COUNT,
+  STEP: 3 * OPERATOR_COUNT,
+  HISTORY: 4 * OPERATOR_COUNT,
+};
+const { PHASE, INCREMENT, GAIN, STEP, HISTORY } = LAYOUT;
 
 const SINE_PEAK = 2 ** 15 - 1;
 // Long enough to read without interpolation: its spurs are 84 dB down. In integers, the feedback
@@ -13,20 +27,20 @@ const SINE = Int16Array.from({ length: 2 ** 14 }, (_, index) =>
   Math.round(SINE_PEAK * Math.sin((2 * Math.PI * (index + 0.5)) / 2 ** 14))
 );
 const SINE_SHIFT = 18;
-// The bits of a gain that only serve to ramp it finely.
+// The bits of a modulator's gain that only serve to ramp it finely.
 const GAIN_SHIFT = 12;
+// A power of two, so that a ramp in floating point is as exact as one in integers.
+const CARRIER_SCALE = 2 ** -45;
 
 /** What the sine is multiplied by to move a phase by up to one radian. */
 export const DEPTH_PER_RADIAN = PHASE_CYCLE / (2 * Math.PI * SINE_PEAK);
-/** The gain of an operator at full level, and how large such a carrier comes out. */
+/** The gain of an operator at full level. Such a carrier peaks at 1. */
 export const FULL_GAIN = FULL_INDEX_RADIANS * DEPTH_PER_RADIAN * 2 ** GAIN_SHIFT;
-export const FULL_OUTPUT = FULL_GAIN * SINE_PEAK;
 
-// A row for each modulator's output, then one for the feedback and one that stays empty.
+// A row for each modulator's output, and one that stays empty.
 const ROW_LENGTH = OVERSAMPLED.length;
-const rows = new Int32Array((OPERATOR_COUNT + 2) * ROW_LENGTH);
-export const FEEDBACK_ROW = OPERATOR_COUNT;
-export const EMPTY_ROW = OPERATOR_COUNT + 1;
+const rows = new Int32Array((OPERATOR_COUNT + 1) * ROW_LENGTH);
+export const EMPTY_ROW = OPERATOR_COUNT;
 
 export function addRow(from, to, length) {
   const source = from * ROW_LENGTH;
@@ -34,33 +48,45 @@ export function addRow(from, to, length) {
   for (let at = 0; at < length; at++) rows[(target + at) | 0] += rows[(source + at) | 0];
 }
 
-/** One operator, modulated by `row`. A modulator's output goes to the row of its own index. */
-export function renderOperator(lane, index, isCarrier, row, length) {
+/** A modulator, itself modulated by `row`, into the row of its own index. */
+export function renderModulator(state, index, row, length) {
   const source = row * ROW_LENGTH;
   const target = index * ROW_LENGTH;
-  const increment = lane.increments[index];
-  const step = lane.steps[index];
-  let phase = lane.phases[index];
-  let gain = lane.gains[index];
+  const increment = state[INCREMENT + index];
+  const step = state[STEP + index];
+  let phase = state[PHASE + index];
+  let gain = state[GAIN + index];
   for (let at = 0; at < length; at++) {
     const wave = SINE[(phase + rows[(source + at) | 0]) >>> SINE_SHIFT];
-    if (isCarrier) output[at] += gain * wave;
-    else rows[(target + at) | 0] = Math.imul(gain >> GAIN_SHIFT, wave);
+    rows[(target + at) | 0] = Math.imul(gain >> GAIN_SHIFT, wave);
     phase = (phase + increment) | 0;
     gain = (gain + step) | 0;
   }
 }
 
-/** The commonest stack, a carrier under one modulator, in two thirds of the time. */
-export function renderPair({ phases, increments, gains, steps }, carrier, length) {
-  const increment = increments[carrier];
-  const step = steps[carrier];
-  const topIncrement = increments[carrier + 1];
-  const topStep = steps[carrier + 1];
-  let phase = phases[carrier];
-  let gain = gains[carrier];
-  let topPhase = phases[carrier + 1];
-  let topGain = gains[carrier + 1];
+export function renderCarrier(state, index, row, length) {
+  const source = row * ROW_LENGTH;
+  const increment = state[INCREMENT + index];
+  const step = CARRIER_SCALE * state[STEP + index];
+  let phase = state[PHASE + index];
+  let gain = CARRIER_SCALE * state[GAIN + index];
+  for (let at = 0; at < length; at++) {
+    output[at] += gain * SINE[(phase + rows[(source + at) | 0]) >>> SINE_SHIFT];
+    phase = (phase + increment) | 0;
+    gain += step;
+  }
+}
+
+/** The commonest stack, a carrier under the modulator `top`, in two thirds of the time. */
+export function renderPair(state, top, length) {
+  const increment = state[INCREMENT + top - 1];
+  const step = CARRIER_SCALE * state[STEP + top - 1];
+  const topIncrement = state[INCREMENT + top];
+  const topStep = state[STEP + top];
+  let phase = state[PHASE + top - 1];
+  let gain = CARRIER_SCALE * state[GAIN + top - 1];
+  let topPhase = state[PHASE + top];
+  let topGain = state[GAIN + top];
   for (let at = 0; at < length; at++) {
     const modulation = Math.imul(topGain >> GAIN_SHIFT, SINE[topPhase >>> SINE_SHIFT]);
     output[at] += gain * SINE[(phase + modulation) >>> SINE_SHIFT];
@@ -72,47 +98,101 @@ export function renderPair({ phases, increments, gains, steps }, carrier, length
 }
 
 /**
- * Runs the `top` operator's feedback, into `FEEDBACK_ROW`. The loop mostly waits on itself, so the
- * carrier of a pair is rendered in that time instead.
+ * The `top` operator with its feedback: into its row, or heard if its stack's `height` is 1.
  *
  * It feeds back the sum of two samples, which keeps it from ringing at the Nyquist frequency. They
- * are one and two frames old at every rate, or the tone would change with it. So at four times the
- * rate even and odd samples never meet, and each takes a `pass` of its own.
+ * are one and two frames old at every rate, or the tone would change with the rate. So the samples
+ * of an oversampled frame never meet: each belongs to a `stream` of its own.
  */
-export function renderFeedback(lane, top, isPair, pass, length) {
-  const { phases, increments, gains, steps, history } = lane;
-  const depth = lane.feedbackDepth | 0;
-  const stride = lane.passCount | 0;
-  const isOversampled = lane.octave > 0;
-  const target = FEEDBACK_ROW * ROW_LENGTH;
-  const increment = Math.imul(stride, increments[top - 1]);
-  const step = Math.imul(stride, steps[top - 1]);
-  const topIncrement = Math.imul(stride, increments[top]);
-  const topStep = Math.imul(stride, steps[top]);
-  let phase = (phases[top - 1] + Math.imul(pass, increments[top - 1])) | 0;
-  let gain = gains[top - 1] + Math.imul(pass, steps[top - 1]);
-  let topPhase = (phases[top] + Math.imul(pass, increments[top])) | 0;
-  let topGain = (gains[top] + Math.imul(pass, steps[top])) | 0;
-  let newest = history[4 * pass];
-  let second = history[4 * pass + 1];
-  let third = history[4 * pass + 2];
-  let fourth = history[4 * pass + 3];
-  for (let at = pass; at < length; at = (at + stride) | 0) {
-    const fedBack = Math.imul(depth, (second + (isOversampled ? fourth : newest)) | 0);
-    fourth = third;
-    third = second;
-    second = newest;
-    newest = SINE[(topPhase + fedBack) >>> SINE_SHIFT];
-    if (isPair)
-      output[at] += gain * SINE[(phase + Math.imul(topGain >> GAIN_SHIFT, newest)) >>> SINE_SHIFT];
-    else rows[(target + at) | 0] = fedBack;
+export function renderFeedback({ state, octave, feedbackDepth }, top, height, stream, length) {
+  const depth = feedbackDepth | 0;
+  const stride = 1 << octave;
+  const target = top * ROW_LENGTH;
+  const increment = state[INCREMENT + top] << octave;
+  const step = state[STEP + top] << octave;
+  const scale = height === 1 ? CARRIER_SCALE : 0;
+  let phase = (state[PHASE + top] + Math.imul(stream, state[INCREMENT + top])) | 0;
+  let gain = state[GAIN + top];
+  let last = state[HISTORY + 2 * stream];
+  let sum = state[HISTORY + 2 * stream + 1];
+  for (let at = stream | 0; at < length; at = (at + stride) | 0) {
+    const wave = SINE[(phase + Math.imul(depth, sum)) >>> SINE_SHIFT];
+    sum = (last + wave) | 0;
+    last = wave;
+    if (scale > 0) output[at] += scale * gain * wave;
+    else rows[(target + at) | 0] = Math.imul(gain >> GAIN_SHIFT, wave);
+    phase = (phase + increment) | 0;
+    gain = (gain + step) | 0;
+  }
+  state[HISTORY + 2 * stream] = last;
+  state[HISTORY + 2 * stream + 1] = sum;
+}
+
+/** Feedback mostly waits on itself, so a pair's carrier is rendered in that time for nothing. */
+export function renderFeedbackPair({ state, feedbackDepth }, top, length) {
+  const depth = feedbackDepth | 0;
+  const increment = state[INCREMENT + top - 1];
+  const step = CARRIER_SCALE * state[STEP + top - 1];
+  const topIncrement = state[INCREMENT + top];
+  const topStep = state[STEP + top];
+  let last = state[HISTORY];
+  let sum = state[HISTORY + 1];
+  let phase = state[PHASE + top - 1];
+  let gain = CARRIER_SCALE * state[GAIN + top - 1];
+  let topPhase = state[PHASE + top];
+  let topGain = state[GAIN + top];
+  for (let at = 0; at < length; at++) {
+    const wave = SINE[(topPhase + Math.imul(depth, sum)) >>> SINE_SHIFT];
+    sum = (last + wave) | 0;
+    last = wave;
+    output[at] += gain * SINE[(phase + Math.imul(topGain >> GAIN_SHIFT, wave)) >>> SINE_SHIFT];
     phase = (phase + increment) | 0;
     gain += step;
     topPhase = (topPhase + topIncrement) | 0;
     topGain = (topGain + topStep) | 0;
   }
-  history[4 * pass] = newest;
-  history[4 * pass + 1] = second;
-  history[4 * pass + 2] = third;
-  history[4 * pass + 3] = fourth;
+  state[HISTORY] = last;
+  state[HISTORY + 1] = sum;
+}
+
+/** An oversampled pair's `stream` and the one half a frame later: each runs while the other waits. */
+export function renderTwoStreams({ state, octave, feedbackDepth }, top, stream, length) {
+  const depth = feedbackDepth | 0;
+  const half = 1 << (octave - 1);
+  const early = HISTORY + 2 * stream;
+  const late = early + 2 * half;
+  const increment = state[INCREMENT + top - 1] << (octave - 1);
+  const step = CARRIER_SCALE * (state[STEP + top - 1] << octave);
+  const topIncrement = state[INCREMENT + top] << (octave - 1);
+  const topStep = state[STEP + top] << octave;
+  let phase = (state[PHASE + top - 1] + Math.imul(stream, state[INCREMENT + top - 1])) | 0;
+  let gain = CARRIER_SCALE * state[GAIN + top - 1];
+  let topPhase = (state[PHASE + top] + Math.imul(stream, state[INCREMENT + top])) | 0;
+  let topGain = state[GAIN + top];
+  let earlyLast = state[early];
+  let earlySum = state[early + 1];
+  let lateLast = state[late];
+  let lateSum = state[late + 1];
+  for (let at = stream | 0; at < length; at = (at + half) | 0) {
+    const index = topGain >> GAIN_SHIFT;
+    const earlyWave = SINE[(topPhase + Math.imul(depth, earlySum)) >>> SINE_SHIFT];
+    earlySum = (earlyLast + earlyWave) | 0;
+    earlyLast = earlyWave;
+    output[at] += gain * SINE[(phase + Math.imul(index, earlyWave)) >>> SINE_SHIFT];
+    at = (at + half) | 0;
+    phase = (phase + increment) | 0;
+    topPhase = (topPhase + topIncrement) | 0;
+    const lateWave = SINE[(topPhase + Math.imul(depth, lateSum)) >>> SINE_SHIFT];
+    lateSum = (lateLast + lateWave) | 0;
+    lateLast = lateWave;
+    output[at] += gain * SINE[(phase + Math.imul(index, lateWave)) >>> SINE_SHIFT];
+    phase = (phase + increment) | 0;
+    topPhase = (topPhase + topIncrement) | 0;
+    gain += step;
+    topGain = (topGain + topStep) | 0;
+  }
+  state[early] = earlyLast;
+  state[early + 1] = earlySum;
+  state[late] = lateLast;
+  state[late + 1] = lateSum;
 }

@@ -5,6 +5,10 @@ export const OPERATOR_COUNT = 6;
 /** How far a modulator at full level moves its target's phase. */
 export const FULL_INDEX_RADIANS = 4 * Math.PI;
 
+/** Each operator's frequency and level, for the voice that is being updated. */
+export const OPERATOR_HZ = new Float64Array(OPERATOR_COUNT);
+export const OPERATOR_LEVELS = new Float64Array(OPERATOR_COUNT);
+
 /**
  * How each active operator is wired, from operator 1 up. `modulators` are the indexes of those that
  * feed it, which are always higher. Linked operators are neighbours, and make up a stack that runs
