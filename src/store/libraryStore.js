@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual.js';
+import isError from 'lodash/isError.js';
 import { create } from 'zustand';
 import { FACTORY_INDEX, loadFactoryPreset } from '../preset/factory.js';
+import { PresetError } from '../preset/schema.js';
 import { readPresetRecord } from '../services/storage/presetRecords.js';
 import { listChanges } from '../session/patchValues.js';
 import { readIndex } from './libraryIndex.js';
@@ -64,7 +66,10 @@ export async function followStoredPreset() {
   const before = usePatchStore.getState();
   const { id, origin } = before.patch;
   if (origin !== 'user') return;
-  const stored = (await readPresetRecord(id).catch(() => null))?.preset;
+  const record = await readPresetRecord(id).catch((error) => error);
+  // Storage that does not answer says nothing about the record.
+  if (isError(record) && !(record instanceof PresetError)) return;
+  const stored = record?.preset;
   const version = usePatchStore.getState();
   const { patch, baseline } = version;
   if (patch.id !== id || baseline !== before.baseline || isEqual(stored ?? null, baseline)) return;

@@ -1,6 +1,7 @@
 // What keyValueStorage.js stands on, on the web. Chromium puts localStorage on disk up to a minute
 // late, so records live in IndexedDB. Until a leftover has moved there, reads see it in its place.
 import { openDB } from 'idb';
+import attempt from 'lodash/attempt.js';
 import chunk from 'lodash/chunk.js';
 import zip from 'lodash/zip.js';
 import { createSignal } from '../audio/signal.js';
@@ -22,7 +23,8 @@ const STORES = ['records', 'stamps', 'receipts'];
 const MOVE_DELAY_MILLISECONDS = 1500;
 const KEYS_PER_MOVE = 25;
 
-const channel = new BroadcastChannel(NAME);
+// Firefox refuses the channel where it forbids storage, and the app must launch there too.
+const channel = attempt(() => new BroadcastChannel(NAME));
 
 let connection = null;
 
@@ -85,7 +87,7 @@ async function write(keys, work, { replacesAll = false } = {}) {
     await work?.(transaction);
   });
   removeLeftovers(leftovers);
-  channel.postMessage(keys);
+  channel.postMessage?.(keys);
 }
 
 export const writeTexts = (entries) =>
@@ -139,7 +141,7 @@ async function moveLeftovers(keys) {
   writes.emit(keys);
 }
 
-channel.addEventListener('message', ({ data }) => writes.emit(data));
+channel.onmessage = ({ data }) => writes.emit(data);
 window.addEventListener('storage', ({ key, newValue }) => {
   // A 1.0.0 tab is still open, and has saved.
   if (newValue !== null && key.startsWith(`${KEY_PREFIX}preset:`)) moveLeftovers([key]);

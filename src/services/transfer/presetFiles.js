@@ -10,6 +10,11 @@ export const MAX_FILE_BYTES = 50_000_000;
 // Leaves room for letters of several bytes, so that no backup is too large to import.
 const MAX_BACKUP_CHARACTERS = 0.8 * MAX_FILE_BYTES;
 
+// More than a file of real presets could hold, and few enough to get through.
+const MAX_ENTRIES = 20_000;
+
+const isPreset = (value) => isPlainObject(value) && ('schemaVersion' in value || 'layers' in value);
+
 const listOf = (value) => (Array.isArray(value) ? value : []);
 
 /**
@@ -40,17 +45,13 @@ function parseFile(text) {
   const value = attempt(JSON.parse, text);
   if (isError(value))
     return { fault: /"(schemaVersion|twinlayerBackup)"/.test(text) ? 'notJson' : 'notPreset' };
-  if (!isPlainObject(value)) return { fault: 'notPreset' };
-  if (Array.isArray(value.presets)) {
-    // What an older version could not read, this one may.
-    const setAside = listOf(value.unreadable).map((record) => record?.text);
-    return {
-      entries: [...value.presets, ...setAside],
-      stars: listOf(value.stars).filter(isString),
-    };
-  }
-  const isPreset = 'schemaVersion' in value || 'layers' in value;
-  return isPreset ? { entries: [value], stars: [] } : { fault: 'notPreset' };
+  if (isPreset(value)) return { entries: [value], stars: [] };
+  const presets = listOf(value?.presets);
+  // What an older version could not read, this one may.
+  const entries = presets.concat(listOf(value?.unreadable).map((record) => record?.text));
+  const isBackup = value?.twinlayerBackup || presets.some(isPreset);
+  if (!isBackup || entries.length > MAX_ENTRIES) return { fault: 'notPreset' };
+  return { entries, stars: listOf(value.stars).filter(isString) };
 }
 
 /** A picked or dropped file as `{ entries, stars }`, with its entries unchecked, or `{ fault }`. */

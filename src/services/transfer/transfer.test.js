@@ -50,6 +50,8 @@ test('any other file is refused with its cause, and a huge one unread', async ()
     ['{\\rtf1\\ansi}', 'notPreset'],
     ['{"name":"a package"}', 'notPreset'],
     ['null', 'notPreset'],
+    ['{"presets":[{"name":"of another app"}]}', 'notPreset'],
+    [`{"twinlayerBackup":1,"presets":[${Array(30_000).fill(0)}]}`, 'notPreset'],
   ]) {
     assert.deepEqual(await read(contents), { fault });
   }
