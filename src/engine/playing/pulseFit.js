@@ -1,5 +1,5 @@
-/** Sixteen bars. More would only be slower to follow a clock that drifts. */
-const CAPACITY = 1536;
+/** Over ten bars, and a power of two. More would only be slower to follow a clock that drifts. */
+const CAPACITY = 1024;
 
 const SHORTEST_WINDOW = 6;
 
@@ -60,7 +60,7 @@ export class PulseFit {
   }
 
   timeAt(age) {
-    return this.times[(this.newest + CAPACITY - age) % CAPACITY];
+    return this.times[(this.newest - age) & (CAPACITY - 1)];
   }
 
   /** A second difference is blind to the tempo, and has six times the variance of the jitter. */
