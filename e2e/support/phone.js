@@ -39,5 +39,5 @@ export async function connectPhone({ page, guard }, messageTarget = 'window') {
   }
 
   await mount();
-  return { synth, remount: mount, delivered: () => deliveries };
+  return { synth, link, remount: mount, delivered: () => deliveries };
 }

@@ -16,6 +16,9 @@ async function writeGenerated(name, text) {
 /** Writes the scripts that run outside Metro's bundle as JSON strings, which the app imports. */
 export async function generateAudioScripts() {
   await writeGenerated('worklet.json', await bundle('src/services/audio/processor.worklet.js'));
+  // Node takes the `main` of `wavefile`, whose exports differ from its `module`'s.
+  const worker = await bundle('src/services/export/export.worker.js', { mainFields: ['main'] });
+  await writeGenerated('exportWorker.json', worker);
   // esbuild escapes any `</script` in the text.
   const script = await bundle('src/services/audio/webViewPage.js');
   await writeGenerated(

@@ -16,7 +16,7 @@ const mixLeft = MIX_LEFT;
 const mixRight = MIX_RIGHT;
 
 class Engine {
-  constructor(sampleRate, seed, onEvent) {
+  constructor({ sampleRate, seed, loopTicks, onEvent }) {
     const emit = onEvent ? (event) => onEvent({ ...event, frame: this.frame }) : null;
     this.frame = 0;
     this.patch = createInitPreset();
@@ -24,6 +24,7 @@ class Engine {
     this.performer = new Performer({
       sampleRate,
       seed,
+      loopTicks,
       patch: this.patch,
       sound: this.sound,
       emit,
@@ -57,11 +58,11 @@ class Engine {
 }
 
 /** An engine's `calls`, and its `layers`, which so far make each voice only when it is needed. */
-export function assembleEngine({ sampleRate, seed = 1, onEvent } = {}) {
+export function assembleEngine({ sampleRate, seed = 1, loopTicks = null, onEvent } = {}) {
   if (!(sampleRate >= 8000 && sampleRate <= 384000)) {
     throw new RangeError(`sampleRate must be from 8000 to 384000, not ${sampleRate}`);
   }
-  const engine = new Engine(sampleRate, seed | 0, onEvent);
+  const engine = new Engine({ sampleRate, seed: seed | 0, loopTicks, onEvent });
   const { patch, sound, performer } = engine;
   const midi = new MidiReceiver({ performer, patch, controls: sound.controls, emit: sound.emit });
 

@@ -27,6 +27,7 @@ export const OUTLINE_GLYPHS = {
   undo: 'M8.5 4.5L4 9l4.5 4.5M4 9h10.5a5.25 5.25 0 0 1 0 10.5H10',
   redo: 'M15.5 4.5L20 9l-4.5 4.5M20 9H9.5a5.25 5.25 0 0 0 0 10.5H14',
   copy: 'M9 9h11v11H9zM5 15H4V4h11v1',
+  download: 'M12 3.5V15M7.5 10.5L12 15l4.5-4.5M4.5 16v4h15v-4',
   share: 'M12 15V3.5M7.5 8L12 3.5 16.5 8M4.5 13v7h15v-7',
   receive: 'M12 3.5V15M7.5 10.5L12 15l4.5-4.5M4.5 13v7h15v-7',
   archive: 'M3.5 4.5h17v4h-17zM5 8.5V20h14V8.5M10 12.5h4',

@@ -1,6 +1,7 @@
 import enAudio from './en/audio.json';
 import enCommon from './en/common.json';
 import enEffects from './en/effects.json';
+import enExport from './en/export.json';
 import enHistory from './en/history.json';
 import enLibrary from './en/library.json';
 import enModulation from './en/modulation.json';
@@ -12,6 +13,7 @@ import enTour from './en/tour.json';
 import esAudio from './es/audio.json';
 import esCommon from './es/common.json';
 import esEffects from './es/effects.json';
+import esExport from './es/export.json';
 import esHistory from './es/history.json';
 import esLibrary from './es/library.json';
 import esModulation from './es/modulation.json';
@@ -26,6 +28,7 @@ export const TRANSLATIONS = {
     audio: enAudio,
     common: enCommon,
     effects: enEffects,
+    export: enExport,
     history: enHistory,
     library: enLibrary,
     modulation: enModulation,
@@ -39,6 +42,7 @@ export const TRANSLATIONS = {
     audio: esAudio,
     common: esCommon,
     effects: esEffects,
+    export: esExport,
     history: esHistory,
     library: esLibrary,
     modulation: esModulation,

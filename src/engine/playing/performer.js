@@ -24,11 +24,11 @@ const PLAYING_PATH = /^(patternLayer|layerMode|splitNote|(seq|arp)(\.rate|\.swin
  * changes can leave a note behind.
  */
 export class Performer {
-  constructor({ sampleRate, seed = 1, patch, sound, emit = null }) {
+  constructor({ sampleRate, seed = 1, loopTicks = null, patch, sound, emit = null }) {
     const clock = new Clock(sampleRate);
     const keys = new Keys({ patch, sound, emit });
     const player = new PatternPlayer({ clock, patch, sound });
-    const sequence = new StepSequence({ clock, patch, seed, emit });
+    const sequence = new StepSequence({ clock, patch, seed, loopTicks, emit });
     Object.assign(this, { patch, sound, emit, clock, keys, player, sequence });
     this.arpeggio = new Arpeggio({ clock, patch, seed, keys });
     this.recorder = new Recorder({ clock, patch, player, sequence, emit });

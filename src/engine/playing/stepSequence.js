@@ -1,6 +1,6 @@
 import { Random } from '../dsp/random.js';
 import { keyRole } from './keyRole.js';
-import { keyTransposition, soundingPitch } from './scales.js';
+import { keyTransposition, soundingPitch, wrap } from './scales.js';
 import { isGoingBackAt, positionOf, stepAt } from './stepOrder.js';
 
 const STEP_DRAW = 0;
@@ -12,13 +12,15 @@ const PROBABILITY_DRAW = 1;
  * moment and edits are heard at once.
  */
 export class StepSequence {
-  constructor({ clock, patch, seed, emit }) {
+  constructor({ clock, patch, seed, loopTicks, emit }) {
     this.clock = clock;
     this.patch = patch;
     this.emit = emit;
     this.salts = new Random(seed);
     this.dice = new Random(seed);
     this.salt = 0;
+    // If this is not null, the dice repeat after so many ticks, as an exported loop's must.
+    this.loopTicks = loopTicks;
     this.transposingKey = null;
     // A step recorded just ahead of its time, which the next tick must not play a second time.
     this.mutedStep = null;
@@ -104,7 +106,8 @@ export class StepSequence {
   }
 
   draw(tick, purpose) {
-    this.dice.reseed(this.salt + 2 * tick + purpose);
+    const turn = this.loopTicks ? wrap(tick, this.loopTicks) : tick;
+    this.dice.reseed(this.salt + 2 * turn + purpose);
     return this.dice.unipolar();
   }
 }

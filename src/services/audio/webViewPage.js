@@ -1,4 +1,5 @@
 // The script of the page in the phone's invisible WebView.
+import { createPageExport } from '../export/pageExport.js';
 import { createPageMidi } from '../midi/pageMidi.js';
 import { holdAudioFocus } from './audioFocus.js';
 import { createWorkletHost } from './workletHost.js';
@@ -8,11 +9,13 @@ const host = createWorkletHost();
 const report = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
 
 const receiveMidiSettings = createPageMidi({ sendToWorklet: host.send, report });
+const receiveExportRequest = createPageExport(report);
 
 function receive({ data }) {
   const message = JSON.parse(data);
   if (message.call) host.send(message);
   if (message.midi) receiveMidiSettings(message.midi);
+  if (message.exporting) receiveExportRequest(message.exporting);
 }
 
 // iOS delivers messages to the window, and Android to the document.

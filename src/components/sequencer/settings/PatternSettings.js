@@ -6,6 +6,7 @@ import Panel from '../../chassis/Panel.js';
 import PatchPicker from '../../controls/PatchPicker.js';
 import PatchSegments from '../../controls/PatchSegments.js';
 import { DIRECTION_GLYPHS } from '../sequencerGlyphs.js';
+import ExportControls from './ExportControls.js';
 import PatternActions from './PatternActions.js';
 import PatternLayerChoice from './PatternLayerChoice.js';
 import RootPicker from './RootPicker.js';
@@ -47,10 +48,12 @@ export default function PatternSettings({ isWide, style }) {
         </View>
         <View style={styles.row}>
           <PatternActions />
+          {isWide ? <ExportControls style={styles.export} /> : null}
         </View>
         {isWide ? null : (
           <View style={styles.row}>
             <PatternLayerChoice />
+            <ExportControls style={styles.narrow} />
           </View>
         )}
       </View>
@@ -63,6 +66,7 @@ const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', gap: gaps.tight, paddingVertical: 2 },
   rows: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-evenly' },
   row: { flexDirection: 'row' },
+  export: { width: '38%' },
   wide: { flex: 2 },
   narrow: { flex: 1.1 },
 });

@@ -1,0 +1,1 @@
+export { renderInWorker as renderFile } from './renderInWorker.js';
