@@ -2,7 +2,7 @@ import { CONTROL_FRAMES } from '../../dsp/rates.js';
 import { Envelope } from '../envelope.js';
 import { slotOf } from '../slots.js';
 import { MOST_COPIES, startPhase } from '../unison.js';
-import { RateChooser } from './fmBandwidth.js';
+import { RateChooser, REFERENCE_HZ } from './fmBandwidth.js';
 import { FmCopy } from './fmCopy.js';
 import { DEPTH_PER_RADIAN } from './fmLoop.js';
 import { OPERATOR_COUNT, OPERATOR_HZ, OPERATOR_LEVELS } from './fmRouting.js';
@@ -65,9 +65,21 @@ export class FmOscillator {
     ramp.framesLeft = isLong ? LONG_RAMP_FRAMES : timing.framesLeft;
     ramp.perFrame = 1 / ramp.framesLeft;
     this.framesAhead = ramp.framesLeft - timing.framesLeft;
+    if (jump) this.findCymbals(routes, values);
     this.followSettings(structure, values);
     rates.update(this, routes, ramp, jump);
     for (let copy = 0; copy < copies; copy++) this.copies[copy].aim(this, routes, ramp, jump);
+  }
+
+  findCymbals(routes, values) {
+    for (let index = 0; index < routes.length; index++) {
+      operatorHz[index] = routes[index].isFixed
+        ? values[FIXED_HZ_SLOTS[index]]
+        : REFERENCE_HZ * values[RATIO_SLOTS[index]];
+      levels[index] = values[LEVEL_SLOTS[index]];
+    }
+    this.feedbackRadians = FULL_FEEDBACK_RADIANS * values[FEEDBACK_SLOT];
+    this.rates.findCymbals(this, routes);
   }
 
   followSettings({ routes, carrierGain }, values) {

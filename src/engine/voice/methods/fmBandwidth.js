@@ -17,6 +17,11 @@ const EDGE_PER_RADIAN = 1.15;
 const FEEDBACK_HARMONICS = 4.4;
 // Past this the feedback makes noise, which would only get quieter at a higher rate.
 const NOISY_RADIANS = 2;
+// A ratio is inharmonic if it is this far from every multiple of a half.
+const INHARMONIC_DISTANCE = 0.05;
+
+/** Middle C. */
+export const REFERENCE_HZ = 261.63;
 
 // A stack comes down again only this far under the limit, so that vibrato doesn't keep crossing it.
 const FALLING_MARGIN = 0.97;
@@ -44,6 +49,8 @@ export class RateChooser {
     this.octaves = new Float64Array(OPERATOR_COUNT);
     this.wanted = new Int32Array(OPERATOR_COUNT);
     this.hasMoved = false;
+    // A bit for each stack that is left to fold, by its first operator.
+    this.cymbals = 0;
     // Each operator's frequency and level, up to which the choice holds.
     this.ceilings = new Float64Array(2 * OPERATOR_COUNT);
     this.feedbackCeiling = 0;
@@ -60,6 +67,25 @@ export class RateChooser {
       const now = octaves[first];
       octaves[first] = Math.max(now - most, Math.min(now + most, wanted[first]));
       if (octaves[first] !== now) this.hasMoved = true;
+    }
+  }
+
+  /**
+   * A stack that is inharmonic, and overflows the audible band even at `REFERENCE_HZ`, is a cymbal:
+   * what folds back is its sound, and has no pitch to clash with. This is decided once for a note,
+   * with the operators set as their knobs have them at that pitch.
+   */
+  findCymbals(fm, routes) {
+    this.cymbals = 0;
+    for (let first = 0; first < routes.length; first = routes[first].stackTop + 1) {
+      let isInharmonic = false;
+      for (let index = routes[first].stackTop; index >= first; index--) {
+        const ratio = operatorHz[index] / REFERENCE_HZ;
+        const distance = Math.abs(ratio - Math.round(2 * ratio) / 2);
+        if (levels[index] > 0 && distance > INHARMONIC_DISTANCE) isInharmonic = true;
+      }
+      this.measure(fm, routes, first);
+      if (isInharmonic && reachesHz[first] > HIGHEST_HEARD_HZ) this.cymbals |= 1 << first;
     }
   }
 
@@ -81,7 +107,8 @@ export class RateChooser {
       ceilings[2 * index + 1] = NOTICED_RISE * levels[index];
     }
     for (let first = 0; first < routes.length; first = routes[first].stackTop + 1) {
-      this.measure(fm, routes, first);
+      if (this.cymbals & (1 << first)) this.bandwidthHz = 0;
+      else this.measure(fm, routes, first);
       let octave = 0;
       for (; octave < RATE_COUNT - 1; octave++) {
         const margin = !jump && wanted[first] > octave ? FALLING_MARGIN : 1;
@@ -94,13 +121,14 @@ export class RateChooser {
   /** Sets `bandwidthHz` to the highest partial that matters of the stack that starts at `first`. */
   measure({ feedbackRadians }, routes, first) {
     this.bandwidthHz = 0;
+    let isNoise = false;
     for (let index = routes[first].stackTop; index >= first; index--) {
       const { modulators, isCarrier } = routes[index];
       const hz = operatorHz[index];
       let reachHz = hz;
       let highestHz = hz;
       if (index === routes.length - 1 && feedbackRadians > 0 && levels[index] > 0) {
-        if (feedbackRadians > NOISY_RADIANS) return;
+        isNoise = feedbackRadians > NOISY_RADIANS;
         // Solves reach × (1 − edge + edge × (reach − hz) / the edge's limit) = hz.
         const edge = EDGE_PER_RADIAN * feedbackRadians;
         const edgeShare = EDGE_SHARE + RINGING_EDGE_SHARE * feedbackRadians * feedbackRadians;
@@ -119,7 +147,7 @@ export class RateChooser {
         tailPower += spacingHz * spacingHz * root;
       }
       reachesHz[index] = reachHz;
-      if (!isCarrier || levels[index] === 0) continue;
+      if (isNoise || !isCarrier || levels[index] === 0) continue;
       highestHz += TAIL_SIDEBANDS * Math.sqrt(tailPower);
       if (highestHz > this.bandwidthHz) this.bandwidthHz = highestHz;
     }
