@@ -1,6 +1,7 @@
 import { synthEngine } from '../services/audio/synthEngine.js';
 import { subscribeToDrops } from '../services/files/files';
 import { pluginHost } from '../services/pluginHost';
+import { claimDraft } from '../services/storage/draftRecord.js';
 import { subscribeToPresetRecords } from '../services/storage/presetRecords.js';
 import { subscribeToStarsRecord } from '../services/storage/starsRecord.js';
 import { keepDraft } from './draftKeeper.js';
@@ -29,9 +30,9 @@ export async function launch() {
   shutDown();
   // The engine warms up on its own thread, while storage is read and the panel is drawn.
   synthEngine.prepare();
-  await restoreSettings();
+  const [claimed] = await Promise.all([pluginHost ? null : claimDraft(), restoreSettings()]);
   if (!pluginHost) {
-    await restorePatch();
+    await restorePatch(claimed);
     clearHistory();
     subscriptions.push(rememberTabPreset());
     startMidi();

@@ -1,6 +1,6 @@
 // Which sound a launch opens with.
 import { FACTORY_INDEX } from '../preset/factory.js';
-import { claimDraft, clearDraft } from '../services/storage/draftRecord.js';
+import { clearDraft } from '../services/storage/draftRecord.js';
 import { recallForTab, rememberForTab } from '../services/storage/tabs';
 import { showToast } from './interfaceStore.js';
 import { followStoredPreset } from './libraryStore.js';
@@ -33,9 +33,8 @@ async function restorePreset() {
   if (!record && id === lastPresetId) await updateSettings({ lastPresetId: null });
 }
 
-/** Loads a draft, or else this tab's preset from before a reload, or else the last one loaded. */
-export async function restorePatch() {
-  const { draft, wasDamaged } = await claimDraft();
+/** Loads the claimed draft, or else this tab's preset from before a reload, or else the last one loaded. */
+export async function restorePatch({ draft, wasDamaged }) {
   await (draft ? restoreDraft(draft) : restorePreset());
   if (wasDamaged) showToast('library.draftDamaged');
 }

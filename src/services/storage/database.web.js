@@ -3,6 +3,7 @@
 import { openDB } from 'idb';
 import attempt from 'lodash/attempt.js';
 import chunk from 'lodash/chunk.js';
+import noop from 'lodash/noop.js';
 import zip from 'lodash/zip.js';
 import { createSignal } from '../audio/signal.js';
 import { KEY_PREFIX } from './keyPrefix.js';
@@ -141,6 +142,8 @@ async function moveLeftovers(keys) {
   writes.emit(keys);
 }
 
+// It opens while the rest of the app loads. The first read reports a failure.
+attempt(() => connect().catch(noop));
 channel.onmessage = ({ data }) => writes.emit(data);
 window.addEventListener('storage', ({ key, newValue }) => {
   // A 1.0.0 tab is still open, and has saved.
