@@ -36,6 +36,11 @@ async function playBurst({ page, ...touch }, random) {
   for (let count = 0; count < GESTURES_PER_BURST; count++) {
     await gestures[Math.floor(random() * gestures.length)]();
   }
+  // When a second finger moves and lifts during a scroll, Chromium can list it as still down, and
+  // sends no pointer events until its id is used again. Two fingers on the bare chassis do that.
+  const first = await touch.down({ x: 1, y: 1 });
+  await tap({ x: 1, y: HEADER_POINTS / 2 });
+  await first.up();
 }
 
 /** Leaves as a user would. Escape is pressed only for a dialog that can be seen. */
@@ -52,11 +57,11 @@ async function returnToMainPanel(page) {
 
 /** The bursts may have silenced the patch or left notes running, so this starts from a new one. */
 async function expectAKeyToSound({ page, audio, tap, down }) {
+  const isDirty = await page.getByTestId('dirty').isVisible();
   await tap('browse');
   await tap('new');
-  const discard = page.getByTestId('prompt-discard');
-  await expect(discard.or(page.getByTestId('tile-layers')).filter({ visible: true })).toBeVisible();
-  if (await discard.isVisible()) await tap(discard);
+  if (isDirty) await tap('prompt-discard');
+  await expect(page.getByTestId('browser')).toHaveCount(0);
   await page.getByTestId('play').press('Shift+Enter');
   await expect.poll(() => audio.level(0.05)).toBeLessThan(AUDIBLE_LEVEL / 2);
   const finger = await down(page.getByTestId(/^key-/).nth(13), { y: 0.8 });
