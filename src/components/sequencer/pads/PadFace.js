@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, radii } from '../../../constants/theme.js';
+import { palette, radii, withAlpha } from '../../../constants/theme.js';
 import Legend from '../../chassis/Legend.js';
 import { CONTAINED } from '../../controls/isolation.js';
 import { isJoined, stepColor } from '../stepColors.js';
-import { padLight } from './padLight.js';
+import { NEARLY_OPAQUE, padLight, STEADY_EXTENT } from './padLight.js';
 import PadMarks from './PadMarks.js';
 import TieBridge from './TieBridge.js';
 
@@ -55,16 +55,22 @@ export default function PadFace({ step, visit, ringColor }) {
 }
 
 const PASSED = {
-  backgroundColor: palette.chassisDeep,
+  backgroundColor: withAlpha(palette.chassisDeep, NEARLY_OPAQUE),
   borderColor: palette.amber,
   borderTopColor: palette.amber,
-  boxShadow: [],
+  boxShadow: STEADY_EXTENT,
 };
 
 const styles = StyleSheet.create({
-  cap: { position: 'absolute', inset: 2, borderRadius: radii.control, borderWidth: 1 },
+  cap: {
+    position: 'absolute',
+    inset: 2,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    boxShadow: STEADY_EXTENT,
+  },
   fired: {
-    backgroundColor: palette.amber,
+    backgroundColor: withAlpha(palette.amber, NEARLY_OPAQUE),
     borderColor: palette.amber,
     boxShadow: `0 0 12px ${palette.amber}`,
   },

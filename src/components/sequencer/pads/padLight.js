@@ -6,15 +6,24 @@ import { brightness, stepColor } from '../stepColors.js';
 const SHADES = 10;
 const ACCENT_BRIGHTNESS = 0.6;
 
+/**
+ * An unseen shadow as wide as the playhead's glow. Chromium sorts the whole page into layers again
+ * whenever a pad's painted extent changes, and this keeps it the same in every light.
+ */
+export const STEADY_EXTENT = '0 0 12px transparent';
+
+/** It does the same when a pad becomes opaque, or stops being so. */
+export const NEARLY_OPAQUE = 0.99;
+
 // Each shade is a ready style, since the playhead restyles two pads at every step.
 function shadesOf(color, innerColor) {
   const shade = (index) => {
     const level = index / (SHADES - 1);
-    const halo = level > ACCENT_BRIGHTNESS ? `0 0 10px ${withAlpha(color, 0.75)}, ` : '';
+    const halo = level > ACCENT_BRIGHTNESS ? `0 0 12px ${withAlpha(color, 0.75)}` : STEADY_EXTENT;
     return {
-      backgroundColor: withAlpha(innerColor, 0.2 + 0.8 * level),
+      backgroundColor: withAlpha(innerColor, 0.2 + (NEARLY_OPAQUE - 0.2) * level),
       borderColor: withAlpha(color, 0.35 + 0.65 * level),
-      boxShadow: `${halo}inset 0 0 8px ${withAlpha(color, 0.2 + 0.4 * level)}`,
+      boxShadow: `${halo}, inset 0 0 8px ${withAlpha(color, 0.2 + 0.4 * level)}`,
     };
   };
   return StyleSheet.create({ ...times(SHADES, shade) });
@@ -33,7 +42,7 @@ export function padLight(step) {
 
 const styles = StyleSheet.create({
   unlit: {
-    backgroundColor: palette.panelDeep,
+    backgroundColor: withAlpha(palette.panelDeep, NEARLY_OPAQUE),
     borderColor: palette.panel,
     borderTopColor: palette.panelLight,
   },
