@@ -10,7 +10,7 @@ const FASTEST_BPM = 600;
 const GIVE_UP_SECONDS = 2;
 
 /** Each pulse takes up this share of our distance from the fitted line, and at most half a pulse. */
-const CORRECTION_SHARE = 1 / 3;
+const CORRECTION_SHARE = 1 / 2;
 const LARGEST_CORRECTION_PULSES = 0.5;
 
 /** The tempo changes only when the fitted one is this far off it, so that echoes hold still. */

@@ -54,7 +54,7 @@ for (const [from, to] of [
     sender.pulse(32, from);
     sender.pulse(32, (share) => from + share * (to - from));
     sender.pulse(32, to);
-    assert.ok(furthestMs(delaysMs(sender, 4)) < 15);
+    assert.ok(furthestMs(delaysMs(sender, 4)) < 10);
     assertLocked(sender, 18, to);
   });
 }

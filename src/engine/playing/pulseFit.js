@@ -15,7 +15,7 @@ const FIRST_JITTER_PULSES = 8;
  * A window this many standard deviations off the whole line shows a change, not jitter. Less will
  * do for a while after one, since a ramp is one change after another.
  */
-const CHANGE_DEVIATIONS = 6;
+const CHANGE_DEVIATIONS = 5;
 const FURTHER_CHANGE_DEVIATIONS = 3;
 const CHANGE_PULSES = 48;
 
@@ -50,9 +50,14 @@ export class PulseFit {
     return Math.max(Math.sqrt(this.jitterVariance), LEAST_JITTER_SECONDS);
   }
 
-  /** When the newest pulse was sent. Jitter only ever delays, so that is before the line has it. */
+  /**
+   * When the newest pulse was sent. Jitter only ever delays, so that is before the line has it: by
+   * half its range, which for an even spread is √3 standard deviations.
+   */
   get sentSeconds() {
-    return this.seconds - Math.min(Math.sqrt(this.jitterVariance), FIRST_JITTER_SECONDS);
+    return (
+      this.seconds - Math.sqrt(3) * Math.min(Math.sqrt(this.jitterVariance), FIRST_JITTER_SECONDS)
+    );
   }
 
   clear() {
