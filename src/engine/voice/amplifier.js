@@ -23,6 +23,7 @@ export class Amplifier {
     this.left = new Ramp();
     this.right = new Ramp();
     this.isClosed = true;
+    this.isCentred = true;
   }
 
   reset() {
@@ -44,13 +45,13 @@ export class Amplifier {
     right.target = this.level * this.rightGain;
     left.aim(timing, false);
     right.aim(timing, false);
+    this.isCentred = left.value === right.value && left.step === right.step;
     this.isClosed = this.level === 0 && left.value === 0 && right.value === 0;
   }
 
   /** Also empties the voice's signal for the next one. */
   mix(from, frames) {
-    const { left, right } = this;
-    if (left.value === right.value && left.step === right.step) this.mixCentred(from, frames);
+    if (this.isCentred) this.mixCentred(from, frames);
     else this.mixSides(from, frames, 0);
   }
 

@@ -64,7 +64,7 @@ export class Envelope {
   advance(values, frames) {
     const { stage, level } = this;
     this.previousLevel = level;
-    if (stage === IDLE) return;
+    if (stage === IDLE || (stage === DECAY && level === values[this.sustainSlot])) return;
     if (stage === ATTACK) {
       this.frames = frames;
       this.timeMs = -1;

@@ -49,8 +49,7 @@ export class SignalPath {
     } else {
       for (let copy = 0; copy < structure.copies; copy++)
         this.sources.render(frames, structure, copy);
-      this.filters.process(frames, structure);
-      this.amplifier.mix(from, frames);
+      this.filters.mix(this.amplifier, structure, from, frames);
     }
   }
 

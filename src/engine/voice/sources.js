@@ -84,8 +84,11 @@ export class Sources {
   /** Adds one unison copy to the signal. The sub and the noise go with the first. */
   render(frames, structure, copy) {
     if (structure.routes !== null) this.fm.renderCopy(frames, structure, copy);
-    for (let index = 0; index <= SUB; index++) {
-      const oscillator = this.oscillators[index];
+    const { oscillators } = this;
+    const arePaired = oscillators[0].isSteadyAnalog && oscillators[1].isSteadyAnalog;
+    if (arePaired) oscillators[0].renderSteadyPair(oscillators[1], frames, copy);
+    for (let index = arePaired ? SUB : 0; index <= SUB; index++) {
+      const oscillator = oscillators[index];
       if (oscillator.isAudible && copy < oscillator.copies) oscillator.render(frames, copy);
     }
     if (copy === 0 && this.noise.isAudible) this.noise.render(frames);

@@ -24,6 +24,8 @@ export function describeStructure(layer) {
   const filters = layer.filters.flatMap(({ enabled, type, mode }, index) =>
     enabled ? [{ index, type, mode }] : []
   );
+  const isParallel = layer.filterRouting === 'parallel' && filters.length === 2;
+  const last = filters.at(-1);
   return {
     key: structureKey(layer),
     copies,
@@ -35,6 +37,7 @@ export function describeStructure(layer) {
     routes,
     carrierGain: 1 / Math.sqrt(carriers * copies),
     filters,
-    isParallel: layer.filterRouting === 'parallel' && filters.length === 2,
+    isParallel,
+    endsInLowPass: !isParallel && last?.type === 'svf' && last.mode === 'lp',
   };
 }

@@ -126,16 +126,20 @@ export class Voice {
     this.needsUpdate = true;
   }
 
-  /** Adds a stretch of the shared grid to the mix, unless the voice finishes first. */
+  updateIfDue(from) {
+    if ((this.timing.onGrid || this.needsUpdate) && !this.isFinished) this.update(from);
+  }
+
+  /** Adds a stretch of the shared grid to the mix. The layer has seen to the update at its start. */
   render(frames) {
     const { timing } = this;
-    for (let from = 0; from < frames;) {
-      if (timing.onGrid || this.needsUpdate) this.update(from);
-      if (this.isFinished) return;
+    for (let from = 0; !this.isFinished;) {
       const length = Math.min(frames - from, timing.framesLeft);
       this.path.render(this.structure, from, length);
       timing.advance(length);
       from += length;
+      if (from === frames) return;
+      this.update(from);
     }
   }
 

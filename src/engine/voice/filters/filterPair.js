@@ -40,6 +40,18 @@ export class FilterPair {
     }
   }
 
+  /** Filters the signal and has `amplifier` add it to the mix, in one pass where it can. */
+  mix(amplifier, structure, from, frames) {
+    if (structure.endsInLowPass && amplifier.isCentred) {
+      const { filters } = structure;
+      if (filters.length === 2) this.stages[0].process(frames);
+      this.stages[filters[filters.length - 1].index].mixLowPass(amplifier, from, frames);
+    } else {
+      this.process(frames, structure);
+      amplifier.mix(from, frames);
+    }
+  }
+
   processInParallel(frames) {
     for (let frame = 0; frame < frames; frame++) waiting[frame] = signals[frame];
     this.stages[0].process(frames);

@@ -47,7 +47,7 @@ export class FilterStage {
   update(voice, timing, jump) {
     const { values } = voice;
     const octaves =
-      (values[this.keyTrackSlot] * (voice.pitch - PIVOT_NOTE)) / 12 +
+      values[this.keyTrackSlot] * (voice.pitch - PIVOT_NOTE) * (1 / 12) +
       voice.tolerance * voice.card.cutoffOctaves;
     const nepers =
       octaves * Math.LN2 + values[this.envAmountSlot] * voice.filterEnvelope.level * RANGE_NEPERS;
@@ -62,6 +62,12 @@ export class FilterStage {
     const keepsInStep = voice.structure.isParallel && values[this.otherDriveSlot] > 0;
     if (this.drive > 0 || keepsInStep || this.saturator.isActive)
       this.saturator.update(this, timing, jump);
+  }
+
+  /** For the last stage of a voice, if it is the svf's low-pass. */
+  mixLowPass(amplifier, from, frames) {
+    if (this.saturator.isActive) this.saturator.process(frames);
+    this.filters.svf.mixLowPass(amplifier, from, frames);
   }
 
   process(frames) {

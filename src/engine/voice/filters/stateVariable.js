@@ -1,8 +1,9 @@
 import { Ramp } from '../../dsp/ramp.js';
-import { SIGNALS } from '../scratch.js';
+import { MIX_CENTRE, NEAR_SILENCE, SIGNALS } from '../scratch.js';
 import { TwoPole } from './twoPole.js';
 
 const signals = SIGNALS;
+const mixCentre = MIX_CENTRE;
 
 // Q runs from 0.707 to thirty times that.
 const Q_RANGE_NEPERS = Math.log(30);
@@ -30,6 +31,8 @@ export class StateVariableFilter {
     }
     poles.warped = Math.tan(cutoffHz * this.radiansPerHz);
     poles.aim(timing, jump);
+    // A low-pass's mix doesn't depend on its resonance.
+    if (mode === 'lp' && !jump) return;
     // High-pass and notch are what is left of the input once other outputs are taken from it.
     const subtracts = mode === 'hp' || mode === 'notch';
     this.inputGain = subtracts ? 1 : 0;
@@ -69,6 +72,42 @@ export class StateVariableFilter {
     poles.lowFollow.value = lowFollow;
     poles.band = band;
     poles.low = low;
+  }
+
+  /**
+   * Does a low-pass's `process` and the amplifier's `mixCentred` at once. The filter mostly waits
+   * on its own last sample, so the mixing comes free.
+   */
+  mixLowPass(amplifier, from, frames) {
+    const nearSilence = NEAR_SILENCE;
+    const { poles } = this;
+    const bandKeepStep = poles.bandKeep.step;
+    const couplingStep = poles.coupling.step;
+    const lowFollowStep = poles.lowFollow.step;
+    const halfGainStep = 0.5 * amplifier.left.step;
+    let bandKeep = poles.bandKeep.value;
+    let coupling = poles.coupling.value;
+    let lowFollow = poles.lowFollow.value;
+    let halfGain = 0.5 * amplifier.left.value;
+    let { band, low } = poles;
+    for (let frame = 0; frame < frames; frame++) {
+      const error = signals[frame] - low;
+      const nextLow = low + coupling * band + lowFollow * error;
+      halfGain += halfGainStep;
+      mixCentre[from + frame] += halfGain * (low + nextLow);
+      signals[frame] = nearSilence;
+      band = bandKeep * band + coupling * error;
+      low = nextLow;
+      bandKeep += bandKeepStep;
+      coupling += couplingStep;
+      lowFollow += lowFollowStep;
+    }
+    poles.bandKeep.value = bandKeep;
+    poles.coupling.value = coupling;
+    poles.lowFollow.value = lowFollow;
+    poles.band = band;
+    poles.low = low;
+    amplifier.left.value = amplifier.right.value = 2 * halfGain;
   }
 
   response(hz) {
