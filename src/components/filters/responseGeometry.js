@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 
 import { filterResponse } from '../../engine/voice/filters/index.js';
@@ -8,6 +9,8 @@ const CUTOFF = PARAMETERS.get('layers.0.filters.0.cutoff');
 
 const TOP_DECIBELS = 30;
 const BOTTOM_DECIBELS = -42;
+// Each halves the doubt about where a peak or dip is, which starts as the space between two points.
+const SEARCH_STEPS = 5;
 // A handle rests this far down the graph at no resonance, and rises to the top at full.
 const RESTING_SHARE = 0.7;
 // On a low graph the handle trails the finger, or a sweep of the cutoff would throw the resonance.
@@ -34,21 +37,53 @@ function combinedGain(filters, routing, hz) {
   return Math.hypot(first.real + second.real, first.imaginary + second.imaginary) / 2;
 }
 
-/** The response as points. Each cutoff is among them, so that a narrow peak doesn't flicker. */
-export function responsePoints(filters, routing, size, inset) {
+/**
+ * A comb's highest and lowest places between two frequencies, which are at whole and half multiples
+ * of its cutoff. Where they are too close to draw, one of each stands for them all.
+ */
+function teethBetween({ cutoff }, lowHz, highHz) {
+  const first = Math.floor((2 * lowHz) / cutoff) + 1;
+  return [first, first + 1].map((halves) => (halves * cutoff) / 2).filter((hz) => hz <= highHz);
+}
+
+/** The tip of the peak (`sign` 1) or dip (−1) that `start` is within `ratio` of. */
+function findTip(start, sign, ratio, probe) {
+  return range(1, SEARCH_STEPS + 1).reduce((best, step) => {
+    const stride = ratio ** (0.5 ** step);
+    const tries = [best, probe(best.hz * stride), probe(best.hz / stride)];
+    return maxBy(tries, ({ gain }) => sign * gain);
+  }, start);
+}
+
+/** `{ hz, gain }` on an even grid, and at each cutoff, peak and dip, which the grid would miss. */
+function sampleResponse(filters, routing, width) {
+  const probe = (hz) => ({ hz, gain: combinedGain(filters, routing, hz) });
+  const combs = filters.filter(({ enabled, type }) => enabled && type === 'comb');
   // Only a comb needs close points, and each one costs frame time during a drag.
-  const hasTeeth = filters.some(({ enabled, type }) => enabled && type === 'comb');
-  const count = Math.min(240, Math.ceil(size.width / (hasTeeth ? 2 : 5)));
-  const points = range(count + 1)
-    .map((index) => fromNormalized(CUTOFF, index / count))
-    .concat(filters.map((filter) => filter.cutoff))
-    .sort((lower, higher) => lower - higher)
-    .map((hz) => {
-      const decibels = 20 * Math.log10(combinedGain(filters, routing, hz));
-      // The line leaves through the floor instead of running along it.
-      const y = clamp(decibelsToY(decibels, size), 1, size.height + 4);
-      return { x: hertzToX(hz, size, inset), y };
-    });
+  const count = Math.min(240, Math.ceil(width / (combs.length > 0 ? 2 : 5)));
+  const gridHz = range(count + 1).map((index) => fromNormalized(CUTOFF, index / count));
+  const samples = gridHz.flatMap((hz, index) => {
+    const teethHz = combs.flatMap((comb) => teethBetween(comb, gridHz[index - 1] ?? hz, hz));
+    const isCrowded = teethHz.length > 1 && index < count;
+    return [...teethHz.map(probe), ...(isCrowded ? [] : [{ ...probe(hz), isOnGrid: true }])];
+  });
+  const tips = samples.flatMap((sample, index) => {
+    const [rise, fall] = [-1, 1].map((side) => sample.gain - samples[index + side]?.gain);
+    const isTip = sample.isOnGrid && rise * fall > 0;
+    return isTip ? findTip(sample, Math.sign(rise), gridHz[1] / gridHz[0], probe) : [];
+  });
+  return [...samples, ...tips, ...filters.map(({ cutoff }) => probe(cutoff))].sort(
+    (lower, higher) => lower.hz - higher.hz
+  );
+}
+
+/** The response as the points of a line. */
+export function responsePoints(filters, routing, size, inset) {
+  const points = sampleResponse(filters, routing, size.width).map(({ hz, gain }) => ({
+    x: hertzToX(hz, size, inset),
+    // The line leaves through the floor instead of running along it.
+    y: clamp(decibelsToY(20 * Math.log10(gain), size), 1, size.height + 4),
+  }));
   // In the margin beyond the audible range, the line keeps its slope.
   const last = points.at(-1);
   const before = points.findLast(({ x }) => x < last.x - 1) ?? last;

@@ -1,4 +1,4 @@
-import { complex, divide } from '../../dsp/complex.js';
+import { add, complex, divide } from '../../dsp/complex.js';
 import { Ramp } from '../../dsp/ramp.js';
 import { SIGNALS } from '../scratch.js';
 
@@ -70,10 +70,19 @@ export class CombFilter {
     const [delay, feedback, inputGain] = [this.delay, this.feedback, this.inputGain].map(
       (ramp) => ramp.target
     );
-    const angle = (2 * Math.PI * hz * delay) / this.sampleRate;
-    return divide(
-      complex(inputGain),
-      complex(1 - feedback * Math.cos(angle), feedback * Math.sin(angle))
-    );
+    const radiansPerFrame = (2 * Math.PI * hz) / this.sampleRate;
+    const tap = (frames, gain) =>
+      complex(
+        gain * Math.cos(radiansPerFrame * frames),
+        -gain * Math.sin(radiansPerFrame * frames)
+      );
+    // Reading between two samples dulls the loop, so the highest teeth are the shortest.
+    const wholeFrames = Math.floor(delay);
+    const share = delay - wholeFrames;
+    const taps = [
+      tap(wholeFrames, feedback * (share - 1)),
+      tap(wholeFrames + 1, -feedback * share),
+    ];
+    return divide(complex(inputGain), taps.reduce(add, complex(1)));
   }
 }
