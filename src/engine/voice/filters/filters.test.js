@@ -4,8 +4,10 @@ import { FILTER_TYPES } from '../../../preset/enumerations.js';
 import { assertNear } from '../../effects/testing/assertNear.js';
 import { cable, steadyNote, UNFILTERED } from '../../testing/layerRig.js';
 import {
+  aliasingDb,
   amplitudeAt,
   centsBetween,
+  COMMON_RATES,
   decibels,
   noteHz,
   peak,
@@ -162,19 +164,112 @@ test('an envelope amount of ±1 spans the whole cutoff range', () => {
   assertCutoff(open(20000, -0.5), 48, Math.sqrt(20 * 20000));
 });
 
+/** The strongest buzz, in dB, when an LFO sweeps a setting of the filter over a sine at 523 Hz. */
+function buzzDb(filter, setting, amount, { rateHz = 6, sampleRate = SAMPLE_RATE } = {}) {
+  const voiceLfo = { shape: 'sine', rateHz };
+  const layer = { volume: -18, 'osc.0.wave': 'sine', 'filters.0': filter, voiceLfo };
+  const patch = cable('voiceLfo', `filters.0.${setting}`, amount);
+  const measured = spectrum(steadyNote(layer, { note: 72, patch, sampleRate }), sampleRate);
+  // The control rate's first sideband is above this, and what the sweep itself spreads is below.
+  const lowestHz = setting === 'cutoff' ? 1800 : 1100;
+  return decibels(
+    strongestPartial(measured, lowestHz).amplitude / strongestPartial(measured).amplitude
+  );
+}
+
+function assertBelow(t, figuresDb, limitDb) {
+  t.diagnostic(`worst: ${Math.max(...figuresDb).toFixed(1)} dB`);
+  assert.ok(Math.max(...figuresDb) <= limitDb, `${figuresDb.map(Math.round)} dB`);
+}
+
 for (const type of ['svf', 'ladder', 'diode', 'formant']) {
-  test(`a fast sweep of the ${type} filter adds no buzz to a sine`, (t) => {
-    const swept = {
-      'osc.0.wave': 'sine',
-      'filters.0': { type, cutoff: 860, resonance: 0.6 },
-      voiceLfo: { shape: 'sine', rateHz: 6 },
-    };
-    const patch = cable('voiceLfo', 'filters.0.cutoff', 0.25);
-    const measured = spectrum(steadyNote(swept, { note: 72, patch }));
-    const buzzDb = decibels(
-      strongestPartial(measured, 1800).amplitude / strongestPartial(measured).amplitude
-    );
-    t.diagnostic(`${buzzDb.toFixed(1)} dB`);
-    assert.ok(buzzDb < -75, `${buzzDb} dB`);
+  test(`a slow or fast sweep of the ${type} filter adds no buzz to a sine`, (t) => {
+    const filter = { type, cutoff: 860, resonance: 0.6, squelch: 0 };
+    const figures = [0.15, 6].map((rateHz) => buzzDb(filter, 'cutoff', 0.25, { rateHz }));
+    assertBelow(t, figures, -75);
   });
 }
+
+const VOICINGS = [
+  ...FILTER_TYPES.map((type) => [type, { type, squelch: 0 }]),
+  ['squelched diode', { type: 'diode', squelch: 1 }],
+];
+
+for (const [name, voicing] of VOICINGS) {
+  test(`turning the resonance of the ${name} filter adds no buzz to a sine`, (t) => {
+    // A comb that is tuned low still rings from the note's attack, at pitches of its own.
+    const cutoffs = voicing.type === 'comb' ? [2400, 3000] : [523, 860, 3000];
+    const figures = COMMON_RATES.flatMap((sampleRate) =>
+      cutoffs.map((cutoff) =>
+        buzzDb({ ...voicing, cutoff, resonance: 0.5 }, 'resonance', 0.4, { sampleRate })
+      )
+    );
+    assertBelow(t, figures, -70);
+  });
+}
+
+for (const [name, voicing] of VOICINGS.filter(([, { type }]) => /ladder|diode/.test(type))) {
+  test(`the ${name} filter adds no inharmonic grit at high resonance`, (t) => {
+    // Lower notes are left out: there the resonance lifts the saw's own spurs, at any level.
+    const takes = [
+      [57, 1200],
+      [64, 2500],
+      [72, 1000],
+      [72, 7000],
+      [84, 4000],
+      [84, 12000],
+    ];
+    const figures = COMMON_RATES.flatMap((sampleRate) =>
+      takes.flatMap(([note, cutoff]) =>
+        [0.8, 0.9].map((resonance) => {
+          const layer = { volume: -12, 'filters.0': { ...voicing, cutoff, resonance } };
+          const samples = steadyNote(layer, { note, sampleRate, frames: 24000 });
+          return aliasingDb(spectrum(samples, sampleRate), noteHz(note));
+        })
+      )
+    );
+    assertBelow(t, figures, -85);
+  });
+}
+
+/** How far a faint saw's harmonics are lifted, at the most. */
+function resonantPeakDb(filter, sampleRate) {
+  const play = (layer) =>
+    spectrum(steadyNote({ 'osc.0.level': 0.02, ...layer }, { note: 28, sampleRate }), sampleRate);
+  const [dry, wet] = [play(UNFILTERED), play({ 'filters.0': filter })];
+  const gains = Array.from({ length: 150 }, (_, index) => (index + 1) * noteHz(28))
+    .filter((hz) => hz > filter.cutoff / 2)
+    .map((hz) => amplitudeAt(wet, hz) / amplitudeAt(dry, hz));
+  return decibels(Math.max(...gains));
+}
+
+test("squelch thins the diode's resonance low down, and leaves it biting higher up", (t) => {
+  for (const sampleRate of COMMON_RATES) {
+    for (const resonance of [0.8, 0.9]) {
+      const [plain, half, full] = [0, 0.5, 1].map((squelch) =>
+        [300, 1000, 4000].map((cutoff) =>
+          resonantPeakDb({ type: 'diode', cutoff, resonance, squelch }, sampleRate)
+        )
+      );
+      t.diagnostic(`peaks at resonance ${resonance}: ${full.map(Math.round)} dB`);
+      assert.ok(full[2] - full[0] >= 10 && full[0] < full[1] && full[1] < full[2], `${full} dB`);
+      assert.ok(full[0] < half[0] - 1 && half[0] < plain[0] - 1, `${[full, half, plain]} dB`);
+    }
+  }
+});
+
+test('squelch does nothing to the other filters', () => {
+  for (const type of FILTER_TYPES.filter((name) => name !== 'diode')) {
+    const [without, full] = [0, 1].map((squelch) =>
+      probe({ 'filters.0': { type, cutoff: 400, resonance: 0.8, squelch } })
+    );
+    assert.deepEqual(full, without);
+  }
+});
+
+test('a squelched diode that is too low to sing stays silent at full resonance', () => {
+  const ring = (cutoff) =>
+    peak(steadyNote({ 'osc.0.level': 0, 'filters.0': { type: 'diode', cutoff, resonance: 1 } }));
+  assert.ok(ring(500) < 1e-6);
+  assert.ok(ring(8000) > 0.01);
+});

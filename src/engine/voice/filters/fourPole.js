@@ -6,8 +6,8 @@ import { TwoPole } from './twoPole.js';
 
 const signals = SIGNALS;
 
-// A cutoff that moves by less than this share can step there, with its buzz 85 dB down.
-const LARGEST_STEP = 0.003;
+// A cutoff that moves by less than this share can step there, with its buzz 80 dB down.
+const LARGEST_STEP = 0.002;
 // Half of the excess feedback has given way at this output power.
 const KNEE_POWER = 2 / 3;
 // The output's square is smoothed twice, first at this speed, as its top ripple would fold back.
