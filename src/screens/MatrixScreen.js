@@ -7,12 +7,13 @@ import Legend from '../components/chassis/Legend.js';
 import Panel from '../components/chassis/Panel.js';
 import useIsShort from '../components/chassis/useIsShort.js';
 import SegmentedChoice from '../components/controls/SegmentedChoice.js';
-import { isSlotFree, SLOT_COUNT } from '../components/matrix/cableRules.js';
+import { SLOT_COUNT } from '../components/matrix/cableRules.js';
 import PatchBay from '../components/matrix/PatchBay.js';
 import SlotList from '../components/matrix/SlotList.js';
 import SectionFrame from '../components/sections/SectionFrame.js';
 import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
 import { gaps, palette, radii, SHORT_STAGE_POINTS } from '../constants/theme.js';
+import { isSlotFree } from '../session/edits/cables.js';
 import { usePatchStore } from '../store/patchStore.js';
 
 const PAGES = ['bay', 'slots'];

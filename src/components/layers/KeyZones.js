@@ -2,11 +2,11 @@ import range from 'lodash/range.js';
 
 import { palette, typefaces } from '../../constants/theme.js';
 import { clamp } from '../../preset/taper.js';
+import { morphShare } from '../../session/edits/layers.js';
 import { usePatchValue } from '../../store/patchStore.js';
 import { isBlackKey } from '../../utils/noteNames.js';
 import { G, LiveSvg, Path, Rect, Text } from '../graphs/liveShapes';
 import { LAYERS } from '../sections/useSelectedLayer.js';
-import { morphShare } from './layerRules.js';
 import useHeardMorph from './useHeardMorph.js';
 
 // Five octaves around the split, or as many as there are on that side.

@@ -1,9 +1,5 @@
 import { countPlayableVoices, isModulated } from '../../preset/polyphony.js';
-
-/** The morph's share for a layer: A = 1 − m, B = m. */
-export function morphShare(morphAmount, layerIndex) {
-  return layerIndex === 0 ? 1 - morphAmount : morphAmount;
-}
+import { morphShare } from '../../session/edits/layers.js';
 
 /**
  * 'off', 'silenced' (by the morph), 'capped' (by the oscillator limit) or 'voices'. `isFadedOut`

@@ -4,11 +4,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { palette } from '../../constants/theme.js';
+import { isSlotFree } from '../../session/edits/cables.js';
 import { usePatchValue } from '../../store/patchStore.js';
 import Cable from './Cable.js';
 import { cableColor, GREYED_CABLE, useCableColors } from './cableColors.js';
 import { hangCable, layOutCables } from './cableGeometry.js';
-import { isSlotFree } from './cableRules.js';
 import useCableGesture from './useCableGesture.js';
 
 /** The bay's cables and the gestures that add and remove them. `children` lie over the cables. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '../../constants/theme.js';
+import { EMPTY_CABLE, isSlotFree } from '../../session/edits/cables.js';
 import {
   setPatchValue,
   setPatchValues,
@@ -13,7 +14,7 @@ import PatchPicker from '../controls/PatchPicker.js';
 import PatchToggle from '../controls/PatchToggle.js';
 import CableAmount from './CableAmount.js';
 import { cableColor } from './cableColors.js';
-import { destinationEdit, EMPTY_CABLE, isSlotFree } from './cableRules.js';
+import { destinationEdit } from './cableRules.js';
 import DestinationPicker from './DestinationPicker.js';
 
 /** One of the matrix's slots, in full. */

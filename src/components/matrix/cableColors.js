@@ -1,9 +1,9 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { palette, withAlpha } from '../../constants/theme.js';
+import { hasBothEnds } from '../../session/edits/cables.js';
 import { usePatchStore } from '../../store/patchStore.js';
 import { isParameterIdle } from '../sections/idleParameters.js';
-import { hasBothEnds } from './cableRules.js';
 
 const COLORS_IN_TURN = [palette.amber, palette.teal, palette.red, palette.violet, palette.green];
 

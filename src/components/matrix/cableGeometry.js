@@ -1,9 +1,9 @@
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 
+import { hasBothEnds } from '../../session/edits/cables.js';
 import { distanceBetween } from '../graphs/plot.js';
 import { jackFor } from './bayLayout.js';
-import { hasBothEnds } from './cableRules.js';
 
 const SEGMENTS = 48;
 const REACH_POINTS = 20;

@@ -4,6 +4,7 @@ import round from 'lodash/round.js';
 import { DESTINATIONS, PARAMETERS, PITCH_DESTINATION } from '../../preset/parameters.js';
 import { isCableLive } from '../../preset/polyphony.js';
 import { toNormalized } from '../../preset/taper.js';
+import { isSlotFree } from '../../session/edits/cables.js';
 
 /** An amount of 1 spans a destination's whole range, which for pitch is four octaves. */
 export const SEMITONES_PER_AMOUNT = PITCH_DESTINATION.max - PITCH_DESTINATION.min;
@@ -15,14 +16,7 @@ const FIRST_PITCH_SEMITONES = 2;
 // The range of the volume is 60 dB, so half of it would be a shock.
 const FIRST_VOLUME_AMOUNT = -0.2;
 
-export const EMPTY_CABLE = { source: 'none', destination: null, amount: 0, enabled: true };
-
 export const isPitch = (destination) => DESTINATIONS.get(destination) === PITCH_DESTINATION;
-
-/** A slot with only one end chosen is being filled in by hand, so it is not free. */
-export const isSlotFree = (slot) => slot.source === 'none' && slot.destination === null;
-
-export const hasBothEnds = (slot) => slot.source !== 'none' && slot.destination !== null;
 
 /** An amount that is heard at once: it pushes the destination toward the side with more room. */
 function audibleAmount(patch, destination) {

@@ -1,4 +1,5 @@
 import { refusalHaptic, tapHaptic } from '../../services/haptics.js';
+import { EMPTY_CABLE, isSlotFree } from '../../session/edits/cables.js';
 import { showToast } from '../../store/interfaceStore.js';
 import {
   getPatchValue,
@@ -6,7 +7,7 @@ import {
   setPatchValues,
   usePatchStore,
 } from '../../store/patchStore.js';
-import { EMPTY_CABLE, isSlotFree, newCableEdit } from './cableRules.js';
+import { newCableEdit } from './cableRules.js';
 
 /** Whether a slot is free for one more cable. If none is, the player is told. */
 export function checkRoomForCable() {

@@ -1,5 +1,10 @@
 // `liveMorph` is where a controller holds the morph, or null.
 
+/** The morph's share for a layer: A = 1 − m, B = m. */
+export function morphShare(morphAmount, layerIndex) {
+  return layerIndex === 0 ? 1 - morphAmount : morphAmount;
+}
+
 function bothAudibleEdits(patch, liveMorph) {
   const morph = liveMorph ?? patch.morphAmount;
   const isAtEnd = morph === 0 || morph === 1;
