@@ -40,7 +40,10 @@ export class Keys {
 
   press(address, velocity, expression, isRecorded) {
     const earlier = this.find(address);
-    if (earlier) this.remove(earlier);
+    if (earlier) {
+      this.endNote(earlier, true);
+      this.remove(earlier);
+    }
     const key = this.add(address, velocity, expression, isRecorded);
     if (key.role.latches && !this.all.some((other) => other.down && other.role.latches)) {
       for (const other of this.all) other.latched = false;
@@ -148,8 +151,8 @@ export class Keys {
     if (!key.down) this.sound.liftNote(key.noteId);
   }
 
-  endNote(key) {
-    if (key.noteId !== NO_NOTE) this.sound.releaseNote(key.noteId, key.releaseVelocity);
+  endNote(key, isRestruck = false) {
+    if (key.noteId !== NO_NOTE) this.sound.releaseNote(key.noteId, key.releaseVelocity, isRestruck);
     key.noteId = NO_NOTE;
   }
 }

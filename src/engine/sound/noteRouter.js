@@ -51,7 +51,7 @@ export class NoteRouter {
     if (note !== null) note.isLifted = true;
   }
 
-  release(id, releaseVelocity) {
+  release(id, releaseVelocity, isRestruck) {
     const { notes } = this;
     const note = this.find(id);
     if (note === null) return;
@@ -60,7 +60,7 @@ export class NoteRouter {
       notes[index] = notes[index + 1];
     notes[this.count] = note;
     for (let layer = 0; layer < 2; layer++)
-      this.assigners[layer].release(note, releaseVelocity, this.newestKeyDown(layer));
+      this.assigners[layer].release(note, releaseVelocity, this.newestKeyDown(layer), isRestruck);
   }
 
   /** After an edit: a layer gives up the voices that it may no longer play, or joins in again. */

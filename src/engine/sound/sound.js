@@ -70,8 +70,9 @@ export class Sound {
     this.router.slide(id, pitch);
   }
 
-  releaseNote(id, releaseVelocity) {
-    this.router.release(id, releaseVelocity);
+  /** `isRestruck` if a key that was still kept is about to be struck again. */
+  releaseNote(id, releaseVelocity, isRestruck = false) {
+    this.router.release(id, releaseVelocity, isRestruck);
   }
 
   liftNote(id) {

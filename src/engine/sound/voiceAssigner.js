@@ -45,7 +45,7 @@ export class VoiceAssigner {
   }
 
   /** `fallback` is the key that a mono or legato layer goes back to, or null. */
-  release(note, releaseVelocity, fallback) {
+  release(note, releaseVelocity, fallback, isRestruck) {
     const voice = this.findHolder(note);
     if (voice === null) return;
     if (fallback !== null && this.layer.settings.voiceMode !== 'poly') {
@@ -53,7 +53,7 @@ export class VoiceAssigner {
       return;
     }
     this.reportEnd(voice, releaseVelocity);
-    voice.release(releaseVelocity, note.isLifted);
+    voice.release(releaseVelocity, isRestruck);
   }
 
   /**

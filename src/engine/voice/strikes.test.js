@@ -108,14 +108,18 @@ test('a ring ends with the pedal', () => {
   assert.equal(rms(play(0.01).left), 0);
 });
 
-test('a soft note that follows a loud one with no pedal is soft', () => {
-  const { engine, play } = createLayerRig(PIANO);
-  const [loud, soft] = [127, 20].map((velocity) => {
-    engine.noteOn(null, 60, velocity);
-    play(0.05);
-    const level = rms(play(0.05).left);
-    engine.noteOff(null, 60);
-    return level;
+test('a soft note on the very frame that a loud one ends is soft, unless the pedal is down', () => {
+  const [free, pedalled] = [0, 127].map((pedal) => {
+    const { engine, play } = createLayerRig(PIANO);
+    engine.handleMidi(decodeMidi([0xb0, 64, pedal], 'piano'));
+    const [loud, soft] = [127, 20].map((velocity) => {
+      engine.noteOn(null, 60, velocity);
+      play(0.05);
+      const level = rms(play(0.05).left);
+      engine.noteOff(null, 60);
+      return level;
+    });
+    return decibels(soft / loud);
   });
-  assert.ok(decibels(soft / loud) < -17);
+  assert.ok(free < -17 && pedalled > -1.5, `${free} and ${pedalled} dB`);
 });

@@ -41,7 +41,7 @@ export class Voice {
     this.note = 60;
     this.startOrder = 0;
     this.isHeld = false;
-    // Released on this very frame, after a pedal or Hold had kept it.
+    // Kept by a pedal or Hold, and released on this very frame only to be struck again.
     this.wasPedalled = false;
     // Not yet rendered, so it has nothing to fade or to smooth from.
     this.isNew = false;
