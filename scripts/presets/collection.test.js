@@ -12,9 +12,10 @@ import {
   METHODS,
   SCALES,
 } from '../../src/preset/enumerations.js';
-import { loadFactoryPresets } from '../../src/preset/factory.js';
+import { FACTORY_INDEX, loadFactoryPresets } from '../../src/preset/factory.js';
 import { isCableLive } from '../../src/preset/polyphony.js';
-import { cookPresets } from './cookbook.js';
+import { readTraits } from '../../src/preset/traits.js';
+import { cookRecipes } from './cookbook.js';
 import { applyTrim, soundingLayers } from './trim.js';
 
 const presets = loadFactoryPresets();
@@ -34,11 +35,14 @@ function assertAtLeast(least, list, isCounted, label) {
 }
 
 test('the asset is the recipes with a level trim (if not, run `npm run presets`)', () => {
-  const cooked = cookPresets();
+  const recipes = cookRecipes();
+  const cooked = recipes.map(({ preset }) => preset);
   assert.deepEqual(namesOf(presets), namesOf(cooked));
   presets.forEach((preset, index) => {
     const trimDb = preset.layers[0].volume - cooked[index].layers[0].volume;
     assert.deepEqual(preset, applyTrim(cooked[index], trimDb));
+    assert.deepEqual(FACTORY_INDEX[index].words, recipes[index].words);
+    assert.deepEqual(FACTORY_INDEX[index].traits, readTraits(preset));
   });
 });
 

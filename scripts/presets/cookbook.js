@@ -32,14 +32,15 @@ function cook(recipe, category) {
   const { name } = recipe;
   try {
     const id = `factory-${kebabCase(name)}`;
-    return parsePreset({ ...cookRecipe(recipe), id, name, category }).preset;
+    const { words, ...patch } = cookRecipe(recipe);
+    return { preset: parsePreset({ ...patch, id, name, category }).preset, words };
   } catch (error) {
     throw new Error(`${name}: ${error.message}`, { cause: error });
   }
 }
 
-/** Every recipe as a valid Preset, before its level trim. */
-export function cookPresets() {
+/** Every recipe as a valid `preset`, before its level trim, and its character `words`. */
+export function cookRecipes() {
   return Object.entries(RECIPES).flatMap(([category, recipes]) =>
     recipes.map((recipe) => cook(recipe, category))
   );

@@ -5,17 +5,23 @@ import { coerceValue } from './coerce.js';
 import { createInitPreset } from './initialPreset.js';
 import { PATCH_FIELDS } from './parameters.js';
 
-function expandRecord({ changes, ...identity }) {
+function expandRecord({ id, name, category, tempo, changes }) {
   const initial = createInitPreset();
-  return { ...initial, ...identity, ...coerceValue(PATCH_FIELDS, changes, initial) };
+  return { ...initial, id, name, category, tempo, ...coerceValue(PATCH_FIELDS, changes, initial) };
 }
 
-/** What a list needs of each preset, in browsing order. */
-export const FACTORY_INDEX = records.map(({ id, name, category }) => ({
+/**
+ * What a list and a search need of each preset, in browsing order. Its character `words` and its
+ * measured `tone` ('dark', 'bright' or null) are keys of the translations' character.json.
+ */
+export const FACTORY_INDEX = records.map(({ id, name, category, words, tone, traits }) => ({
   id,
   name,
   category,
   origin: 'factory',
+  words,
+  tone,
+  traits,
 }));
 
 /** A fresh, whole Preset, or null if no factory preset has this id. */

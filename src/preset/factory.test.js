@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { FACTORY_INDEX, loadFactoryPreset, loadFactoryPresets } from './factory.js';
 import { parsePreset } from './index.js';
@@ -25,6 +26,25 @@ test('the index lists them in order, and each loads by its id', () => {
     presets
   );
   assert.equal(loadFactoryPreset('no-such-preset'), null);
+});
+
+test('each has two to four character words, and each word has a use and a text', () => {
+  for (const { name, words } of FACTORY_INDEX) {
+    assert.ok(words.length >= 2 && words.length <= 4 && new Set(words).size === words.length, name);
+  }
+  const used = new Set(FACTORY_INDEX.flatMap(({ words, tone }) => [...words, tone ?? []].flat()));
+  for (const language of ['en', 'es']) {
+    const file = new URL(`../constants/translations/${language}/character.json`, import.meta.url);
+    assert.deepEqual(new Set(Object.keys(JSON.parse(readFileSync(file)))), used);
+  }
+});
+
+test('there are several warm pads, dark basses and FM bells', () => {
+  const count = (category, isWanted) =>
+    FACTORY_INDEX.filter((entry) => entry.category === category && isWanted(entry)).length;
+  assert.ok(count('pad', ({ words }) => words.includes('warm')) >= 5);
+  assert.ok(count('bass', ({ tone }) => tone === 'dark') >= 5);
+  assert.ok(count('bell', ({ id }) => loadFactoryPreset(id).layers[0].engine === 'fm') >= 5);
 });
 
 test('editing a loaded preset leaves the bundled one as it was', () => {

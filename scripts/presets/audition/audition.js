@@ -1,5 +1,5 @@
-import sumBy from 'lodash/sumBy.js';
-import { decibels, SAMPLE_RATE } from '../../../src/engine/testing/measure.js';
+import meanBy from 'lodash/meanBy.js';
+import { decibels, noteHz, SAMPLE_RATE } from '../../../src/engine/testing/measure.js';
 import { audibleSettings } from './audibleSettings.js';
 import { highestMomentaryLoudness } from './loudness.js';
 import {
@@ -10,7 +10,13 @@ import {
   timeTail,
   toMono,
 } from './perform.js';
-import { bandDistance, levelMatchedBands, powerBetween, spectraOf } from './spectrogram.js';
+import {
+  bandDistance,
+  levelMatchedBands,
+  measureBrightness,
+  spectraOf,
+  totalPowerBetween,
+} from './spectrogram.js';
 
 const PHONE_SPEAKER_HZ = 250;
 const SOFT_VELOCITY = 40;
@@ -50,11 +56,12 @@ function measureResponses(preset, take, spectra) {
 export function audition(preset) {
   const rig = pressKeys(preset);
   const take = rig.play(AUDITION_SECONDS);
+  const played = rig.events.filter(({ type }) => type === 'noteOn');
   rig.liftKeys();
   const mono = toMono(take);
   const spectra = spectraOf(mono);
   const loudness = highestMomentaryLoudness(take);
-  const powerAbove = (hz) => sumBy(spectra, (measured) => powerBetween(measured, hz, Infinity));
+  const powerAbove = (hz) => totalPowerBetween(spectra, hz, Infinity);
   return {
     preset,
     loudness,
@@ -63,6 +70,7 @@ export function audition(preset) {
     monoLossDb: loudness - highestMomentaryLoudness({ left: mono, right: mono }),
     phoneShareDb: 10 * Math.log10(powerAbove(PHONE_SPEAKER_HZ) / powerAbove(0)),
     ...measureResponses(preset, take, spectra),
+    brightness: measureBrightness(spectra, noteHz(meanBy(played, 'note'))),
     bands: levelMatchedBands(spectra),
     settings: audibleSettings(preset),
   };

@@ -1,8 +1,14 @@
+import sumBy from 'lodash/sumBy.js';
 import { rms, spectrum } from '../../../src/engine/testing/measure.js';
+import {
+  BAND_RATIOS,
+  brightnessOf,
+  HALF_BAND,
+  HIGHEST_HZ,
+} from '../../../src/preset/brightness.js';
 
 const BANDS = 24;
 const LOWEST_HZ = 40;
-const HIGHEST_HZ = 16000;
 const FLOOR_DB = -50;
 const WINDOW_FRAMES = 4096;
 const HOP_FRAMES = 2048;
@@ -12,11 +18,24 @@ const BAND_EDGES_HZ = Array.from(
   (_, edge) => LOWEST_HZ * (HIGHEST_HZ / LOWEST_HZ) ** (edge / BANDS)
 );
 
-export function powerBetween({ amplitudes, binHz }, lowHz, highHz) {
+function powerBetween({ amplitudes, binHz }, lowHz, highHz) {
   const end = Math.min(amplitudes.length, Math.ceil(highHz / binHz));
   let power = 0;
   for (let bin = Math.ceil(lowHz / binHz); bin < end; bin++) power += amplitudes[bin] ** 2;
   return power;
+}
+
+export const totalPowerBetween = (spectra, lowHz, highHz) =>
+  sumBy(spectra, (measured) => powerBetween(measured, lowHz, highHz));
+
+/** How many octaves the centroid of a whole recording lies above `noteHz`. */
+export function measureBrightness(spectra, noteHz) {
+  return brightnessOf(
+    BAND_RATIOS.map((ratio) => {
+      const hz = noteHz * ratio;
+      return totalPowerBetween(spectra, hz / HALF_BAND, Math.min(HIGHEST_HZ, hz * HALF_BAND));
+    })
+  );
 }
 
 /** Spectra through a recording, the first centred on its start so that the attack counts. */

@@ -8,6 +8,7 @@ import {
   bbdDelay,
   bitcrusher,
   cassette,
+  character,
   chiff,
   chorus,
   detuned,
@@ -53,6 +54,7 @@ import {
 export default [
   recipe(
     'Small Town Mystery',
+    character('vintage', 'warm', 'eerie'),
     arpeggio('upDown', '1/16', { octaves: 1, gate: 0.7 }),
     analog('pulse', { shape: 0.2 }),
     second('saw', { octave: -1, fine: 6, level: 0.5 }),
@@ -77,6 +79,7 @@ export default [
   ),
   recipe(
     'Crystal Ladder',
+    character('glassy', 'cold', 'echoing'),
     arpeggio('up', '1/16', { octaves: 3, gate: 0.4 }),
     fm(1, [op(1, 1), op(5, 0.08, struck(450))]),
     amp(1, 900, 0, 800),
@@ -88,6 +91,7 @@ export default [
   ),
   recipe(
     'Waterfall',
+    character('plucked', 'soft', 'spacious'),
     arpeggio('down', '1/32', { octaves: 3, gate: 0.8 }),
     additive('full', { shape: 0.24 }),
     lowPass(1000, { sweep: 1.6, track: 0.8 }),
@@ -101,6 +105,7 @@ export default [
   // So fast that the chord fuses, which is how three-voice game chips played chords.
   recipe(
     'High Score',
+    character('chiptune', 'playful'),
     arpeggio('up', '1/32T', { octaves: 2, gate: 1 }),
     analog('pulse', { shape: 0.5 }),
     amp(1, 100, 1, 10),
@@ -112,6 +117,7 @@ export default [
   ),
   recipe(
     'Dice Garden',
+    character('digital', 'rubbery', 'echoing'),
     arpeggio('random', '1/16', { octaves: 2, gate: 0.35 }),
     phaseDistortion('resonant', { shape: 0.2 }),
     lowPass(6000),
@@ -125,6 +131,7 @@ export default [
   ),
   recipe(
     'Fingerpicker',
+    character('guitar', 'plucked', 'warm'),
     arpeggio('asPlayed', '1/8', { gate: 1, swing: 0.1 }),
     pluckedString({ pickMs: 35, scrape: 0.5, resonance: 0.93 }),
     into(lowPass(1300, { sweep: 1.8, track: 0.4, drive: 0.45 })),
@@ -137,6 +144,7 @@ export default [
   ),
   recipe(
     'Valley Echo',
+    character('echoing', 'plucked', 'vintage'),
     arpeggio('downUp', '1/8', { octaves: 2, gate: 0.3 }),
     wavetable('basic', { shape: 0.9 }),
     ladder(1100, { sweep: 2, track: 0.6, resonance: 0.2 }),
@@ -149,6 +157,7 @@ export default [
   ),
   recipe(
     'Uplift',
+    character('wide', 'buzzy', 'sweeping'),
     arpeggio('up', '1/16', { octaves: 2, gate: 0.55 }),
     analog('saw'),
     second('saw', { octave: 1, fine: 6, level: 0.45 }),
@@ -164,6 +173,7 @@ export default [
   ),
   recipe(
     'Acid Spiral',
+    character('acid', 'gritty', 'sliding'),
     arpeggio('downUp', '1/16', { octaves: 2, gate: 0.6 }),
     analog('saw', { octave: -1 }),
     diode(560, { resonance: 0.83, sweep: 2.2, drive: 0.3 }),
@@ -178,6 +188,7 @@ export default [
   ),
   recipe(
     'Mallet Rounds',
+    character('wooden', 'pure'),
     arpeggio('upDown', '1/8T', { octaves: 2, gate: 0.5 }),
     fm(8, [op(1, 1), op(4, 0.45, struck(300)), op(9.2, 0.2, struck(90))]),
     chiff(0.2, 0.4, 18),
@@ -189,6 +200,7 @@ export default [
   ),
   recipe(
     'Chattering Choir',
+    character('vocal', 'playful'),
     arpeggio('random', '1/8', { gate: 0.7, swing: 0.2 }),
     wavetable('vocal', { shape: 0.45 }),
     detuned(7),
@@ -202,6 +214,7 @@ export default [
   ),
   recipe(
     'Bass Conveyor',
+    character('punchy', 'deep', 'digital'),
     arpeggio('asPlayed', '1/16', { gate: 0.5 }),
     fm(5, [op(1, 1), op(1, 0.22, struck(600)), op(3, 0.1, struck(220))], {
       octave: -2,
@@ -216,6 +229,7 @@ export default [
   ),
   recipe(
     'Snow Globe',
+    character('glassy', 'dreamy', 'cold'),
     arpeggio('random', '1/8T', { octaves: 3, gate: 0.6 }),
     wavetable('glass', { shape: 0.3, octave: 1 }),
     amp(2, 2200, 0, 2200),
@@ -227,6 +241,7 @@ export default [
   ),
   recipe(
     'Minimal Organ',
+    character('organ', 'pulsing'),
     arpeggio('upDown', '1/16T', { octaves: 2, gate: 0.95 }),
     additive('organ', { shape: 0.67 }),
     second('odd', { octave: -1, shape: 0.2, level: 0.35 }),
@@ -238,6 +253,7 @@ export default [
   ),
   recipe(
     'Falling Leaves',
+    character('soft', 'lofi', 'dreamy'),
     arpeggio('down', '1/8D', { octaves: 2, gate: 0.9 }),
     phaseDistortion('saw', { shape: 0.18 }),
     second('square', { shape: 0.1, octave: 1, fine: 5, level: 0.25 }),
@@ -252,6 +268,7 @@ export default [
   // Layer B swells only on notes that ring on, so a pad grows behind the pattern.
   recipe(
     'Comet Tail',
+    character('digital', 'spacious', 'echoing'),
     arpeggio('up', '1/8', { octaves: 2, gate: 1 }),
     wavetable('digital', { shape: 0.3 }),
     lowPass(1500, { sweep: 2.4 }),
@@ -272,6 +289,7 @@ export default [
   ),
   recipe(
     'Rubber Swing',
+    character('rubbery', 'funky', 'digital'),
     arpeggio('downUp', '1/16', { gate: 0.3, swing: 0.33 }),
     phaseDistortion('square', { shape: 0.35 }),
     second('resonant', { shape: 0.15, octave: -1, level: 0.6 }),
@@ -285,6 +303,7 @@ export default [
   ),
   recipe(
     'Iron Rain',
+    character('metallic', 'hard', 'cold'),
     arpeggio('down', '1/16', { octaves: 4, gate: 0.2 }),
     wavetable('metallic', { shape: 0.45, octave: -1 }),
     highPass(400),
@@ -298,6 +317,7 @@ export default [
   ),
   recipe(
     'Panpipe Relay',
+    character('flute', 'breathy', 'hollow'),
     arpeggio('asPlayed', '1/8T', { octaves: 2, gate: 0.55 }),
     additive('odd', { shape: 0.14 }),
     noise(0.08, 0.65),
@@ -312,6 +332,7 @@ export default [
   // The arpeggio's lowest notes fall to a bass, and the rest to a bright pluck.
   recipe(
     'Two Storeys',
+    character('punchy', 'hollow', 'echoing'),
     arpeggio('up', '1/16', { octaves: 1, gate: 0.6 }),
     splitAt(55),
     analog('saw', { octave: -1 }),

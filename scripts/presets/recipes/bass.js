@@ -9,6 +9,7 @@ import {
   beside,
   bitcrusher,
   cassette,
+  character,
   chiff,
   chorus,
   comb,
@@ -58,6 +59,7 @@ export default [
   // A saw, with a square an octave above it, into a lightly driven ladder.
   recipe(
     'Foundation',
+    character('fat', 'warm', 'punchy'),
     analog('saw'),
     second('pulse', { octave: 1, fine: 3, level: 0.35 }),
     ladder(850, { resonance: 0.3, drive: 0.15, sweep: 2.4, track: 0.4 }),
@@ -69,6 +71,7 @@ export default [
   ),
   recipe(
     'Rubber Band',
+    character('rubbery', 'digital', 'punchy'),
     phaseDistortion('resonant', { shape: 0.2 }),
     second('square', { shape: 0.35, level: 0.6 }),
     amp(1, 2200, 0.25, 60),
@@ -79,6 +82,7 @@ export default [
   ),
   recipe(
     'Acid Rain',
+    character('acid', 'gritty', 'sliding'),
     analog('saw'),
     diode(720, { resonance: 0.8, drive: 0.3, sweep: 3, track: 0.65 }),
     amp(2, 3000, 0.6, 30),
@@ -90,6 +94,7 @@ export default [
   ),
   recipe(
     'Hollow Acid',
+    character('acid', 'hollow', 'echoing'),
     analog('pulse'),
     diode(560, { resonance: 0.7, sweep: 2.2, track: 0.5 }),
     into(highPass(55)),
@@ -103,6 +108,7 @@ export default [
   // Two saws beat against each other while a notch drifts through them.
   recipe(
     'Undertow',
+    character('growling', 'fat', 'evolving'),
     analog('saw'),
     detuned(22),
     lowPass(1700, { drive: 0.15, track: 0.3 }),
@@ -126,6 +132,7 @@ export default [
   // The hard, woody FM bass of the late eighties. Osc 2 puts back the fundamental that FM thins.
   recipe(
     'Solid Ground',
+    character('hard', 'wooden', 'punchy', 'digital'),
     fm(
       5,
       [
@@ -144,6 +151,7 @@ export default [
   ),
   recipe(
     'Thumb and Pop',
+    character('funky', 'punchy', 'plucked'),
     fm(2, [
       op(1, 1),
       op(1, 0.16, [1, 2500, 0.3, 200]),
@@ -162,6 +170,7 @@ export default [
   // A drum machine's kick, held. Layer B and the drive supply what a small speaker needs.
   recipe(
     'Trunk Rattle',
+    character('deep', 'gritty', 'sliding'),
     analog('sine'),
     second('triangle', { octave: 1, level: 0.25 }),
     amp(1, 6500, 0, 220),
@@ -181,6 +190,7 @@ export default [
   // The filter swings in eighths, over a sine that stays put.
   recipe(
     'Half-Time Wobble',
+    character('pulsing', 'growling', 'digital'),
     wavetable('digital', { shape: 0.35 }),
     second('basic', { shape: 1, level: 0.5 }),
     ladder(750, { resonance: 0.35, drive: 0.5 }),
@@ -194,6 +204,7 @@ export default [
   ),
   recipe(
     'Yawning Beast',
+    character('vocal', 'growling', 'pulsing'),
     analog('saw'),
     second('pulse', { shape: 0.5, fine: -6, level: 0.5 }),
     formant(650, { resonance: 0.55, drive: 0.3 }),
@@ -208,6 +219,7 @@ export default [
   // A double bass. Played hard, the string slaps the fingerboard.
   recipe(
     'Upright Shadow',
+    character('wooden', 'plucked', 'warm'),
     additive('full', { shape: 0.4 }),
     chiff(0.6, 0.15, 70),
     lowPass(420, { resonance: 0.15, sweep: 1.6, track: 0.4 }),
@@ -231,6 +243,7 @@ export default [
   ),
   recipe(
     'Flatwound',
+    character('guitar', 'warm', 'vintage'),
     analog('pulse', { shape: 0.72 }),
     second('triangle', { octave: 1, level: 0.3 }),
     lowPass(800, { sweep: 1.3, resonance: 0.2, track: 0.5 }),
@@ -244,6 +257,7 @@ export default [
   // A comb filter makes the string; the second layer keeps its fundamental firm.
   recipe(
     'Steel Pick',
+    character('guitar', 'plucked', 'hard'),
     pluckedString({ pickMs: 160, scrape: 0.8, resonance: 0.75 }),
     into(lowPass(1500, { drive: 0.5, sweep: 1.5 })),
     amp(1, 6000, 1, 70),
@@ -256,6 +270,7 @@ export default [
   // The hollow organ bass of garage and house records.
   recipe(
     'Garage Door',
+    character('organ', 'hollow', 'punchy'),
     fm(8, [
       op(1, 0.9),
       op(2, 0.7),
@@ -271,6 +286,7 @@ export default [
   ),
   recipe(
     'Deep Donk',
+    character('hollow', 'punchy', 'rubbery'),
     fm(1, [op(1, 1), op(2, 0.36, [1, 420, 0.14, 100])]),
     amp(1, 1100, 0, 120),
     mono(),
@@ -280,6 +296,7 @@ export default [
   ),
   recipe(
     'Pedal Thunder',
+    character('deep', 'fat', 'sweeping', 'vintage'),
     analog('saw'),
     detuned(6),
     sub(0.3),
@@ -293,6 +310,7 @@ export default [
   ),
   recipe(
     'Neon Chase',
+    character('punchy', 'vintage', 'buzzy'),
     analog('saw'),
     second('saw', { octave: 1, fine: 6, level: 0.5 }),
     lowPass(480, { resonance: 0.15, sweep: 3.6, track: 0.4 }),
@@ -306,6 +324,7 @@ export default [
   ),
   recipe(
     'Cartridge Quest',
+    character('chiptune', 'playful'),
     analog('triangle'),
     second('pulse', { octave: 1, shape: 0.5, level: 0.25 }),
     amp(1, 100, 1, 12),
@@ -316,6 +335,7 @@ export default [
   ),
   recipe(
     'Boogie Squelch',
+    character('funky', 'rubbery', 'sliding'),
     analog('saw'),
     second('pulse', { shape: 0.3, level: 0.5 }),
     ladder(520, { resonance: 0.68, drive: 0.25, sweep: 3.8, track: 0.8 }),
@@ -329,6 +349,7 @@ export default [
   // No attack to speak of: the note opens into the "mwah" of a fretless.
   recipe(
     'Fretless Sigh',
+    character('guitar', 'sliding', 'soft', 'warm'),
     wavetable('reed', { shape: 0.55 }),
     second('basic', { shape: 0.15, level: 0.5 }),
     lowPass(330, { resonance: 0.35, sweep: 1.8, track: 0.5 }),
@@ -343,6 +364,7 @@ export default [
   ),
   recipe(
     'Torn Speaker',
+    character('gritty', 'hard', 'buzzy'),
     analog('pulse', { shape: 0.25 }),
     second('saw', { semi: 7, octave: 1, level: 0.3 }),
     diode(1800, { resonance: 0.3, drive: 0.9 }),
@@ -356,6 +378,7 @@ export default [
   // A sync sweep, from the wavetable, over a plain sine.
   recipe(
     'Sync Snarl',
+    character('growling', 'sweeping', 'digital'),
     wavetable('digital', { shape: 0.12 }),
     second('basic', { level: 0.55 }),
     lowPass(4500, { drive: 0.2 }),
@@ -367,6 +390,7 @@ export default [
   ),
   recipe(
     'Pulse Engine',
+    character('buzzy', 'pulsing', 'wide'),
     analog('pulse', { shape: 0.5 }),
     second('sine', { level: 0.4 }),
     lowPass(1500, { resonance: 0.1, sweep: 0.8 }),
@@ -379,6 +403,7 @@ export default [
   ),
   recipe(
     'Foghorn',
+    character('brassy', 'growling', 'spacious'),
     fm(1, [op(1, 1), op(1, 0.3, [260, 4000, 0.5, 900]), op(2.005, 0.12, [500, 3000, 0.6, 900])], {
       feedback: 0.25,
     }),
@@ -391,6 +416,7 @@ export default [
   ),
   recipe(
     'Dub Plate',
+    character('deep', 'warm', 'soft'),
     additive('full', { shape: 0.3 }),
     ladder(800, { resonance: 0.5, drive: 0.25, track: 0.65 }),
     amp(9, 1500, 0.75, 110),
@@ -402,6 +428,7 @@ export default [
   ),
   recipe(
     'Swarm Below',
+    character('buzzy', 'fat'),
     analog('saw'),
     second('saw', { octave: 1, level: 0.5 }),
     unison(),
@@ -416,6 +443,7 @@ export default [
   ),
   recipe(
     'Iron Lung',
+    character('metallic', 'hard', 'digital'),
     wavetable('metallic', { shape: 0.25 }),
     second('basic', { shape: 0.3, level: 0.75 }),
     lowPass(1500, { resonance: 0.25, sweep: 2 }),
@@ -429,6 +457,7 @@ export default [
   ),
   recipe(
     'Throat Singer',
+    character('vocal', 'nasal', 'evolving'),
     wavetable('vocal', { shape: 0.3 }),
     second('basic', { shape: 0.66, level: 0.45 }),
     bandPass(1050, { resonance: 0.75 }),
@@ -443,6 +472,7 @@ export default [
   // The log drum of South African house: a knock that leaves a tuned boom.
   recipe(
     'Log Drum',
+    character('wooden', 'punchy', 'deep'),
     fm(5, [op(1, 1), op(2, 0.22, [1, 800, 0.3, 600]), op(5, 0.22, struck(170))]),
     amp(1, 1300, 0, 600),
     modEnv(struck(60), { pitch: 7 }),
@@ -461,6 +491,7 @@ export default [
   ),
   recipe(
     'Square Deal',
+    character('hollow', 'digital', 'punchy'),
     phaseDistortion('square', { shape: 0.85 }),
     second('saw', { octave: 1, shape: 0.3, level: 0.25 }),
     amp(1, 400, 0.75, 30),
@@ -472,6 +503,7 @@ export default [
   // The phaser works on the upper layer's buzz, while a plain wave holds the bottom.
   recipe(
     'Phase Driver',
+    character('sweeping', 'buzzy', 'digital'),
     phaseDistortion('saw', { shape: 0.78 }),
     detuned(9),
     highPass(330, { track: 0.8 }),
@@ -487,6 +519,7 @@ export default [
   // A comb and a notch chase each other through an FM growl.
   recipe(
     'Wire Teeth',
+    character('growling', 'metallic', 'pulsing', 'gritty'),
     fm(1, [op(1, 1), op(1, 0.26), op(3, 0.14)], { feedback: 0.35 }),
     comb(420, { resonance: 0.55 }),
     into(notch(1100, { drive: 0.5 })),
@@ -500,6 +533,7 @@ export default [
   ),
   recipe(
     'Palm Mute',
+    character('guitar', 'plucked', 'punchy'),
     analog('saw'),
     second('triangle', { octave: 1, level: 0.6 }),
     chiff(0.5, 0.6, 14),
@@ -513,6 +547,7 @@ export default [
   ),
   recipe(
     'Tuba Strut',
+    character('brassy', 'warm', 'playful'),
     wavetable('basic', { shape: 0.62 }),
     noise(0.04, 0.3),
     lowPass(260, { resonance: 0.2, sweep: 1.9, track: 0.5 }),
@@ -528,6 +563,7 @@ export default [
   ),
   recipe(
     'Laser Floor',
+    character('punchy', 'rubbery', 'sweeping'),
     analog('pulse', { shape: 0.1 }),
     lowPass(1150, { resonance: 0.55, sweep: 4.8, track: 0.75 }),
     amp(1, 1400, 0.45, 60),
@@ -540,6 +576,7 @@ export default [
   // The filter steps in sixteenths, so one held note is already a bass line.
   recipe(
     'Stepping Stones',
+    character('pulsing', 'rubbery', 'fat'),
     analog('saw'),
     second('pulse', { shape: 0.6, level: 0.4 }),
     ladder(1240, { resonance: 0.55, drive: 0.3, track: 0.5 }),
@@ -551,6 +588,7 @@ export default [
   ),
   recipe(
     'Bass Clarion',
+    character('reedy', 'hollow', 'wooden'),
     additive('odd', { shape: 0.55 }),
     noise(0.05, 0.5),
     lowPass(900, { resonance: 0.2, sweep: 0.8, track: 0.4 }),
@@ -564,6 +602,7 @@ export default [
   ),
   recipe(
     'Rave Siren Low',
+    character('buzzy', 'fat', 'sliding', 'hard'),
     analog('pulse', { shape: 0.45 }),
     second('saw', { octave: 1, fine: -14, level: 0.7 }),
     sub(0.2),
@@ -579,6 +618,7 @@ export default [
   ),
   recipe(
     'Grand Left Hand',
+    character('piano', 'deep', 'warm'),
     additive('full', { shape: 0.75 }),
     second('full', { octave: 1, fine: 4, shape: 0.5, level: 0.35 }),
     chiff(0.4, 0.3, 40),
@@ -593,6 +633,7 @@ export default [
   // Ring modulation by a sine far below the note makes it purr without changing its pitch.
   recipe(
     'Tiger Purr',
+    character('growling', 'pulsing', 'warm'),
     phaseDistortion('resonant', { shape: 0.4 }),
     second('saw', { shape: 0.7, level: 0.6 }),
     ladder(1100, { resonance: 0.2, drive: 0.4, sweep: 1.3 }),

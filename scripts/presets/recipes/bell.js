@@ -8,6 +8,7 @@ import {
   bbdDelay,
   beside,
   cassette,
+  character,
   chiff,
   comb,
   detuned,
@@ -51,6 +52,7 @@ export default [
   // The 3.5 ratio puts sidebands between the harmonics: the classic FM bell, here an octave up.
   recipe(
     'Frost Chime',
+    character('glassy', 'cold', 'metallic'),
     fm(
       3,
       [
@@ -69,6 +71,7 @@ export default [
   ),
   recipe(
     'Orchestra Tubes',
+    character('metallic', 'hard', 'spacious'),
     fm(3, [
       op(1, 1),
       op(3.5, 0.135, struck(8000)),
@@ -86,6 +89,7 @@ export default [
   // A cast bell's own partials: hum, prime, minor third, fifth, nominal and twelfth.
   recipe(
     'Village Steeple',
+    character('metallic', 'deep', 'spacious'),
     fm(
       8,
       [
@@ -108,6 +112,7 @@ export default [
   // A steel tooth, and the wooden case humming an octave under it.
   recipe(
     'Music Box',
+    character('glassy', 'thin', 'playful'),
     fm(
       7,
       [
@@ -129,6 +134,7 @@ export default [
   ),
   recipe(
     'Sugar Celesta',
+    character('glassy', 'soft', 'dreamy'),
     wavetable('glass', { shape: 0.2, octave: 1 }),
     second('basic', { octave: 1, level: 0.5 }),
     chiff(0.15, 0.3, 30),
@@ -143,6 +149,7 @@ export default [
   // A free bar rings at 2.76, 5.4 and 8.93 times its fundamental.
   recipe(
     'Parade Glockenspiel',
+    character('metallic', 'hard', 'pure'),
     fm(
       8,
       [
@@ -161,6 +168,7 @@ export default [
   ),
   recipe(
     'Motor Vibes',
+    character('soft', 'pulsing', 'warm'),
     fm(7, [
       op(1, 1),
       op(4, 0.045, struck(900)),
@@ -176,6 +184,7 @@ export default [
   // Gamelan instruments come in pairs, tuned apart so that they beat.
   recipe(
     'Bronze Court',
+    character('metallic', 'pulsing'),
     fm(3, [op(1, 1), op(2.41, 0.13, struck(1500)), op(1.018, 0.7), op(4.76, 0.08, struck(700))]),
     amp(1, 4600, 0, 2600),
     velocity({ op2: 0.13, op4: 0.08 }),
@@ -185,6 +194,7 @@ export default [
   ),
   recipe(
     'Singing Bowl',
+    character('pure', 'metallic', 'evolving'),
     fm(8, [
       op(1, 1),
       op(1.006, 0.6),
@@ -202,6 +212,7 @@ export default [
   // The shimmer of a gong arrives after the blow.
   recipe(
     'Temple Gong',
+    character('metallic', 'deep', 'evolving'),
     fm(
       2,
       [
@@ -230,6 +241,7 @@ export default [
   ),
   recipe(
     'Harbour Pan',
+    character('metallic', 'drum', 'playful'),
     additive('full', { shape: 0.19 }),
     second('full', { octave: 1, fine: 9, shape: 0.1, level: 0.55 }),
     lowPass(900, { sweep: 1.8, track: 1, drive: 0.35 }),
@@ -244,6 +256,7 @@ export default [
   // A handpan: a soft thump, and then the octave and twelfth bloom.
   recipe(
     'Moon Drum',
+    character('soft', 'warm', 'drum'),
     additive('full', { shape: 0.17 }),
     chiff(0.5, 0.05, 60),
     ladder(520, { sweep: 1.5, track: 0.9 }),
@@ -264,6 +277,7 @@ export default [
   // One key sets a handful of small rods swinging.
   recipe(
     'Porch Chimes',
+    character('metallic', 'glassy', 'echoing'),
     fm(7, [op(1, 1), op(2.76, 0.07), op(2.25, 0.5), op(3, 0.4), op(3.37, 0.35)], { octave: 1 }),
     amp(1, 4200, 0, 3800),
     voiceLfo('saw', 4.7, { volume: -6 }),
@@ -276,6 +290,7 @@ export default [
   ),
   recipe(
     'Wet Crystal',
+    character('glassy', 'pure', 'dreamy'),
     wavetable('glass', { shape: 0.02, octave: 1 }),
     second('glass', { shape: 0.4, octave: 1, fine: 5, level: 0.2 }),
     amp(130, 6000, 0.35, 2600),
@@ -287,6 +302,7 @@ export default [
   ),
   recipe(
     'Toy Piano',
+    character('piano', 'playful', 'thin'),
     phaseDistortion('resonant', { shape: 0.36, octave: 1 }),
     second('square', { octave: 1, shape: 0.05, level: 0.7 }),
     chiff(0.45, 0.4, 35),
@@ -303,6 +319,7 @@ export default [
   ),
   recipe(
     'Ring of Iron',
+    character('metallic', 'eerie', 'echoing'),
     analog('triangle'),
     second('pulse', { octave: 1, semi: 7, level: 0.3 }),
     lowPass(1600, { sweep: 2, track: 0.6 }),
@@ -316,6 +333,7 @@ export default [
   ),
   recipe(
     'Clockwork Carillon',
+    character('metallic', 'digital', 'echoing'),
     wavetable('metallic', { shape: 0.1 }),
     second('metallic', { octave: 1, shape: 0.3, fine: 6, level: 0.4 }),
     lowPass(2200, { sweep: 2.4, track: 0.5 }),
@@ -329,6 +347,7 @@ export default [
   // Two ladders just into oscillation, set ringing by a puff of saw.
   recipe(
     'Pinged Circuit',
+    character('pure', 'vintage', 'echoing'),
     analog('saw', { level: 0 }),
     modEnv([8, 260, 0, 260], { level: 1 }),
     ladder(523.25, { resonance: 0.97, track: 1 }),
@@ -341,6 +360,7 @@ export default [
   ),
   recipe(
     'Winter Halo',
+    character('cold', 'dreamy', 'spacious'),
     phaseDistortion('square', { shape: 0.12, octave: 1 }),
     second('resonant', { shape: 0.62, octave: 1, fine: 4, level: 0.3 }),
     amp(1, 3200, 0, 3000),
@@ -357,6 +377,7 @@ export default [
   ),
   recipe(
     'Sunken Belfry',
+    character('eerie', 'deep', 'spacious'),
     fm(6, [
       op(1, 1),
       op(3.4, 0.1, struck(6000)),

@@ -5,6 +5,7 @@ import {
   balance,
   bandPass,
   bbdDelay,
+  character,
   chiff,
   comb,
   detuned,
@@ -56,6 +57,7 @@ export default [
   // Pressure opens the filter and brings in a voice an octave above.
   recipe(
     'Under the Skin',
+    character('warm', 'vintage', 'echoing'),
     analog('saw'),
     detuned(6),
     ladder(750, { resonance: 0.3, sweep: 1.8, track: 0.6 }),
@@ -80,6 +82,7 @@ export default [
   // Pressure is the bow's weight and slide its distance from the bridge.
   recipe(
     'Solo Cello',
+    character('strings', 'wooden', 'warm'),
     analog('saw', { octave: -1 }),
     comb(205, { resonance: 0.25 }),
     into(lowPass(1700, { resonance: 0.2, track: 0.3 })),
@@ -102,6 +105,7 @@ export default [
   ),
   recipe(
     'Apricot Duduk',
+    character('reedy', 'soft', 'breathy'),
     wavetable('reed', { shape: 0.12 }),
     noise(0.05, 0.5),
     lowPass(950, { track: 0.85, resonance: 0.3 }),
@@ -117,6 +121,7 @@ export default [
   ),
   recipe(
     'Open Mouth',
+    character('vocal', 'nasal'),
     analog('pulse', { shape: 0.65 }),
     second('saw', { fine: 6, level: 0.5 }),
     formant(260, { resonance: 0.55, sweep: 0.8 }),
@@ -132,6 +137,7 @@ export default [
   ),
   recipe(
     'Pressed Tines',
+    character('piano', 'soft', 'warm'),
     fm(3, [op(1, 1), op(1, 0.14, [1, 3500, 0.5, 600]), op(2, 0.3), op(9, 0.06, struck(800))]),
     amp(1, 6000, 0.22, 260),
     voiceLfo('sine', 5, { pan: 0.6 }, { depth: 0 }),
@@ -145,6 +151,7 @@ export default [
   ),
   recipe(
     'Lap Steel',
+    character('guitar', 'sliding', 'vintage'),
     additive('full', { shape: 0.42 }),
     lowPass(1500, { resonance: 0.3, sweep: 1, track: 0.4, drive: 0.25 }),
     amp(45, 8000, 0.2, 420),
@@ -161,6 +168,7 @@ export default [
   ),
   recipe(
     'Rubbed Glass',
+    character('glassy', 'pure', 'dreamy'),
     wavetable('glass', { shape: 0.15 }),
     second('glass', { shape: 0.5, octave: 1, fine: 4, level: 0.2 }),
     amp(210, 1000, 1, 1100),
@@ -174,6 +182,7 @@ export default [
   ),
   recipe(
     'Growl Under Glass',
+    character('growling', 'gritty', 'digital'),
     phaseDistortion('resonant', { shape: 0.15, octave: -1 }),
     second('saw', { shape: 0.55, octave: -1, fine: 7, level: 0.6 }),
     diode(1800, { resonance: 0.45, drive: 0.3 }),
@@ -190,6 +199,7 @@ export default [
   // Pressure fades a pluck into the strings that lie under it.
   recipe(
     'Pluck and Swell',
+    character('plucked', 'strings', 'lush'),
     pluckedString({ pickMs: 40, scrape: 0.5, resonance: 0.88 }),
     into(lowPass(1800, { sweep: 1.5, drive: 0.5 })),
     amp(1, 1000, 1, 500),
@@ -212,6 +222,7 @@ export default [
   ),
   recipe(
     'Brass Embouchure',
+    character('brassy', 'warm'),
     fm(1, [op(1, 1), op(1, 0.15, [70, 1200, 0.7, 250]), op(1, 0.06)], { feedback: 0.3 }),
     noise(0.02, 0.5),
     amp(40, 800, 0.85, 130),
@@ -226,6 +237,7 @@ export default [
   ),
   recipe(
     'Overblown',
+    character('flute', 'breathy'),
     additive('full', { shape: 0.14 }),
     second('full', { octave: 1, semi: 7, level: 0.04 }),
     noise(0.12, 0.6),
@@ -242,6 +254,7 @@ export default [
   ),
   recipe(
     'Sync Under Finger',
+    character('digital', 'hard', 'sweeping'),
     wavetable('digital', { shape: 0.16 }),
     second('digital', { shape: 0.05, fine: -7, level: 0.45 }),
     lowPass(4200, { drive: 0.3 }),
@@ -258,6 +271,7 @@ export default [
   ),
   recipe(
     'Drawbar Touch',
+    character('organ', 'vintage', 'warm'),
     additive('organ', { shape: 0.45 }),
     second('organ', { octave: -1, shape: 0.39, level: 0.4 }),
     chiff(0.2, 0.7, 20),
@@ -272,6 +286,7 @@ export default [
   ),
   recipe(
     'Weather Hands',
+    character('breathy', 'evolving', 'dreamy'),
     wavetable('vocal', { shape: 0.15 }),
     second('metallic', { shape: 0.2, fine: 8, level: 0.15 }),
     noise(0.1, 0.5),
@@ -288,6 +303,7 @@ export default [
   // A bar that can be bent while it rings: slide retunes its overtones, and pressure damps it.
   recipe(
     'Bending Metal',
+    character('metallic', 'digital'),
     fm(5, [op(1, 1), op(2, 0.13, [1, 5000, 0.2, 2000]), op(7.02, 0.05, struck(1500))]),
     amp(1, 6000, 0, 1200),
     velocity({ op2: 0.13, op3: 0.06 }),
@@ -300,6 +316,7 @@ export default [
   ),
   recipe(
     'Bass and Ribbon',
+    character('hollow', 'sliding', 'digital'),
     splitAt(55),
     phaseDistortion('saw', { shape: 0.45, octave: -1 }),
     amp(3, 3000, 0.5, 110),

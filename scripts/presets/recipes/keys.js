@@ -7,6 +7,7 @@ import {
   bbdDelay,
   bitcrusher,
   cassette,
+  character,
   chiff,
   chorus,
   detuned,
@@ -51,6 +52,7 @@ export default [
   // A warm analog poly with a tine on top: it speaks at once, then settles into a glow.
   recipe(
     'First Light',
+    character('warm', 'lush', 'vintage'),
     analog('saw'),
     detuned(7),
     ladder(1100, { resonance: 0.18, sweep: 2.6, track: 0.6 }),
@@ -78,6 +80,7 @@ export default [
   // Three pairs: the body, a detuned copy of it, and the tine's ping at the 14th harmonic.
   recipe(
     'Velvet Tines',
+    character('piano', 'warm', 'soft'),
     fm(3, [
       op(1, 1),
       op(1, 0.15, [1, 6000, 0.35, 600]),
@@ -95,6 +98,7 @@ export default [
   ),
   recipe(
     'Chapel Drawbars',
+    character('organ', 'warm', 'vintage'),
     additive('organ', { shape: 0.67 }),
     second('organ', { octave: 1, shape: 0.32, level: 0.35 }),
     chiff(0.25, 0.7, 25),
@@ -107,6 +111,7 @@ export default [
   // A reed piano: hollow when touched, barking when hit.
   recipe(
     'Roadhouse Reed',
+    character('piano', 'reedy', 'vintage'),
     wavetable('reed', { shape: 0.3 }),
     lowPass(1300, { drive: 0.35, sweep: 1.4, track: 0.7 }),
     amp(1, 5500, 0, 110),
@@ -119,6 +124,7 @@ export default [
   // A narrow pulse through a pickup's band: the wheel is a wah pedal.
   recipe(
     'Funk Lever',
+    character('funky', 'nasal', 'punchy'),
     analog('pulse', { shape: 0.8 }),
     second('pulse', { shape: 0.55, octave: 1, level: 0.3 }),
     lowPass(2200, { resonance: 0.3, sweep: 1.6, track: 0.5 }),
@@ -133,6 +139,7 @@ export default [
   // Two ranks of quills, an octave apart.
   recipe(
     'Quill and Ivory',
+    character('plucked', 'thin', 'buzzy'),
     analog('pulse', { shape: 0.72 }),
     second('saw', { octave: 1, fine: 3, level: 0.45 }),
     highPass(420, { track: 0.5 }),
@@ -147,6 +154,7 @@ export default [
   // A hammer's thud and a quick first decay; layer B is the slow aftersound of the strings.
   recipe(
     'Felt Upright',
+    character('piano', 'soft', 'warm'),
     additive('full', { shape: 0.45 }),
     detuned(1.5),
     chiff(0.5, 0.1, 60),
@@ -171,6 +179,7 @@ export default [
   // A hard dance piano, doubled an octave up so that it cuts through.
   recipe(
     'Warehouse Piano',
+    character('piano', 'hard', 'punchy'),
     fm(5, [
       op(1, 1),
       op(1, 0.15, struck(9000)),
@@ -200,6 +209,7 @@ export default [
   // The third-harmonic percussion of a jazz organ, over its three lowest drawbars.
   recipe(
     'Smoky Lounge',
+    character('organ', 'warm', 'vintage'),
     fm(8, [op(1, 1), op(0.5, 0.6), op(1.5, 0.55), op(3, 0.9, struck(900))]),
     chiff(0.2, 0.6, 18),
     amp(2, 100, 1, 30),
@@ -210,6 +220,7 @@ export default [
   ),
   recipe(
     'Revival Tent',
+    character('organ', 'gritty', 'vintage'),
     additive('organ', { shape: 0.97 }),
     second('organ', { octave: -1, shape: 0.71, level: 0.45 }),
     ladder(7000, { drive: 0.4 }),
@@ -223,6 +234,7 @@ export default [
   // A transistor combo organ, with its fast, shallow vibrato.
   recipe(
     'Garage Combo',
+    character('organ', 'thin', 'buzzy', 'vintage'),
     analog('pulse', { shape: 0.15 }),
     second('pulse', { octave: 2, shape: 0.4, level: 0.35 }),
     highPass(380, { resonance: 0.2 }),
@@ -237,6 +249,7 @@ export default [
   // Principal and mixture ranks; the wheel draws the reeds.
   recipe(
     'Cathedral Plenum',
+    character('organ', 'spacious', 'fat'),
     additive('organ', { shape: 0.84 }),
     second('full', { octave: 1, semi: 7, shape: 0.45, level: 0.22 }),
     lowPass(7000),
@@ -253,6 +266,7 @@ export default [
   ),
   recipe(
     'Stopped Flute',
+    character('organ', 'flute', 'breathy', 'soft'),
     additive('odd', { shape: 0.16 }),
     second('full', { octave: 1, shape: 0, level: 0.18 }),
     chiff(0.55, 0.55, 160),
@@ -266,6 +280,7 @@ export default [
   // Two free reeds, tuned apart for the musette's beat. The wheel opens the bassoon reed under them.
   recipe(
     'Left Bank Musette',
+    character('reedy', 'nasal'),
     wavetable('reed', { shape: 0.75 }),
     detuned(13),
     lowPass(3800, { track: 0.4 }),
@@ -285,6 +300,7 @@ export default [
   ),
   recipe(
     'Parlour Harmonium',
+    character('reedy', 'organ', 'vintage'),
     phaseDistortion('square', { shape: 0.7 }),
     second('saw', { octave: -1, fine: 4, shape: 0.75, level: 0.45 }),
     noise(0.05, 0.3),
@@ -299,6 +315,7 @@ export default [
   // A tape-replay flute: every note starts a little flat, and the reel wobbles.
   recipe(
     'Tape Loop Flutes',
+    character('flute', 'lofi', 'vintage', 'breathy'),
     wavetable('basic', { shape: 0.4 }),
     noise(0.1, 0.5),
     lowPass(1700, { resonance: 0.3, track: 0.7 }),
@@ -315,6 +332,7 @@ export default [
   // The filter overshoots, as a brass section's attack does.
   recipe(
     'Stadium Brass',
+    character('brassy', 'fat', 'vintage'),
     analog('saw'),
     detuned(10),
     lowPass(1000, { resonance: 0.12, sweep: 3, track: 0.5, drive: 0.15 }),
@@ -338,6 +356,7 @@ export default [
   ),
   recipe(
     'Sunday Poly',
+    character('warm', 'vintage', 'lush'),
     analog('pulse', { shape: 0.4 }),
     sub(0.3),
     ladder(1000, { resonance: 0.3, sweep: 1.8, track: 0.6 }),
@@ -351,6 +370,7 @@ export default [
   // A resonant phase-distortion sweep gives each chord a wet "dow".
   recipe(
     'Plastic Soul',
+    character('digital', 'rubbery', 'funky'),
     phaseDistortion('resonant', { shape: 0.14 }),
     second('saw', { shape: 0.35, fine: 5, level: 0.5 }),
     amp(2, 4000, 0.25, 200),
@@ -362,6 +382,7 @@ export default [
   ),
   recipe(
     'Pocket Keyboard',
+    character('chiptune', 'thin', 'playful'),
     phaseDistortion('square', { shape: 0.6 }),
     second('square', { octave: 2, shape: 0.2, level: 0.2 }),
     highPass(330),
@@ -374,6 +395,7 @@ export default [
   ),
   recipe(
     'Crystal Ballad',
+    character('piano', 'glassy', 'lush'),
     fm(6, [
       op(1, 1),
       op(1, 0.1, struck(7000)),
@@ -398,6 +420,7 @@ export default [
   ),
   recipe(
     'Study Break',
+    character('piano', 'lofi', 'soft', 'warm'),
     fm(1, [op(1, 1), op(1, 0.12, [1, 3500, 0.35, 400]), op(5, 0.05, struck(300))]),
     chiff(0.2, 0.1, 50),
     lowPass(1500, { track: 0.3 }),
@@ -411,6 +434,7 @@ export default [
   ),
   recipe(
     'Glasshouse Keys',
+    character('glassy', 'digital', 'echoing'),
     wavetable('glass', { shape: 0.3 }),
     second('basic', { shape: 0.2, level: 0.5 }),
     amp(2, 5500, 0.12, 900),
@@ -424,6 +448,7 @@ export default [
   // A short organ chord with a dub echo behind it.
   recipe(
     'Basement Stab',
+    character('organ', 'punchy', 'echoing'),
     fm(7, [
       op(1, 1),
       op(2, 0.08, struck(500)),
@@ -440,6 +465,7 @@ export default [
   // Three splits, each with a bass for the left hand below G3.
   recipe(
     'Corner Trio',
+    character('piano', 'warm', 'soft'),
     splitAt(55),
     analog('triangle', { octave: -1 }),
     second('saw', { octave: -1, level: 0.35 }),
@@ -459,6 +485,7 @@ export default [
   ),
   recipe(
     'Pedals and Swell',
+    character('organ', 'hollow', 'spacious'),
     splitAt(55),
     additive('organ', { octave: -1, shape: 0.55 }),
     amp(12, 300, 1, 160),
@@ -478,6 +505,7 @@ export default [
   ),
   recipe(
     'Night Bus',
+    character('digital', 'warm', 'echoing'),
     splitAt(55),
     analog('saw', { octave: -1 }),
     second('pulse', { octave: -1, fine: 5, level: 0.5 }),
@@ -502,6 +530,7 @@ export default [
   // Three strings to a note, none of them agreeing, and tacks in the hammers.
   recipe(
     'Saloon Tacks',
+    character('piano', 'hard', 'vintage'),
     additive('full', { shape: 0.65 }),
     detuned(12),
     chiff(0.6, 0.9, 25),

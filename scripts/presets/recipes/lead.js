@@ -9,6 +9,7 @@ import {
   beside,
   bitcrusher,
   cassette,
+  character,
   chiff,
   chorus,
   comb,
@@ -60,6 +61,7 @@ import {
 export default [
   recipe(
     'Silver Thread',
+    character('warm', 'vintage', 'sliding', 'echoing'),
     analog('saw'),
     second('pulse', { shape: 0.3, fine: 5, level: 0.45 }),
     ladder(1900, { resonance: 0.3, drive: 0.3, sweep: 1.4, track: 0.7 }),
@@ -75,6 +77,7 @@ export default [
   // Each note says "wah"; the wheel takes it on to "ee".
   recipe(
     'Talking Wire',
+    character('vocal', 'funky', 'sliding'),
     analog('saw'),
     second('pulse', { shape: 0.6, fine: -4, level: 0.35 }),
     formant(230, { resonance: 0.35, drive: 0.3, sweep: 2 }),
@@ -89,6 +92,7 @@ export default [
   ),
   recipe(
     'Lucky Square',
+    character('hollow', 'sliding', 'vintage'),
     analog('pulse'),
     second('pulse', { octave: -1, fine: 4, level: 0.5 }),
     ladder(3200, { resonance: 0.1, track: 0.5 }),
@@ -103,6 +107,7 @@ export default [
   // Six detuned saws, and one steady pulse below to give them a centre.
   recipe(
     'Festival Saws',
+    character('wide', 'fat', 'buzzy', 'spacious'),
     analog('saw'),
     second('saw', { octave: 1, fine: 9, level: 0.55 }),
     unison(),
@@ -125,6 +130,7 @@ export default [
   ),
   recipe(
     'Sync Scream',
+    character('hard', 'sweeping', 'digital'),
     wavetable('digital', { shape: 0.25 }),
     ladder(6500, { drive: 0.5 }),
     amp(2, 500, 0.95, 140),
@@ -139,6 +145,7 @@ export default [
   // The high, gliding whine of West Coast hip hop.
   recipe(
     'Lowrider Whistle',
+    character('thin', 'sliding', 'funky'),
     analog('saw', { octave: 1 }),
     second('sine', { octave: 1, level: 0.7 }),
     ladder(2400, { resonance: 0.15, track: 1 }),
@@ -151,6 +158,7 @@ export default [
   ),
   recipe(
     'Aether Hand',
+    character('eerie', 'pure', 'sliding'),
     wavetable('basic', { shape: 0.36, octave: 1 }),
     lowPass(1500, { track: 0.8 }),
     amp(130, 300, 1, 380),
@@ -162,6 +170,7 @@ export default [
   ),
   recipe(
     'Bamboo Breath',
+    character('flute', 'breathy', 'soft', 'spacious'),
     additive('odd', { shape: 0.12 }),
     second('full', { octave: 1, level: 0.15 }),
     noise(0.06, 0.7),
@@ -177,6 +186,7 @@ export default [
   ),
   recipe(
     'Player One',
+    character('chiptune', 'playful', 'thin'),
     analog('pulse', { shape: 0.52 }),
     amp(1, 350, 0.6, 25),
     mono(),
@@ -191,6 +201,7 @@ export default [
   // The second layer is the amplifier's feedback, which swells at the twelfth.
   recipe(
     'Stack Feedback',
+    character('guitar', 'gritty', 'hard'),
     fm(1, [op(1, 1), op(1, 0.16, [1, 4000, 0.5, 300]), op(3, 0.1, struck(900))], { feedback: 0.3 }),
     amp(2, 6000, 0.5, 110),
     legato(40),
@@ -204,6 +215,7 @@ export default [
   ),
   recipe(
     'Fifth Avenue',
+    character('brassy', 'fat', 'vintage'),
     analog('saw'),
     second('saw', { semi: 7, level: 0.6 }),
     lowPass(1300, { resonance: 0.3, sweep: 2, track: 0.6 }),
@@ -219,6 +231,7 @@ export default [
   // A slow, swelling brass voice in a very large space.
   recipe(
     'Rain on Neon',
+    character('brassy', 'spacious', 'warm', 'vintage'),
     analog('saw'),
     detuned(6),
     lowPass(620, { resonance: 0.22, sweep: 2.5, track: 0.6 }),
@@ -242,6 +255,7 @@ export default [
   ),
   recipe(
     'Snake Charmer',
+    character('reedy', 'nasal', 'sliding'),
     wavetable('reed', { shape: 0.9 }),
     bandPass(1500, { resonance: 0.35, track: 0.3 }),
     beside(bandPass(3300, { resonance: 0.5 })),
@@ -256,6 +270,7 @@ export default [
   ),
   recipe(
     'Liquorice Stick',
+    character('reedy', 'hollow', 'wooden'),
     additive('odd', { shape: 0.42 }),
     noise(0.03, 0.6),
     lowPass(1400, { sweep: 0.9, track: 0.6 }),
@@ -269,6 +284,7 @@ export default [
   ),
   recipe(
     'Midnight Mute',
+    character('brassy', 'nasal', 'thin'),
     fm(5, [op(1, 1), op(1, 0.3, [35, 900, 0.8, 200]), op(5, 0.1, [60, 900, 0.7, 200])], {
       feedback: 0.15,
     }),
@@ -283,6 +299,7 @@ export default [
   ),
   recipe(
     'Herald',
+    character('brassy', 'spacious'),
     fm(1, [op(1, 1), op(1, 0.24, [45, 1200, 0.75, 250])], { feedback: 0.4 }),
     amp(18, 600, 0.85, 130),
     filterEnv(1, 160, 0, 100),
@@ -295,6 +312,7 @@ export default [
   ),
   recipe(
     'Resonant Ribbon',
+    character('digital', 'evolving', 'sliding', 'echoing'),
     phaseDistortion('resonant', { shape: 0.3 }),
     second('resonant', { shape: 0.18, fine: 6, level: 0.5 }),
     amp(5, 500, 0.9, 200),
@@ -306,6 +324,7 @@ export default [
   ),
   recipe(
     'Paper Kite',
+    character('soft', 'lofi', 'hollow', 'echoing'),
     phaseDistortion('square', { shape: 0.4 }),
     second('saw', { octave: 1, shape: 0.15, level: 0.25 }),
     amp(8, 1400, 0.55, 240),
@@ -320,6 +339,7 @@ export default [
   ),
   recipe(
     'Corrosion',
+    character('acid', 'gritty', 'sliding'),
     analog('saw'),
     second('pulse', { octave: -1, level: 0.4 }),
     diode(950, { resonance: 0.82, drive: 0.6, sweep: 2.3, track: 0.6 }),
@@ -334,6 +354,7 @@ export default [
   // Each note opens from "oh" to "ah", with a breath through the same vowel.
   recipe(
     'Choirboy',
+    character('vocal', 'breathy', 'spacious'),
     wavetable('vocal', { shape: 0.42 }),
     lowPass(4200),
     amp(90, 500, 0.95, 260),
@@ -356,6 +377,7 @@ export default [
   // A fixed comb stands in for the body, so each note meets different resonances.
   recipe(
     'Rosin and Wire',
+    character('strings', 'wooden', 'sliding'),
     analog('saw'),
     noise(0.04, 0.8),
     comb(470, { resonance: 0.4 }),
@@ -369,6 +391,7 @@ export default [
   ),
   recipe(
     'Glass Needle',
+    character('glassy', 'cold', 'thin'),
     wavetable('glass', { shape: 0.7 }),
     second('glass', { octave: 1, fine: 4, shape: 0.35, level: 0.35 }),
     lowPass(6000),
@@ -382,6 +405,7 @@ export default [
   ),
   recipe(
     'Pulse Runner',
+    character('buzzy', 'fat', 'vintage'),
     analog('pulse', { shape: 0.5 }),
     second('pulse', { shape: 0.4, octave: -1, fine: -5, level: 0.45 }),
     lowPass(5200, { resonance: 0.15 }),
@@ -396,6 +420,7 @@ export default [
   ),
   recipe(
     'Fusion Flight',
+    character('funky', 'rubbery', 'vintage'),
     analog('pulse', { shape: 0.2 }),
     second('triangle', { octave: 1, level: 0.4 }),
     ladder(750, { resonance: 0.55, drive: 0.45, sweep: 2.2, track: 0.8 }),
@@ -409,6 +434,7 @@ export default [
   ),
   recipe(
     'Tin Whistler',
+    character('flute', 'pure', 'breathy'),
     analog('sine', { octave: 2 }),
     second('triangle', { octave: 2, level: 0.2 }),
     noise(0.1, 0.9),
@@ -424,6 +450,7 @@ export default [
   ),
   recipe(
     'Chrome Hornet',
+    character('metallic', 'buzzy', 'pulsing', 'wide'),
     wavetable('metallic', { shape: 0.4 }),
     second('basic', { shape: 0.66, level: 0.6 }),
     unison(),
@@ -438,6 +465,7 @@ export default [
   ),
   recipe(
     'Porch Harp',
+    character('reedy', 'nasal', 'gritty'),
     fm(5, [op(1, 1), op(2, 0.17, [40, 900, 0.8, 200]), op(1, 0.12), op(7, 0.05)]),
     noise(0.04, 0.6),
     bandPass(1400, { resonance: 0.2, drive: 0.4 }),
@@ -452,6 +480,7 @@ export default [
   ),
   recipe(
     'Prog Tower',
+    character('organ', 'gritty', 'vintage'),
     additive('organ', { shape: 0.89 }),
     second('full', { octave: 1, semi: 7, shape: 0.32, level: 0.4 }),
     chiff(0.3, 0.8, 20),
@@ -467,6 +496,7 @@ export default [
   // A bell strikes each note, and a soft triangle carries it.
   recipe(
     'Lantern Song',
+    character('soft', 'glassy', 'echoing'),
     analog('triangle'),
     second('saw', { fine: 5, level: 0.2 }),
     lowPass(1500, { track: 0.7 }),
@@ -485,6 +515,7 @@ export default [
   ),
   recipe(
     'Broken Radio',
+    character('lofi', 'gritty', 'nasal'),
     phaseDistortion('saw', { shape: 0.85 }),
     noise(0.05, 0.9),
     bandPass(1250, { resonance: 0.25, drive: 0.6, track: 0.7 }),
@@ -501,6 +532,7 @@ export default [
   // The left hand holds a drone for the right hand's chanter.
   recipe(
     'Moor Piper',
+    character('reedy', 'nasal', 'buzzy'),
     splitAt(55),
     wavetable('reed', { shape: 0.6 }),
     second('reed', { octave: -1, fine: 3, shape: 0.8 }),
@@ -523,6 +555,7 @@ export default [
   ),
   recipe(
     'Soloist and Strings',
+    character('strings', 'lush', 'sliding'),
     splitAt(60),
     analog('saw'),
     detuned(9),

@@ -8,6 +8,7 @@ import {
   bbdDelay,
   beside,
   cassette,
+  character,
   chorus,
   comb,
   detuned,
@@ -64,6 +65,7 @@ export default [
   // Dark, drifting saws, with a light that comes through them after a while.
   recipe(
     'Harbour Fog',
+    character('warm', 'lush', 'evolving', 'wide'),
     analog('saw'),
     detuned(9),
     ladder(850, { resonance: 0.15, sweep: 1, track: 0.4 }),
@@ -86,6 +88,7 @@ export default [
   // The formant filter keeps the vowel in place whatever the pitch, as a throat does.
   recipe(
     'Cloister Choir',
+    character('vocal', 'spacious', 'lush'),
     analog('saw'),
     detuned(10),
     noise(0.08, 0.8),
@@ -109,6 +112,7 @@ export default [
   // A seventies string machine: thin saws, and the ensemble does the rest.
   recipe(
     'Velvet Curtain',
+    character('strings', 'vintage', 'lush', 'wide'),
     analog('saw'),
     second('saw', { octave: 1, fine: 3, level: 0.5 }),
     highPass(300),
@@ -128,6 +132,7 @@ export default [
   ),
   recipe(
     'Amber Pulse',
+    character('warm', 'vintage', 'lush'),
     analog('pulse', { shape: 0.45 }),
     second('pulse', { shape: 0.45, octave: -1, fine: 5, level: 0.4 }),
     lowPass(2100, { track: 0.4 }),
@@ -141,6 +146,7 @@ export default [
   ),
   recipe(
     'Slow Sunrise',
+    character('sweeping', 'warm', 'evolving'),
     analog('saw'),
     second('saw', { semi: 7, fine: 2, level: 0.35 }),
     ladder(260, { resonance: 0.55, sweep: 4.6, track: 0.3 }),
@@ -154,6 +160,7 @@ export default [
   ),
   recipe(
     'Ice Cathedral',
+    character('glassy', 'cold', 'spacious'),
     wavetable('glass', { shape: 0.55, octave: 1 }),
     second('glass', { shape: 0.25, fine: 6, level: 0.7 }),
     highPass(250),
@@ -172,6 +179,7 @@ export default [
   ),
   recipe(
     'Warm Blanket',
+    character('warm', 'soft', 'lofi'),
     analog('triangle', { shape: 0.3 }),
     detuned(6),
     lowPass(620, { track: 0.3, drive: 0.2 }),
@@ -185,6 +193,7 @@ export default [
   // The partials arrive one by one, and then recede.
   recipe(
     'Overtone Dawn',
+    character('evolving', 'pure', 'spacious'),
     additive('full', { shape: 0.14 }),
     second('odd', { octave: 1, fine: 5, level: 0.3 }),
     amp(240, 1000, 1, 2200),
@@ -197,6 +206,7 @@ export default [
   ),
   recipe(
     'Digital Horizon',
+    character('digital', 'glassy', 'evolving'),
     fm(2, [
       op(1, 1),
       op(1, 0.14, [900, 6000, 0.6, 3000]),
@@ -215,6 +225,7 @@ export default [
   // A bell, and then the breath of a choir behind it: the late-eighties workstation pad.
   recipe(
     'Dream Sequence',
+    character('vocal', 'glassy', 'dreamy', 'breathy'),
     wavetable('vocal', { shape: 0.25 }),
     detuned(8),
     noise(0.05, 0.9),
@@ -238,6 +249,7 @@ export default [
   ),
   recipe(
     'Faded Postcard',
+    character('lofi', 'vintage', 'warm', 'echoing'),
     analog('saw'),
     second('triangle', { octave: 1, fine: 11, level: 0.5 }),
     ladder(1500, { resonance: 0.3, track: 0.2 }),
@@ -252,6 +264,7 @@ export default [
   ),
   recipe(
     'Golden Horns',
+    character('brassy', 'warm', 'vintage'),
     analog('saw'),
     detuned(5),
     diode(900, { resonance: 0.2, sweep: 2.4, track: 0.6 }),
@@ -266,6 +279,7 @@ export default [
   // Bowed strings: a notch and a low-pass stand in for the wood, and no two players share a vibrato.
   recipe(
     'Adagio Section',
+    character('strings', 'lush', 'wide'),
     analog('saw'),
     unison(),
     noise(0.04, 0.8),
@@ -290,6 +304,7 @@ export default [
   ),
   recipe(
     'Phase Garden',
+    character('digital', 'evolving', 'echoing'),
     phaseDistortion('resonant', { shape: 0.25 }),
     second('saw', { shape: 0.4, fine: 7, level: 0.6 }),
     amp(360, 1000, 1, 1900),
@@ -302,6 +317,7 @@ export default [
   ),
   recipe(
     'Hollow Moon',
+    character('hollow', 'cold', 'dreamy'),
     phaseDistortion('square', { shape: 0.38 }),
     detuned(7),
     highPass(170),
@@ -314,6 +330,7 @@ export default [
   ),
   recipe(
     'Breathing Room',
+    character('pulsing', 'wide', 'buzzy'),
     analog('saw'),
     second('saw', { octave: 1, fine: -8, level: 0.5 }),
     unison(),
@@ -327,6 +344,7 @@ export default [
   ),
   recipe(
     'Trance Gate',
+    character('pulsing', 'digital', 'echoing'),
     wavetable('basic', { shape: 0.7 }),
     second('digital', { shape: 0.2, octave: 1, fine: 8, level: 0.4 }),
     lowPass(900, { resonance: 0.25 }),
@@ -345,6 +363,7 @@ export default [
   ),
   recipe(
     'Aurora Veil',
+    character('dreamy', 'cold', 'evolving', 'spacious'),
     wavetable('digital', { shape: 0.35 }),
     detuned(8),
     bandPass(1700, { resonance: 0.35, track: 0.5 }),
@@ -358,6 +377,7 @@ export default [
   // A deep, slow swell, with sunlight wavering far above it.
   recipe(
     'Ocean Floor',
+    character('deep', 'evolving', 'spacious'),
     analog('pulse', { shape: 0.2, octave: -1 }),
     second('saw', { fine: 6, level: 0.55 }),
     noise(0.2, 0.1),
@@ -378,6 +398,7 @@ export default [
   // Noise through a band that follows the key: a chord of blown bottles.
   recipe(
     'Angel Breath',
+    character('breathy', 'flute', 'dreamy'),
     analog('sine', { level: 0.07 }),
     noise(1, 0.65),
     bandPass(523.25, { resonance: 1, track: 1 }),
@@ -396,6 +417,7 @@ export default [
   ),
   recipe(
     'Steel Strings',
+    character('strings', 'metallic', 'digital'),
     fm(4, [op(1, 0.8), op(1, 0.2), op(1.004, 1), op(1, 0.17), op(3, 0.07), op(9, 0.04)], {
       feedback: 0.5,
     }),
@@ -409,6 +431,7 @@ export default [
   ),
   recipe(
     'Organ Mist',
+    character('organ', 'dreamy', 'spacious'),
     additive('organ', { shape: 0.59 }),
     second('organ', { octave: 1, fine: 6, shape: 0.74, level: 0.35 }),
     amp(600, 1000, 1, 2200),
@@ -420,6 +443,7 @@ export default [
   ),
   recipe(
     'Notch Drift',
+    character('sweeping', 'buzzy', 'evolving'),
     analog('saw', { shape: 0.5 }),
     detuned(12),
     notch(700, { resonance: 0.05 }),
@@ -433,6 +457,7 @@ export default [
   ),
   recipe(
     'Singing Wires',
+    character('metallic', 'breathy', 'evolving'),
     analog('saw'),
     noise(0.25, 0.8),
     comb(523.25, { resonance: 0.55, track: 1 }),
@@ -447,6 +472,7 @@ export default [
   // A flickering reed, with the crackle of a fire far behind.
   recipe(
     'Ember Glow',
+    character('warm', 'reedy', 'lofi'),
     wavetable('reed', { shape: 0.3 }),
     second('basic', { shape: 0.33, octave: -1, level: 0.5 }),
     diode(1900, { resonance: 0.4, drive: 0.45 }),
@@ -468,6 +494,7 @@ export default [
   ),
   recipe(
     'Starfield',
+    character('dreamy', 'glassy', 'spacious', 'echoing'),
     wavetable('basic', { shape: 0.45 }),
     detuned(6),
     lowPass(1200),
@@ -487,6 +514,7 @@ export default [
   ),
   recipe(
     'Vowel Tide',
+    character('vocal', 'evolving', 'lush'),
     wavetable('vocal', { shape: 0.5 }),
     second('vocal', { shape: 0.5, octave: -1, fine: 7, level: 0.6 }),
     lowPass(6000),
@@ -499,6 +527,7 @@ export default [
   ),
   recipe(
     'Bronze Haze',
+    character('metallic', 'evolving', 'wide'),
     wavetable('metallic', { shape: 0.3 }),
     second('metallic', { shape: 0.1, fine: 9, level: 0.6 }),
     lowPass(2300, { sweep: 1.3, track: 0.3 }),
@@ -513,6 +542,7 @@ export default [
   // It starts bright and sinks, like a filter sweep on a record.
   recipe(
     'Falling Dusk',
+    character('sweeping', 'vintage', 'echoing'),
     analog('saw'),
     second('pulse', { shape: 0.3, fine: 8, level: 0.55 }),
     lowPass(420, { resonance: 0.6, sweep: 4.5, track: 0.3 }),
@@ -527,6 +557,7 @@ export default [
   ),
   recipe(
     'Thin Air',
+    character('thin', 'cold', 'spacious'),
     analog('saw'),
     detuned(11),
     highPass(1500, { resonance: 0.35, track: 0.5, sweep: 1 }),
@@ -541,6 +572,7 @@ export default [
   ),
   recipe(
     'Sine Chapel',
+    character('pure', 'soft', 'organ', 'evolving'),
     fm(8, [
       op(1, 1),
       op(2.003, 0.6, [900, 800, 1, 3000]),
@@ -558,6 +590,7 @@ export default [
   ),
   recipe(
     'Soft Focus',
+    character('soft', 'warm', 'dreamy', 'wide'),
     phaseDistortion('saw', { shape: 0.32 }),
     unison(),
     amp(90, 5000, 0.5, 1700),
@@ -569,6 +602,7 @@ export default [
   ),
   recipe(
     'Wall of Haze',
+    character('gritty', 'lush', 'dreamy'),
     wavetable('basic', { shape: 0.8 }),
     detuned(14),
     lowPass(2600, { drive: 0.7 }),
@@ -582,6 +616,7 @@ export default [
   ),
   recipe(
     'Tremolo Lake',
+    character('pulsing', 'hollow', 'dreamy'),
     additive('odd', { shape: 0.28 }),
     second('full', { octave: 1, shape: 0.2, fine: 4, level: 0.4 }),
     lowPass(1500, { track: 0.6 }),
@@ -596,6 +631,7 @@ export default [
   // The wheel walks from a dark pad to a bright one.
   recipe(
     'Night into Day',
+    character('soft', 'warm', 'lush'),
     morph('modWheel', 0.08),
     phaseDistortion('square', { shape: 0.22, octave: -1 }),
     second('saw', { shape: 0.3, fine: 6, level: 0.8 }),
@@ -613,6 +649,7 @@ export default [
   ),
   recipe(
     'Earth and Sky',
+    character('deep', 'dreamy', 'spacious'),
     splitAt(55),
     analog('saw', { octave: -1 }),
     detuned(6),

@@ -6,6 +6,7 @@ import {
   bandPass,
   bbdDelay,
   bitcrusher,
+  character,
   chiff,
   filterEnv,
   fm,
@@ -46,6 +47,7 @@ export default [
   // A falling sine for the chest, and the beater's knock for small speakers.
   recipe(
     'Club Kick',
+    character('drum', 'punchy', 'deep'),
     analog('sine', { octave: -2, semi: -3, level: 1 }),
     hit(750),
     modEnv(struck(150), { pitch: 24 }),
@@ -66,6 +68,7 @@ export default [
   ),
   recipe(
     'Long Boom',
+    character('drum', 'deep', 'gritty'),
     analog('sine', { octave: -2, semi: -5, level: 1 }),
     hit(3200),
     modEnv(struck(70), { pitch: 17 }),
@@ -84,6 +87,7 @@ export default [
   // Two tuned heads and the rattle of the wires.
   recipe(
     'Machine Snare',
+    character('drum', 'noisy', 'vintage'),
     analog('triangle', { semi: -6 }),
     second('sine', { semi: 4, level: 0.45 }),
     hit(300),
@@ -103,6 +107,7 @@ export default [
   ),
   recipe(
     'Arena Snare',
+    character('drum', 'noisy', 'spacious'),
     analog('triangle', { semi: -9 }),
     noise(0.85, 0.7),
     lowPass(3200, { sweep: 1.6, drive: 0.5 }),
@@ -118,6 +123,7 @@ export default [
   // A falling saw chops the first 40 ms into several hands.
   recipe(
     'Crowd Clap',
+    character('noisy', 'punchy'),
     onlyNoise(0.7),
     bandPass(1150, { resonance: 0.3, drive: 0.5 }),
     amp(1, 480, 0, 480),
@@ -132,6 +138,7 @@ export default [
   // Clashing ratios make the metal, and a high-pass keeps only its sizzle.
   recipe(
     'Tight Hat',
+    character('drum', 'metallic', 'thin'),
     fm(3, [op(7.3, 1), op(10.4, 0.6), op(11.9, 1), op(16.1, 0.5)], { feedback: 0.8 }),
     noise(0.3, 1),
     highPass(7000, { resonance: 0.2 }),
@@ -144,6 +151,7 @@ export default [
   ),
   recipe(
     'Sizzle Crash',
+    character('drum', 'metallic', 'noisy'),
     fm(2, [op(3.1, 1), op(4.47, 0.5), op(6.83, 0.45), op(5.39, 1), op(7.71, 0.55), op(1.93, 0.5)], {
       feedback: 0.9,
     }),
@@ -160,6 +168,7 @@ export default [
   ),
   recipe(
     'Disco Tom',
+    character('drum', 'sweeping', 'vintage'),
     analog('triangle', { octave: -1 }),
     noise(0.1, 0.6),
     lowPass(1400, { sweep: 2 }),
@@ -174,6 +183,7 @@ export default [
   ),
   recipe(
     'Thunder Taiko',
+    character('drum', 'deep', 'spacious'),
     fm(
       7,
       [
@@ -203,6 +213,7 @@ export default [
   ),
   recipe(
     'Hand Conga',
+    character('drum', 'wooden', 'warm'),
     phaseDistortion('saw', { shape: 0.05, semi: -2 }),
     second('saw', { semi: 6, fine: 20, level: 0.2 }),
     noise(0, 0.6),
@@ -217,6 +228,7 @@ export default [
   // Two squares a little under a fifth apart.
   recipe(
     'Tin Cowbell',
+    character('metallic', 'hollow', 'vintage'),
     analog('pulse', { octave: 1, semi: 1 }),
     second('pulse', { octave: 1, semi: 8, fine: -30, level: 0.8 }),
     bandPass(1000, { resonance: 0.3, sweep: 1 }),
@@ -230,6 +242,7 @@ export default [
   ),
   recipe(
     'Dub Rim',
+    character('drum', 'hard', 'echoing'),
     wavetable('metallic', { shape: 0.05, semi: 9 }),
     chiff(0.5, 0.8, 12),
     highPass(400, { drive: 0.6 }),
@@ -242,6 +255,7 @@ export default [
   ),
   recipe(
     'Temple Block',
+    character('wooden', 'hollow'),
     additive('odd', { octave: 1, semi: 7, shape: 0.1 }),
     chiff(0.5, 0.6, 10),
     bandPass(800, { resonance: 0.35, track: 1 }),
@@ -256,6 +270,7 @@ export default [
   // It keeps shaking, in sixteenths, for as long as the key is down.
   recipe(
     'Seed Shaker',
+    character('noisy', 'pulsing', 'thin'),
     onlyNoise(1),
     bandPass(6200, { resonance: 0.3 }),
     into(highPass(3000)),
@@ -272,6 +287,7 @@ export default [
   ),
   recipe(
     'Ray Gun',
+    character('sweeping', 'playful', 'echoing'),
     analog('saw', { level: 0.15 }),
     ladder(150, { resonance: 1, sweep: 5.8, track: 0.6 }),
     hit(520),
@@ -284,6 +300,7 @@ export default [
   // A kit on two halves of the keyboard: a kick below C4 and a snare from there up.
   recipe(
     'Pocket Kit',
+    character('drum', 'chiptune', 'lofi'),
     splitAt(60),
     analog('triangle', { octave: -1, semi: -3, level: 1 }),
     hit(380),

@@ -7,6 +7,7 @@ import {
   bbdDelay,
   beside,
   bitcrusher,
+  character,
   chiff,
   chorus,
   detuned,
@@ -57,6 +58,7 @@ export default [
   // A quick upward bend is what makes a drop of water sound wet.
   recipe(
     'Raindrop',
+    character('pure', 'playful', 'echoing'),
     phaseDistortion('resonant', { shape: 0.06, octave: 1 }),
     amp(1, 650, 0, 550),
     modEnv(struck(260), { shape: 0.3 }),
@@ -70,6 +72,7 @@ export default [
   ),
   recipe(
     'Nylon Evening',
+    character('guitar', 'warm', 'soft'),
     pluckedString({ pickMs: 45, scrape: 0.3, resonance: 0.92 }),
     into(lowPass(750, { sweep: 1.9, track: 0.6, drive: 0.4, resonance: 0.1 })),
     amp(2, 1000, 1, 350),
@@ -81,6 +84,7 @@ export default [
   ),
   recipe(
     'Twelve Strings',
+    character('guitar', 'metallic', 'lush'),
     pluckedString({ pickMs: 25, scrape: 1, resonance: 0.97 }),
     into(lowPass(3000, { sweep: 1.8, track: 0.3, drive: 0.5 })),
     amp(1, 1000, 1, 700),
@@ -101,6 +105,7 @@ export default [
   ),
   recipe(
     'Concert Harp',
+    character('soft', 'warm', 'spacious'),
     additive('full', { shape: 0.45 }),
     chiff(0.2, 0.3, 30),
     ladder(620, { sweep: 2, track: 0.95 }),
@@ -113,6 +118,7 @@ export default [
   ),
   recipe(
     'Pizzicato Tiptoe',
+    character('strings', 'playful', 'wooden'),
     analog('saw'),
     unison(),
     ladder(560, { resonance: 0.2, sweep: 2.3, track: 0.7 }),
@@ -127,6 +133,7 @@ export default [
   // The string starts sharp, as a hard pluck stretches it.
   recipe(
     'Silk Koto',
+    character('wooden', 'hard', 'thin'),
     fm(5, [op(1, 1), op(3, 0.15, struck(1400)), op(4, 0.1, struck(500)), op(1, 0.2, struck(300))]),
     highPass(240),
     amp(1, 2400, 0, 1100),
@@ -144,6 +151,7 @@ export default [
   ),
   recipe(
     'Thumb Tines',
+    character('metallic', 'soft', 'pure'),
     fm(7, [
       op(1, 1),
       op(5.9, 0.1, struck(150)),
@@ -160,6 +168,7 @@ export default [
   // A tuned bar's overtones lie near the 4th and 10th harmonics.
   recipe(
     'Rosewood Bars',
+    character('wooden', 'soft', 'pure'),
     fm(8, [op(1, 1), op(3.99, 0.55, struck(380)), op(9.9, 0.25, struck(120))]),
     chiff(0.25, 0.35, 22),
     amp(1, 1150, 0, 900),
@@ -172,6 +181,7 @@ export default [
   // A wide saw pluck, with an FM knock in the middle for its attack.
   recipe(
     'Sunset Anthem',
+    character('wide', 'punchy', 'echoing'),
     analog('saw'),
     second('saw', { octave: 1, fine: 7, level: 0.5 }),
     unison(),
@@ -192,6 +202,7 @@ export default [
   ),
   recipe(
     'Island Hop',
+    character('hollow', 'playful', 'echoing'),
     analog('pulse'),
     second('sine', { octave: 1, level: 0.5 }),
     ladder(700, { sweep: 2.3, drive: 0.45, track: 0.9 }),
@@ -212,6 +223,7 @@ export default [
   // The bridge's buzz is a band that sweeps down through the harmonics, over sympathetic strings.
   recipe(
     'Monsoon Strings',
+    character('buzzy', 'nasal', 'sweeping'),
     analog('pulse', { shape: 0.88 }),
     second('saw', { fine: 2, level: 0.4 }),
     bandPass(1600, { resonance: 0.48, sweep: 1.5, track: 0.3 }),
@@ -227,6 +239,7 @@ export default [
   ),
   recipe(
     'Back Porch',
+    character('guitar', 'nasal', 'hard'),
     pluckedString({ pickMs: 18, scrape: 0.9, resonance: 0.68 }),
     into(bandPass(1500, { resonance: 0.15, drive: 0.8, sweep: 1 })),
     amp(1, 1000, 1, 260),
@@ -237,6 +250,7 @@ export default [
   ),
   recipe(
     'Skank Chop',
+    character('reedy', 'punchy', 'echoing'),
     wavetable('reed', { shape: 0.65 }),
     chiff(0.25, 0.85, 30),
     bandPass(1200, { resonance: 0.2, sweep: 1.2, drive: 0.4 }),
@@ -249,6 +263,7 @@ export default [
   ),
   recipe(
     'Glass Beads',
+    character('glassy', 'cold', 'echoing'),
     wavetable('glass', { shape: 0.45, octave: 1 }),
     lowPass(7500),
     amp(1, 950, 0, 900),
@@ -261,6 +276,7 @@ export default [
   ),
   recipe(
     'Bubble Wrap',
+    character('rubbery', 'playful', 'acid'),
     analog('pulse', { shape: 0.3 }),
     diode(330, { resonance: 0.86, sweep: 3.6, track: 0.7 }),
     amp(1, 620, 0, 280),
@@ -272,6 +288,7 @@ export default [
   ),
   recipe(
     'Hammered Wire',
+    character('metallic', 'hard'),
     additive('full', { shape: 0.63 }),
     detuned(5),
     chiff(0.4, 0.75, 14),
@@ -287,6 +304,7 @@ export default [
   ),
   recipe(
     'Coin Slot',
+    character('chiptune', 'playful', 'echoing'),
     analog('pulse', { shape: 0.75, octave: 1 }),
     amp(1, 800, 0, 350),
     modEnv(struck(500), { shape: -0.7 }),
@@ -297,6 +315,7 @@ export default [
   ),
   recipe(
     'Little Doo',
+    character('vocal', 'soft', 'playful'),
     wavetable('vocal', { shape: 0.08 }),
     second('basic', { shape: 0.2, level: 0.4 }),
     amp(9, 1300, 0, 240),
@@ -308,6 +327,7 @@ export default [
   ),
   recipe(
     'Desert Oud',
+    character('guitar', 'wooden', 'nasal'),
     phaseDistortion('saw', { shape: 0.4 }),
     detuned(8),
     formant(520, { resonance: 0.1 }),
@@ -321,6 +341,7 @@ export default [
   ),
   recipe(
     'Surf Twang',
+    character('guitar', 'vintage', 'pulsing'),
     phaseDistortion('square', { shape: 0.45 }),
     second('resonant', { shape: 0.42, level: 0.35 }),
     lowPass(2200, { sweep: 1.2, drive: 0.3 }),
@@ -335,6 +356,7 @@ export default [
   ),
   recipe(
     'Rewind Petals',
+    character('dreamy', 'hollow', 'echoing'),
     additive('odd', { shape: 0.24 }),
     second('organ', { octave: 1, shape: 0.45, level: 0.4 }),
     amp(1, 900, 0, 900),
@@ -346,6 +368,7 @@ export default [
   ),
   recipe(
     'Two-Hand Folk',
+    character('guitar', 'wooden', 'warm'),
     splitAt(55),
     wavetable('basic', { shape: 0.5, octave: -1 }),
     ladder(480, { sweep: 1.7 }),

@@ -9,6 +9,7 @@ import {
   beside,
   bitcrusher,
   cassette,
+  character,
   chiff,
   chorus,
   comb,
@@ -81,6 +82,7 @@ const kickDrum = [
 export default [
   recipe(
     'Acid Corridor',
+    character('acid', 'gritty', 'sliding'),
     sequence('minor', 'C2! C2 C3 ~C2 . Eb2 C2! ~Bb2 | C2 . G2! ~Ab2 ~G2 C2 Eb3! ~C3'),
     analog('saw'),
     diode(420, { resonance: 0.82, drive: 0.3, sweep: 2.7 }),
@@ -95,6 +97,7 @@ export default [
   ),
   recipe(
     'Berlin Night Train',
+    character('vintage', 'echoing', 'sweeping'),
     sequence('minor', 'C3! G3 C4 G3, Eb3 G3 Bb3*2?60 G3, | C3! G3 D4 G3, Eb4 C4 G3*3?40 Bb2', {
       gate: 0.45,
     }),
@@ -112,6 +115,7 @@ export default [
   ),
   recipe(
     'Mirrorball Octaves',
+    character('funky', 'punchy', 'vintage'),
     sequence('dorian', 'C2! C2, C3 C3, C2 C2, C3 C3, | Eb2! Eb2, Eb3 Eb3, F2 F2, F3 G2'),
     analog('saw'),
     second('saw', { fine: 8, level: 0.55 }),
@@ -126,6 +130,7 @@ export default [
   // Eighth-note bass through four chords; layer B smears each root into a pad of fifths.
   recipe(
     'Midnight Highway',
+    character('vintage', 'fat', 'warm'),
     sequence(
       'minor',
       'C2! C2 C2 C2 C2! C2 C2 G2 | Ab1! Ab1 Ab1 Ab1 Ab1! Ab1 Ab1 Eb2 | Eb2! Eb2 Eb2 Eb2 Eb2! Eb2 Eb2 Bb2 | Bb1! Bb1 Bb1 Bb1 Bb1! Bb1 D2 Bb2*2',
@@ -153,6 +158,7 @@ export default [
   // Twelve steps against a four-beat bar, with an echo that interlocks with them.
   recipe(
     'Wooden Lattice',
+    character('wooden', 'pure', 'echoing'),
     sequence('majorPentatonic', 'C4! G4 . A4 E4, G4 D5! . A4 G4, E5?70 D4'),
     fm(7, [op(1, 1), op(4, 0.07, struck(120)), op(3.99, 0.4, struck(300))]),
     amp(1, 750, 0, 650),
@@ -164,6 +170,7 @@ export default [
   ),
   recipe(
     'Seven Sisters',
+    character('glassy', 'dreamy', 'echoing'),
     sequence('lydian', 'C4! G4 B4 F#4, D5 E4?75 A4', { rate: '1/8', gate: 0.6 }),
     wavetable('glass', { shape: 0.4 }),
     second('basic', { shape: 0.33, octave: -1, level: 0.4 }),
@@ -177,6 +184,7 @@ export default [
   ),
   recipe(
     'Funk Errand',
+    character('funky', 'rubbery', 'sliding'),
     sequence(
       'dorian',
       "C2!_ - . C3' . Bb2, C3' . | Eb2! ~F2 . F2,' G2 . Bb1 ~C2 | C2! . C2,' C3!' . G2 Bb2 ~A2 | . F2 Eb2,?70 F2 ~G2 . Bb2*2?60 G2,",
@@ -194,6 +202,7 @@ export default [
   ),
   recipe(
     'Dune Caravan',
+    character('nasal', 'plucked', 'sliding'),
     sequence('phrygian', 'C4! - Db4 ~C4 Bb3 C4 . Eb4*2 | ~F4 Eb4, Db4! - C4*3?50 Bb3,', {
       gate: 0.7,
     }),
@@ -210,6 +219,7 @@ export default [
   ),
   recipe(
     'Powdered Wig',
+    character('plucked', 'thin', 'buzzy'),
     sequence(
       'harmonicMinor',
       'C4! G3 Eb4 G3 D4 G3 F4 G3 | Eb4! G3 G4 G3 F4 Eb4 D4 C4 | Ab4! C4 F4 C4 G4 C4 Eb4 C4 | F4! Ab3 D4 Ab3 B3 G3 D4*2 B3',
@@ -227,6 +237,7 @@ export default [
   ),
   recipe(
     'Boss Level',
+    character('chiptune', 'playful', 'hard'),
     sequence('harmonicMinor', 'C3! C4 G3 C3 Eb4*2 C3 D4 B3 | Ab2! Ab3 Eb3 C4*3 G2! G3 B3*2 D4*4', {
       gate: 0.75,
     }),
@@ -242,6 +253,7 @@ export default [
   // Random order and thinning odds: it never plays the same bar twice.
   recipe(
     'Rain on Tiles',
+    character('pure', 'soft', 'echoing'),
     sequence('minorPentatonic', 'C5 Eb5?85 G4 F5,?75 Bb4 G5,*2?70 C6,?60 C4!', {
       direction: 'random',
       gate: 0.3,
@@ -257,6 +269,7 @@ export default [
   ),
   recipe(
     'Pendulum Stair',
+    character('plucked', 'soft', 'spacious'),
     sequence('major', 'C3! G3 C4 D4 E4 G4 B4, D5, E5!', { direction: 'pingPong', gate: 0.8 }),
     additive('full', { shape: 0.35 }),
     lowPass(900, { sweep: 2, track: 0.8 }),
@@ -270,6 +283,7 @@ export default [
   ),
   recipe(
     'Backwards Glance',
+    character('reedy', 'dreamy', 'echoing'),
     sequence('dorian', 'C4 D4, Eb4 G4 ~A4 Bb4, D5! - G4, F4', {
       direction: 'reverse',
       rate: '1/8',
@@ -286,6 +300,7 @@ export default [
   ),
   recipe(
     'Dream Dissolve',
+    character('dreamy', 'glassy', 'spacious'),
     sequence('wholeTone', 'C4 D4 E4 F#4 G#4 A#4 C5! D5, E5, F#5,?70 G#5,?50', {
       direction: 'pingPong',
       rate: '1/16T',
@@ -300,6 +315,7 @@ export default [
   ),
   recipe(
     'Back Alley Shuffle',
+    character('organ', 'gritty', 'vintage'),
     sequence('blues', 'C2! C2, Eb2 C2, F2 ~F#2 G2! Bb2, | C3! Bb2, G2 F#2, ~F2 Eb2, C2 G1,?80', {
       rate: '1/8',
       swing: 0.33,
@@ -318,6 +334,7 @@ export default [
   // Splits turn one line into two players: low steps go to layer A and high ones to layer B.
   recipe(
     'Four on the Floor',
+    character('drum', 'punchy', 'hollow'),
     sequence('minor', 'C0! . C4 C4, C0! . C4 Eb4, | C0! . C4 C4, C0! G4?60 Bb4 C4*2?50', {
       gate: 0.6,
     }),
@@ -334,6 +351,7 @@ export default [
   ),
   recipe(
     'Kitchen Drummer',
+    character('drum', 'noisy', 'lofi'),
     sequence(
       'chromatic',
       "C0! C7, C7' C7,?60 C4! C7, C7' C0 | C7, C7,*2?50 C0! C7, C4! C7,?70 C7*3?60 C4,?50",
@@ -355,6 +373,7 @@ export default [
   ),
   recipe(
     'Call and Answer',
+    character('funky', 'playful', 'punchy'),
     sequence(
       'mixolydian',
       'C2! . G4 E4, C2 Bb4 . G4, | Bb1! . F4 D4, Bb1 C5 ~D5 . | F2! . A4 F4, F2 C5 . A4, | G2! . Bb4*2 G4, G1 E4 ~F4 ~E4',
@@ -382,6 +401,7 @@ export default [
   ),
   recipe(
     'Ratchet Works',
+    character('metallic', 'hard', 'digital'),
     sequence('phrygian', 'C3! C3*2 C3, Db3*3 C3 C4*4?70 C3, G3*2 | C3! Bb2*3?60 C3, Eb3*2 Db3*4', {
       rate: '1/8',
       gate: 0.4,
@@ -399,6 +419,7 @@ export default [
   ),
   recipe(
     'Forest Gallop',
+    character('punchy', 'hard', 'deep'),
     sequence('phrygian', 'C2! . C2 C2 C2! . C2 C2 | C2! . C2 Db2 C2! . Eb2?70 C3', { gate: 0.65 }),
     analog('saw'),
     lowPass(260, { sweep: 4.6, resonance: 0.1 }),
@@ -412,6 +433,7 @@ export default [
   // Osc 2 and layer B add the third, fifth and octave, so each step is a minor chord.
   recipe(
     'Dub Chamber',
+    character('echoing', 'spacious', 'lofi'),
     sequence('minor', 'C3! . . . . C3,?70 . . | . . C3 . . . F3,?50 .'),
     analog('saw'),
     second('saw', { semi: 7, level: 0.7 }),
@@ -436,6 +458,7 @@ export default [
   ),
   recipe(
     'Robot Gossip',
+    character('vocal', 'digital', 'playful'),
     sequence('minorPentatonic', 'C3! C3 Eb3 ~C3 . G3 F3,*2 C3 | Bb2! ~C3 . C4 ~Bb3 G3,?70 F3', {
       gate: 0.8,
     }),
@@ -453,6 +476,7 @@ export default [
   ),
   recipe(
     'Five Lanterns',
+    character('glassy', 'metallic', 'echoing'),
     sequence('majorPentatonic', 'C5! G4 A4?80 E5, D5', { rate: '1/8D', gate: 0.5 }),
     fm(3, [op(1, 1), op(3.5, 0.1, struck(1600)), op(0.5, 0.45), op(1, 0.05)]),
     amp(1, 3200, 0, 3000),
@@ -464,6 +488,7 @@ export default [
   ),
   recipe(
     'Jig at the Crossroads',
+    character('reedy', 'playful'),
     sequence(
       'mixolydian',
       'C5! G4 G4, E5 C5 C5, | Bb4! F4 F4, D5 C5 Bb4, | C5! G4 G4, E5 F5 G5 | F5! D5 Bb4, C5!*2 - .',
@@ -480,6 +505,7 @@ export default [
   // One unbroken note that slides; layer B follows it more slowly.
   recipe(
     'Slow Orbit',
+    character('sliding', 'dreamy', 'spacious', 'wide'),
     sequence('lydian', 'C3! - ~G3 - ~F#3 ~D4 - ~B3 | ~E4 - ~A3?80', { rate: '1/4', gate: 1 }),
     analog('saw'),
     unison(),
@@ -501,6 +527,7 @@ export default [
   ),
   recipe(
     'Mainframe',
+    character('digital', 'playful', 'cold'),
     sequence('chromatic', "C5 F#5' A4 Eb6,' G5*2 B4 E6,?60 Db5' Ab5*3?70 D6, F4! Bb5", {
       direction: 'random',
       gate: 0.4,
@@ -515,6 +542,7 @@ export default [
   ),
   recipe(
     'Hands in the Air',
+    character('wide', 'fat', 'buzzy', 'echoing'),
     sequence(
       'minor',
       'C4! . C4 Eb4! . C4 G4! . | C4 Ab4! . G4 Eb4! . D4 Eb4, | Bb3! . Bb3 D4! . Bb3 F4! . | Bb3 G4! . F4 D4! . Eb4*2 D4,',
@@ -541,6 +569,7 @@ export default [
   ),
   recipe(
     'Two-Step Organ',
+    character('organ', 'hollow', 'funky'),
     sequence('dorian', 'C3! . . C3, . . Eb3! - | . G2 . Bb2! . C3, F3?70 ~Eb3', {
       swing: 0.28,
       gate: 0.7,
@@ -559,6 +588,7 @@ export default [
   ),
   recipe(
     'Porch Roll',
+    character('guitar', 'plucked', 'playful'),
     sequence('majorPentatonic', 'C3! E4 G4 C4 E4, G4 D4! G4, | G2! D4 ~E4 G4 C4, A4 G4 E4,?80', {
       gate: 0.95,
       swing: 0.08,
@@ -574,6 +604,7 @@ export default [
   ),
   recipe(
     'Steel Mill',
+    character('metallic', 'hard', 'gritty'),
     sequence('phrygian', "C2! C2' C3' C2 Db2! C2' C2*2 G2 | C2! C2' Bb2' C2 Eb2! Db2*2?70", {
       gate: 0.55,
     }),
@@ -598,6 +629,7 @@ export default [
   ),
   recipe(
     'Lullaby Wheel',
+    character('glassy', 'soft', 'lofi'),
     sequence(
       'major',
       'E5! G4, C5 D5! G4, B4 | C5! E4, A4 B4! E4, G4 | A4! C4, F4 G4! C4, E5 | F5! D5, B4 C5! - -',
@@ -614,6 +646,7 @@ export default [
   ),
   recipe(
     'Eleven Steps Down',
+    character('digital', 'sweeping', 'echoing'),
     sequence('dorian', 'C2! G2 Bb2, C3 Eb3, F3 G3! A3, Bb3?80 D4, Eb4*2', {
       direction: 'reverse',
       gate: 0.55,
@@ -630,6 +663,7 @@ export default [
   ),
   recipe(
     'Slide Rule',
+    character('acid', 'sliding', 'hollow'),
     sequence('blues', 'C3! ~Eb3 ~C3 . G3 ~F#3 ~F3 Eb3, | C3! ~C4 ~Bb3 . G3*2 ~Bb3 ~G2', {
       gate: 0.7,
       swing: 0.12,
@@ -646,6 +680,7 @@ export default [
   ),
   recipe(
     'Heartbeat Monitor',
+    character('deep', 'eerie', 'spacious'),
     sequence('minor', "C2! C2, . . G5,' . . . | C2! C2, . . Ab5,' . Eb5,'?40 .", { gate: 0.8 }),
     splitAt(60),
     additive('full', { shape: 0.39 }),
@@ -664,6 +699,7 @@ export default [
   ),
   recipe(
     'Chase Strings',
+    character('strings', 'punchy', 'wide'),
     sequence(
       'harmonicMinor',
       'C3! C3, C3, Eb3! C3, C3, G3! C3, | C3, Ab3! C3, C3, G3! F3, Eb3 B2',
@@ -683,6 +719,7 @@ export default [
   ),
   recipe(
     'Bronze Cycle',
+    character('metallic', 'deep'),
     sequence(
       'phrygian',
       'C3! G4, Ab4 G4, Eb4 Db4, Eb4 G4, | G3 Ab4, C5 Ab4, G4 Eb4,*2?60 Db4 C4,',
@@ -703,6 +740,7 @@ export default [
   ),
   recipe(
     'Triplet Growl',
+    character('growling', 'vocal', 'gritty'),
     sequence('minorPentatonic', 'C2! - - C2*2 C2*2 Eb2 | F2! - ~Eb2 C2*3 G2?70 ~Bb1', {
       rate: '1/8T',
       gate: 0.9,
@@ -721,6 +759,7 @@ export default [
   ),
   recipe(
     'Firefly Field',
+    character('dreamy', 'pure', 'echoing'),
     sequence('lydian', 'C5 E5,?85 G5 B5,?75 D6,?70 F#5?80 A4 E4 G4!', {
       direction: 'random',
       rate: '1/8',
@@ -737,6 +776,7 @@ export default [
   ),
   recipe(
     'Tape Head Nod',
+    character('lofi', 'piano', 'warm'),
     sequence(
       'dorian',
       'C2! . . G3, Eb4 . Bb3 . | . C2, D4 . F4,?70 ~G4 . . | F2! . . A3, Eb4 . C4 . | . G1 Bb3 . D4*2?50 . G3, .',
@@ -761,6 +801,7 @@ export default [
   ),
   recipe(
     'Sonar Sweep',
+    character('metallic', 'sweeping', 'echoing'),
     sequence('wholeTone', "C3! F#3' C4' D3, G#3*2 E4'?70", { direction: 'pingPong', gate: 0.35 }),
     analog('saw'),
     noise(0.3, 0.8),

@@ -8,6 +8,7 @@ import {
   beside,
   bitcrusher,
   cassette,
+  character,
   comb,
   detuned,
   dreamCloud,
@@ -54,6 +55,7 @@ import {
 export default [
   recipe(
     'Mountain Wind',
+    character('noisy', 'breathy', 'cold', 'evolving'),
     onlyNoise(0.55),
     bandPass(620, { resonance: 0.68, track: 0.7 }),
     beside(lowPass(260)),
@@ -65,6 +67,7 @@ export default [
   ),
   recipe(
     'Shingle Beach',
+    character('noisy', 'sweeping', 'wide'),
     onlyNoise(0.75),
     lowPass(1000),
     amp(600, 1000, 1, 3000),
@@ -79,6 +82,7 @@ export default [
   // Hiss for the rain, and a narrow band that leaps about for the drops.
   recipe(
     'Tin Roof Rain',
+    character('noisy', 'thin', 'echoing'),
     onlyNoise(0.9),
     highPass(1600),
     into(lowPass(7000)),
@@ -102,6 +106,7 @@ export default [
   ),
   recipe(
     'Engine Room',
+    character('deep', 'pulsing', 'gritty'),
     analog('saw', { octave: -2 }),
     second('pulse', { octave: -1, fine: 18, shape: 0.6, level: 0.5 }),
     noise(0.3, 0.25),
@@ -116,6 +121,7 @@ export default [
   ),
   recipe(
     'Numbers Station',
+    character('eerie', 'lofi', 'pulsing'),
     analog('sine', { octave: 2 }),
     noise(0.35, 0.85),
     bandPass(1300, { resonance: 0.3, drive: 0.4 }),
@@ -131,6 +137,7 @@ export default [
   ),
   recipe(
     'Event Horizon',
+    character('eerie', 'evolving', 'spacious'),
     fm(2, [
       op(0.5, 1),
       op(0.707, 0.14, [3000, 800, 1, 5000]),
@@ -147,6 +154,7 @@ export default [
   ),
   recipe(
     'Night Crickets',
+    character('pulsing', 'thin', 'soft'),
     fm(1, [fixedOp(4300, 1), fixedOp(38, 0.25)]),
     amp(200, 1000, 1, 1200),
     voiceLfo([1, -1, 1, -1, 1, -1, -1, -1, -1, -1, -1, -1], 2.1, { level: 0.8 }),
@@ -167,6 +175,7 @@ export default [
   ),
   recipe(
     'Cave Drips',
+    character('pure', 'echoing', 'spacious'),
     phaseDistortion('saw', { octave: 2, shape: 0.03 }),
     amp(5, 1000, 1, 900),
     voiceLfo([1, 0.2, -0.4, -1, -1, -1, -1, -1, -1, -1, -1, -1, -1, -1, -1, -1], 1.1, {
@@ -185,6 +194,7 @@ export default [
   // Four seconds of rising pitch and noise, for the bars before a drop.
   recipe(
     'Lift-Off',
+    character('sweeping', 'noisy', 'spacious'),
     analog('saw'),
     detuned(25),
     noise(0.5, 0.9),
@@ -200,6 +210,7 @@ export default [
   ),
   recipe(
     'Power Down',
+    character('sweeping', 'digital', 'deep'),
     wavetable('digital', { shape: 0.15, octave: -2 }),
     second('basic', { shape: 0.66, octave: -2, fine: 20, level: 0.6 }),
     noise(0.25, 0.5),
@@ -214,6 +225,7 @@ export default [
   ),
   recipe(
     'Whisper Gallery',
+    character('breathy', 'vocal', 'eerie'),
     onlyNoise(0.95),
     formant(900, { resonance: 0.75 }),
     into(highPass(500)),
@@ -228,6 +240,7 @@ export default [
   // Wind across strings: noise rings in a comb, and a band wanders over its harmonics.
   recipe(
     'Aeolian Harp',
+    character('breathy', 'evolving', 'dreamy'),
     onlyNoise(0.7),
     comb(IN_TUNE_HZ, { resonance: 0.97, track: 1 }),
     into(bandPass(1200, { resonance: 0.5, track: 0.5 })),
@@ -239,6 +252,7 @@ export default [
   ),
   recipe(
     'Attic Record',
+    character('lofi', 'vintage', 'noisy'),
     additive('full', { shape: 0.24 }),
     detuned(9),
     bandPass(750, { resonance: 0.05 }),
@@ -260,6 +274,7 @@ export default [
   ),
   recipe(
     'Data Swarm',
+    character('digital', 'pulsing', 'gritty'),
     wavetable('digital', { shape: 0.5, octave: 1 }),
     bandPass(2200, { resonance: 0.55 }),
     amp(60, 1000, 1, 900),
@@ -272,6 +287,7 @@ export default [
   ),
   recipe(
     'Whale Road',
+    character('vocal', 'sliding', 'eerie', 'spacious'),
     phaseDistortion('saw', { shape: 0.45 }),
     formant(330, { resonance: 0.3, sweep: 1.5 }),
     amp(700, 1000, 1, 2200),
@@ -285,6 +301,7 @@ export default [
   ),
   recipe(
     'Haunted Foundry',
+    character('eerie', 'metallic', 'spacious'),
     wavetable('metallic', { shape: 0.6, octave: -1 }),
     second('metallic', { shape: 0.3, semi: 6, fine: 20, level: 0.5 }),
     comb(180, { resonance: 0.6 }),
@@ -299,6 +316,7 @@ export default [
   // The left hand is the storm, and the right hand a voice above it.
   recipe(
     'Distant Storm',
+    character('deep', 'noisy', 'spacious'),
     splitAt(55),
     onlyNoise(0.1),
     lowPass(230, { sweep: 2.6, drive: 0.5 }),

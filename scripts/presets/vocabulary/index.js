@@ -1,6 +1,6 @@
 export * from './effects.js';
 export * from './modulation.js';
 export * from './patterns.js';
-export { layerB, recipe } from './recipe.js';
+export { character, layerB, recipe } from './recipe.js';
 export * from './shaping.js';
 export * from './sources.js';

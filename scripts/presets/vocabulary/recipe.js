@@ -30,7 +30,10 @@ export function patchPart(fields) {
   return ({ patch }) => Object.assign(patch, fields);
 }
 
-/** The patch that a recipe describes, before its level trim. */
+/** What the sound is like, for search: keys of the translations' character.json. */
+export const character = (...words) => patchPart({ words });
+
+/** The patch that a recipe describes, before its level trim, with its `words`. */
 export function cookRecipe({ parts }) {
   const patch = createInitPreset();
   const cables = [];

@@ -1,4 +1,5 @@
 import enAudio from './en/audio.json';
+import enCharacter from './en/character.json';
 import enCommon from './en/common.json';
 import enEffects from './en/effects.json';
 import enExport from './en/export.json';
@@ -11,6 +12,7 @@ import enSettings from './en/settings.json';
 import enSound from './en/sound.json';
 import enTour from './en/tour.json';
 import esAudio from './es/audio.json';
+import esCharacter from './es/character.json';
 import esCommon from './es/common.json';
 import esEffects from './es/effects.json';
 import esExport from './es/export.json';
@@ -26,6 +28,7 @@ import esTour from './es/tour.json';
 export const TRANSLATIONS = {
   en: {
     audio: enAudio,
+    character: enCharacter,
     common: enCommon,
     effects: enEffects,
     export: enExport,
@@ -40,6 +43,7 @@ export const TRANSLATIONS = {
   },
   es: {
     audio: esAudio,
+    character: esCharacter,
     common: esCommon,
     effects: esEffects,
     export: esExport,

@@ -1,4 +1,5 @@
-import { FULL_INDEX_RADIANS, OPERATOR_COUNT, OPERATOR_HZ, OPERATOR_LEVELS } from './fmRouting.js';
+import { FULL_INDEX_RADIANS } from '../../../preset/fmLinks.js';
+import { OPERATOR_COUNT, OPERATOR_HZ, OPERATOR_LEVELS } from './fmRouting.js';
 
 const operatorHz = OPERATOR_HZ;
 const levels = OPERATOR_LEVELS;

@@ -1,7 +1,8 @@
 // FM's inner loops. They read a lane's `state` and add carriers to `OVERSAMPLED`. The lane moves
 // its operators on afterwards. Phases and modulation are 2³² to a cycle, and gains are integers too.
+import { FULL_INDEX_RADIANS } from '../../../preset/fmLinks.js';
 import { OVERSAMPLED } from '../../dsp/halfBand.js';
-import { FULL_INDEX_RADIANS, OPERATOR_COUNT } from './fmRouting.js';
+import { OPERATOR_COUNT } from './fmRouting.js';
 import { PHASE_CYCLE } from './phase.js';
 
 const output = OVERSAMPLED;

@@ -2,9 +2,6 @@ import { activeLinks, isCarrier } from '../../../preset/fmLinks.js';
 
 export const OPERATOR_COUNT = 6;
 
-/** How far a modulator at full level moves its target's phase. */
-export const FULL_INDEX_RADIANS = 4 * Math.PI;
-
 /** Each operator's frequency and level, for the voice that is being updated. */
 export const OPERATOR_HZ = new Float64Array(OPERATOR_COUNT);
 export const OPERATOR_LEVELS = new Float64Array(OPERATOR_COUNT);
