@@ -31,7 +31,7 @@ export function bindPlayingCalls(performer, midi) {
 }
 
 /** The calls that leave the patch alone. */
-export const PERFORMANCE_CALLS = [...PLAYING_CALLS, 'restoreMorph', 'silence', 'resume'];
+export const PERFORMANCE_CALLS = [...PLAYING_CALLS, 'restoreMorph', 'silence', 'resume', 'watch'];
 
 /** Every call that can be sent as a message. */
 export const ENGINE_CALLS = [

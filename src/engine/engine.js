@@ -6,6 +6,7 @@ import { MidiReceiver } from './midi/midiReceiver.js';
 import { finish } from './finish.js';
 import { writePath, writePreset } from './patchWriter.js';
 import { Performer } from './playing/performer.js';
+import { DisplayReport } from './report/displayReport.js';
 import { Sound } from './sound/sound.js';
 import { buildTables } from './voice/methods/tableBank.js';
 import { MIX_LEFT, MIX_RIGHT } from './voice/scratch.js';
@@ -21,6 +22,7 @@ class Engine {
     this.frame = 0;
     this.patch = createInitPreset();
     this.sound = new Sound({ sampleRate, seed, patch: this.patch, emit });
+    this.report = new DisplayReport(this.sound);
     this.performer = new Performer({
       sampleRate,
       seed,
@@ -54,6 +56,7 @@ class Engine {
       this.frame += frames;
       start += frames;
     }
+    if (this.report.isWatched) this.report.follow(left, right);
   }
 }
 
@@ -96,6 +99,7 @@ export function assembleEngine({ sampleRate, seed = 1, loopTicks = null, onEvent
       sound.controls.morph = position ?? -1;
       sound.emit?.({ type: 'morph', position });
     },
+    watch: (names) => engine.report.watch(names),
     restore(snapshot) {
       if (!snapshot) return;
       calls.loadPreset(snapshot.patch);
@@ -108,6 +112,7 @@ export function assembleEngine({ sampleRate, seed = 1, loopTicks = null, onEvent
       calls.restorePerformance(snapshot);
       calls.setRecording(snapshot.recording);
       calls.setRecordCursor(snapshot.recordCursor);
+      calls.watch(snapshot.watched);
     },
     render: engine.render.bind(engine),
   };

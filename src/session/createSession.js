@@ -166,6 +166,7 @@ export function createSession(send, firstPatch = createInitPreset()) {
       compare(false);
       perform('setRecording', 'off');
       perform('setLearning', false);
+      perform('watch', []);
     },
 
     load: (patch, baseline = patch) => history.load(patch, baseline),

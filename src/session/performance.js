@@ -17,6 +17,8 @@ const LASTING = {
   recording: 'off',
   recordCursor: 0,
   silenced: false,
+  /** The readings that the displays on show want reported. */
+  watched: [],
 };
 
 /** These end with the engine. Keys that are down are not handed on: nothing would release them. */
@@ -55,6 +57,7 @@ export const CALL_CHANGES = {
   setRecordCursor: (_, recordCursor) => ({ recordCursor }),
   silence: () => ({ silenced: true }),
   resume: () => ({ silenced: false }),
+  watch: (_, watched) => ({ watched }),
 };
 
 export const EVENT_CHANGES = {

@@ -1,4 +1,5 @@
-const THRESHOLD = 10 ** (-3 / 20);
+export const LIMITER_THRESHOLD = 10 ** (-3 / 20);
+const THRESHOLD = LIMITER_THRESHOLD;
 const HEADROOM = 0.98 - THRESHOLD;
 // Holding for a cycle of the lowest bass keeps the gain from riding the waveform.
 const HOLD_SECONDS = 0.03;

@@ -40,12 +40,16 @@ export const LFO_SHAPERS = {
 
 const RANDOM_CYCLES_SHOWN = 8;
 
+/** How many cycles the picture of a shape holds. */
+export const countCyclesShown = (shape) =>
+  shape === 'sampleHold' || shape === 'smoothRandom' ? RANDOM_CYCLES_SHOWN : 1;
+
 /** A picture of a preset's LFO: one cycle from its start phase, or several of a random shape. */
-export function lfoOutline({ shape, steps, phase }, points) {
-  const cycles = shape === 'sampleHold' || shape === 'smoothRandom' ? RANDOM_CYCLES_SHOWN : 1;
+export function lfoOutline({ shape, steps, phase, seed = 7 }, points) {
+  const cycles = countCyclesShown(shape);
   return Array.from({ length: points }, (_, point) => {
     const position = (cycles * point) / points + phase / 360;
-    const probe = { cycle: Math.floor(position), fraction: position % 1, seed: 7, raw: 0 };
+    const probe = { cycle: Math.floor(position), fraction: position % 1, seed, raw: 0 };
     LFO_SHAPERS[shape](probe, steps);
     return probe.raw;
   });
