@@ -26,10 +26,8 @@ export function decibelsToY(decibels, { height }) {
 }
 
 /** The gain of the enabled filters together. In parallel their phases matter, and can cancel. */
-function combinedGain(filters, routing, hz) {
-  const responses = filters
-    .filter((filter) => filter.enabled)
-    .map((filter) => filterResponse(filter, hz));
+function combinedGain(curves, routing, hz) {
+  const responses = curves.map((curve) => curve(hz));
   if (routing === 'serial' || responses.length < 2) {
     return responses.reduce((gain, { real, imaginary }) => gain * Math.hypot(real, imaginary), 1);
   }
@@ -57,7 +55,8 @@ function findTip(start, sign, ratio, probe) {
 
 /** `{ hz, gain }` on an even grid, and at each cutoff, peak and dip, which the grid would miss. */
 function sampleResponse(filters, routing, width) {
-  const probe = (hz) => ({ hz, gain: combinedGain(filters, routing, hz) });
+  const curves = filters.filter(({ enabled }) => enabled).map(filterResponse);
+  const probe = (hz) => ({ hz, gain: combinedGain(curves, routing, hz) });
   const combs = filters.filter(({ enabled, type }) => enabled && type === 'comb');
   // Only a comb needs close points, and each one costs frame time during a drag.
   const count = Math.min(240, Math.ceil(width / (combs.length > 0 ? 2 : 5)));

@@ -85,7 +85,7 @@ for (const [type, cases] of Object.entries(CASES)) {
   test(`the ${type} filter's formula is within 0.3 dB of its sound`, (t) => {
     const errors = cases.map(filtersOf).flatMap((filters) =>
       heardDb(filters, 'serial', 48000).flatMap((levelDb, index) => {
-        const { real, imaginary } = filterResponse(filters[0], HARMONICS_HZ[index]);
+        const { real, imaginary } = filterResponse(filters[0], 0)(HARMONICS_HZ[index]);
         return levelDb > LOWEST_DB ? [decibels(Math.hypot(real, imaginary)) - levelDb] : [];
       })
     );

@@ -18,10 +18,14 @@ export const createFilters = (sampleRate) => ({
   formant: new FormantFilter(sampleRate),
 });
 
-const probes = createFilters(48000);
+const probes = [createFilters(48000), createFilters(48000)];
 
-/** The small-signal response of a preset's filter, as `{ real, imaginary }`, for the displays. */
-export function filterResponse(filter, hz) {
-  probes[filter.type].update({ ...filter, cutoffHz: filter.cutoff }, null, true);
-  return probes[filter.type].response(hz);
+/**
+ * For the displays: the small-signal response of a layer's filter, as a function from hertz to
+ * `{ real, imaginary }`. It holds until the next call with the same `index`.
+ */
+export function filterResponse(filter, index) {
+  const probe = probes[index][filter.type];
+  probe.update({ ...filter, cutoffHz: filter.cutoff }, null, true);
+  return (hz) => probe.response(hz);
 }
