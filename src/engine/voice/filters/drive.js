@@ -130,7 +130,7 @@ export class Drive {
       dcOffset = dcKeeping * dcOffset + dcFollowing * output;
       previousOutput = output;
       if (bypassed > 0) {
-        restored += bypassed * (signals[frame] - restored);
+        restored += bypassed * bypassed * (3 - 2 * bypassed) * (signals[frame] - restored);
         bypassed -= fadePerFrame;
       }
       signals[frame] = restored;
