@@ -72,8 +72,9 @@ export function assembleEngine({ sampleRate, seed = 1, loopTicks = null, onEvent
   const calls = {
     ...bindPlayingCalls(performer, midi),
     setParam(path, value) {
-      if (!writePath(patch, path, value)) return;
-      sound.patchChanged(path);
+      const stored = writePath(patch, path, value);
+      if (stored === undefined) return;
+      sound.patchChanged(path, stored);
       performer.patchChanged(path);
     },
     setParams(valuesByPath) {

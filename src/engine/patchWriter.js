@@ -18,15 +18,23 @@ function writeBranch(branch, field, value, fallback) {
 // Split ahead, so that a knob's move allocates nothing on the audio thread.
 const KEYS_BY_PATH = new Map([...PARAMETERS.keys()].map((path) => [path, path.split('.')]));
 
-/** Sets a value or a whole branch. False if there is no such path. */
+/** Sets a value or a whole branch, and returns what is stored. Undefined if nothing is. */
 export function writePath(patch, path, value) {
   const keys = KEYS_BY_PATH.get(path);
-  if (keys === undefined) return false;
+  if (keys === undefined) return undefined;
   const last = keys.length - 1;
   let parent = patch;
   for (let depth = 0; depth < last; depth++) parent = parent[keys[depth]];
-  writeField(parent, keys[last], PARAMETERS.get(path), value, parent[keys[last]]);
-  return true;
+  const field = PARAMETERS.get(path);
+  const key = keys[last];
+  if (field.kind !== 'number') {
+    writeField(parent, key, field, value, parent[key]);
+    return parent[key];
+  }
+  // A number is never read back by its key, as V8 would allocate a copy of it.
+  const number = coerceValue(field, value, undefined);
+  if (number !== undefined) parent[key] = number;
+  return number;
 }
 
 const FALLBACKS = createInitPreset();

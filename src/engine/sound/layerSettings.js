@@ -20,9 +20,8 @@ export class LayerSettings {
     this.targetValues = new Float64Array(SLOT_COUNT);
     this.targetPositions = new Float64Array(SLOT_COUNT);
     this.cables = new CableSet(this.slotsByPath);
-    // What `read` has yet to take in. Choices are all that has no slot, and reading them allocates.
-    this.editedSlots = new Uint8Array(SLOT_COUNT).fill(1);
-    this.areChoicesEdited = true;
+    // More than a knob has changed, so the whole layer must be read again, which allocates.
+    this.isStale = true;
     // Goes up whenever `values` changes, so that voices copy them only then.
     this.revision = 0;
     this.isMoving = false;
@@ -35,23 +34,16 @@ export class LayerSettings {
     this.read(true);
   }
 
-  markEdited(path) {
+  takeEdit(path, value) {
     const slot = this.slotsByPath.get(path);
-    if (slot !== undefined) this.editedSlots[slot] = 1;
-    else if (path === 'layers' || path.startsWith(this.path)) this.markAllEdited();
-  }
-
-  markAllEdited() {
-    this.editedSlots.fill(1);
-    this.areChoicesEdited = true;
+    if (slot !== undefined) this.setTarget(slot, value);
+    else if (path === 'layers' || path.startsWith(this.path)) this.isStale = true;
   }
 
   read(immediate) {
     const { patch } = this;
     const layer = patch.layers[this.index];
-    for (let slot = 0; slot < SLOT_COUNT; slot++)
-      if (this.editedSlots[slot] === 1) this.readSlot(layer, slot);
-    if (this.areChoicesEdited) this.readChoices(layer);
+    if (this.isStale) this.readLayer(layer);
     if (immediate) {
       this.values.set(this.targetValues);
       this.positions.set(this.targetPositions);
@@ -64,26 +56,25 @@ export class LayerSettings {
     this.revision++;
   }
 
-  readSlot(layer, slot) {
-    const keys = SLOT_KEYS[slot];
+  setTarget(slot, value) {
     const taper = SLOT_TAPERS[slot];
-    let value = layer;
-    for (let depth = 0; depth < keys.length; depth++) value = value[keys[depth]];
-    // Pitch is the one slot that the patch doesn't store.
-    taper.value = value ?? 0;
+    taper.value = value;
     taper.findPosition();
-    this.targetValues[slot] = taper.value;
+    this.targetValues[slot] = value;
     this.targetPositions[slot] = taper.position;
-    this.editedSlots[slot] = 0;
   }
 
-  readChoices(layer) {
+  readLayer(layer) {
+    // Pitch is the one slot that the patch doesn't store.
+    SLOT_KEYS.forEach((keys, slot) =>
+      this.setTarget(slot, keys.reduce((branch, key) => branch[key], layer) ?? 0)
+    );
     if (structureKey(layer) !== this.structure?.key) this.structure = describeStructure(layer);
     this.voiceLfo = describeLfo(layer.voiceLfo);
     this.globalLfo = describeLfo(layer.globalLfo);
     this.voiceMode = layer.voiceMode;
     this.enabled = layer.enabled;
-    this.areChoicesEdited = false;
+    this.isStale = false;
   }
 
   glide(timing) {

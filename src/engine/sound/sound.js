@@ -83,17 +83,17 @@ export class Sound {
     this.metronome.strike(accented);
   }
 
-  patchChanged(path) {
+  patchChanged(path, value) {
     this.isEdited = true;
-    this.layers[0].settings.markEdited(path);
-    this.layers[1].settings.markEdited(path);
+    this.layers[0].settings.takeEdit(path, value);
+    this.layers[1].settings.takeEdit(path, value);
     if (path === 'morphAmount' || path === 'morphSource') this.takeMorphBack();
   }
 
   presetLoaded() {
     this.isEdited = true;
     this.isReloaded = true;
-    for (const layer of this.layers) layer.settings.markAllEdited();
+    for (const layer of this.layers) layer.settings.isStale = true;
     this.takeMorphBack();
   }
 
