@@ -157,12 +157,14 @@ test('the analog sine has no position to turn', () => {
 test('a quick stroke paints every LFO step that it crosses', () => {
   setPatchValues({ 'layers.0.voiceLfo': { shape: 'stepped', steps: [0, 0, 0, 0, 0.25] } });
   show(LfosScreen);
-  const { handlers } = getByGestureTestId('graph');
+  const { handlers } = getByGestureTestId('lfo-steps');
+  const finger = (x, y) => ({ changedTouches: [{ id: 0, x, y }] });
   act(() => {
     // From the top of the first of five bars to the foot of the third, and on to the fourth.
-    handlers.onBegin({ x: 60, y: 8 });
-    handlers.onUpdate({ x: 300, y: 192 });
-    handlers.onUpdate({ x: 420, y: 54 });
+    handlers.onTouchesDown(finger(60, 8));
+    handlers.onTouchesMove(finger(300, 192));
+    handlers.onTouchesMove(finger(420, 54));
+    handlers.onTouchesUp(finger(420, 54));
   });
   expect(getPatchValue('layers.0.voiceLfo.steps')).toEqual([1, 0, -1, 0.5, 0.25]);
   press('lfo-step-count-increase');

@@ -18,15 +18,20 @@ export default function StepEditor({ path, accent, width, height }) {
   const reach = height / 2 - INSET;
   const paint = (painted) => setPatchValue(path, paintSteps(getPatchValue(path), painted));
 
-  const gesture = useFingers((landing) => {
-    const stroke = new Stroke({ width, count: steps.length }, landing);
-    const move = (touch) =>
-      paint(
-        stroke.extendTo(touch).map(({ column, y }) => ({ column, value: (height / 2 - y) / reach }))
-      );
-    move(landing);
-    return { move };
-  });
+  const gesture = useFingers(
+    (landing) => {
+      const stroke = new Stroke({ width, count: steps.length }, landing);
+      const move = (touch) =>
+        paint(
+          stroke
+            .extendTo(touch)
+            .map(({ column, y }) => ({ column, value: (height / 2 - y) / reach }))
+        );
+      move(landing);
+      return { move };
+    },
+    { testID: 'lfo-steps' }
+  );
 
   return (
     <GestureDetector gesture={gesture}>

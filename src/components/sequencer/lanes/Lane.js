@@ -11,7 +11,7 @@ import { PAGE_STEPS, onPage } from '../../../utils/stepPages.js';
 import Display from '../../chassis/Display.js';
 import useMeasuredSize from '../../chassis/useMeasuredSize.js';
 import { LIFTED } from '../../controls/isolation.js';
-import ValueBubble from '../gestures/ValueBubble.js';
+import ValueBubble from '../ValueBubble.js';
 import PlayheadBand from '../pictures/PlayheadBand.js';
 import LaneColumn from './LaneColumn.js';
 import LaneGrid from './LaneGrid.js';

@@ -8,7 +8,7 @@ import { usePage } from '../../../store/sequencerStore.js';
 import { PAGE_STEPS, onPage } from '../../../utils/stepPages.js';
 import useMeasuredSize from '../../chassis/useMeasuredSize.js';
 import { LIFTED } from '../../controls/isolation.js';
-import ValueBubble from '../gestures/ValueBubble.js';
+import ValueBubble from '../ValueBubble.js';
 import StepPad from './StepPad.js';
 import usePadTouch from './usePadTouch.js';
 

@@ -2,12 +2,12 @@ import isEqual from 'lodash/isEqual.js';
 import { memo, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { depth, palette, radii } from '../../../constants/theme.js';
-import { clamp } from '../../../preset/taper.js';
-import { LANES } from '../../../store/sequencer/lanes.js';
-import { useStep } from '../../../store/sequencer/stepViews.js';
-import Legend from '../../chassis/Legend.js';
-import { CONTAINED, LIFTED, MERGED } from '../../controls/isolation.js';
+import { depth, palette, radii } from '../../constants/theme.js';
+import { clamp } from '../../preset/taper.js';
+import { LANES } from '../../store/sequencer/lanes.js';
+import { useStep } from '../../store/sequencer/stepViews.js';
+import Legend from '../chassis/Legend.js';
+import { CONTAINED, LIFTED, MERGED } from '../controls/isolation.js';
 
 const WIDTH = 84;
 const HEIGHT = 30;
