@@ -4,9 +4,11 @@ import { test } from 'node:test';
 import countBy from 'lodash/countBy.js';
 import difference from 'lodash/difference.js';
 import range from 'lodash/range.js';
+import { EFFECT_CATALOG } from '../../src/preset/effectCatalog.js';
 import {
   ARP_MODES,
   DIRECTIONS,
+  DIVISION_BEATS,
   EFFECT_ALGORITHMS,
   FILTER_TYPES,
   METHODS,
@@ -14,7 +16,9 @@ import {
 } from '../../src/preset/enumerations.js';
 import { FACTORY_INDEX, loadFactoryPresets } from '../../src/preset/factory.js';
 import { isCableLive } from '../../src/preset/polyphony.js';
+import { fitBeats } from '../../src/preset/syncedTime.js';
 import { readTraits } from '../../src/preset/traits.js';
+import { isDuet } from './audition/perform.js';
 import { cookRecipes } from './cookbook.js';
 import { applyTrim, soundingLayers } from './trim.js';
 
@@ -95,6 +99,46 @@ test('only sequence and arp presets run a pattern', () => {
   for (const { name, category, playMode } of presets) {
     assert.equal(playMode, { sequence: 'seq', arp: 'arp' }[category] ?? 'off', name);
   }
+});
+
+test('each pattern has a tempo and echoes that follow it, and no other preset has a tempo', () => {
+  for (const { name, playMode, tempo, effects } of presets) {
+    assert.equal(tempo !== null, playMode !== 'off', name);
+    if (tempo === null) continue;
+    for (const { algorithm, sync } of effects) {
+      const row = EFFECT_CATALOG[algorithm]?.synced;
+      if (!row) continue;
+      assert.notEqual(sync, null, name);
+      const beats = DIVISION_BEATS[sync];
+      assert.equal(fitBeats(row, beats, 60000 / tempo), beats, `${name}'s echo is halved`);
+    }
+  }
+});
+
+test('pads and leads use the width of unison, and basses stay centred', () => {
+  const isWide = (preset) =>
+    soundingLayers(preset).some(({ unison, unisonWidth }) => unison !== 'off' && unisonWidth > 0);
+  assertAtLeast(12, inCategory('pad'), isWide, 'wide pads');
+  assertAtLeast(8, inCategory('lead'), isWide, 'wide leads');
+  assert.deepEqual(namesOf(inCategory('bass').filter(isWide)), []);
+});
+
+test('the acid sounds go through a diode filter that squelches', () => {
+  const acid = presets.filter((_, index) => FACTORY_INDEX[index].words.includes('acid'));
+  assert.ok(acid.length >= 6);
+  for (const {
+    name,
+    layers: [{ filters }],
+  } of acid) {
+    assert.ok(filters[0].type === 'diode' && filters[0].squelch >= 0.5, name);
+  }
+});
+
+test('fifteen presets or more put a line on one layer and a sound to play on the other', () => {
+  assertAtLeast(15, presets, isDuet, 'duets');
+  presets.forEach((preset, index) => {
+    assert.equal(FACTORY_INDEX[index].words.includes('duet'), isDuet(preset), preset.name);
+  });
 });
 
 test('the sequences use all that the sequencer can do', () => {

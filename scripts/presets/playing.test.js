@@ -29,11 +29,12 @@ function hasClick(before, after, preset) {
   const oldStep = largestStep(before.subarray(-CHANGE_FRAMES));
   const joinStep = Math.abs(after[0] - before.at(-1));
   if (joinStep > 1.5 * oldStep + FAINT_STEP) return true;
+  const changeStep = largestStep(after.subarray(0, CHANGE_FRAMES));
+  const isBeyond = (newStep) => changeStep > 1.5 * (oldStep + newStep) + FAINT_STEP;
+  if (!isBeyond(largestStep(after.subarray(CHANGE_FRAMES)))) return false;
   // The attack is taken dry, as the new effects that would tame it are still fading in.
   const dry = { ...preset, effects: createInitPreset().effects };
-  const attackStep = largestStep(pressKeys(dry, { notes: CHORD }).play(0.1).left);
-  const newStep = Math.max(attackStep, largestStep(after.subarray(CHANGE_FRAMES)));
-  return largestStep(after.subarray(0, CHANGE_FRAMES)) > 1.5 * (oldStep + newStep) + FAINT_STEP;
+  return isBeyond(largestStep(pressKeys(dry, { notes: CHORD }).play(0.1).left));
 }
 
 test('cutting a chord off dead counts as a click', () => {

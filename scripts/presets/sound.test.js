@@ -35,6 +35,15 @@ test('the tone that is estimated from the settings is mostly the measured one', 
   assert.ok(same >= (2 / 3) * pairs.length && opposite <= 0.02 * pairs.length, counts);
 });
 
+test('keys that drown their line are found', () => {
+  const drowned = structuredClone(
+    auditions.find(({ preset }) => preset.name === 'Boss Level').preset
+  );
+  drowned.layers[0].volume -= 8;
+  const faults = findFaults('lets both be heard, if keys play over its line', [audition(drowned)]);
+  assert.equal(faults.length, 1);
+});
+
 test('a preset that is only retuned and turned down is found to be a copy', () => {
   const [original] = auditions;
   const copy = structuredClone(original.preset);

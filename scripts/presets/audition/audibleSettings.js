@@ -5,7 +5,7 @@ import { isCableLive } from '../../../src/preset/polyphony.js';
 import { toNormalized } from '../../../src/preset/taper.js';
 
 const TUNING_LEVEL_OR_SEQUENCE =
-  /\.(octave|semi|fine|volume|seed)$|\.osc\.\d\.level$|^(seq|arp|matrix)\.|^(playMode|splitNote)$/;
+  /\.(octave|semi|fine|volume|seed)$|\.osc\.\d\.level$|^(seq|arp|matrix)\.|^(playMode|patternLayer|splitNote)$/;
 
 // Two numbers count as different when they are this far apart on their knob.
 const NOTICEABLE = 0.02;
@@ -26,6 +26,8 @@ function idleLayerBranches(preset, layer, layerIndex) {
     ),
     layer.osc.map((oscillator, index) => oscillator.level === 0 && `osc.${index}.`),
     layer.filters.map((filter, index) => !filter.enabled && `filters.${index}.`),
+    layer.unison === 'off' && 'unison',
+    layer.filters.map((filter, index) => filter.type !== 'diode' && `filters.${index}.squelch`),
     layer.noiseLevel === 0 && 'noiseColor',
     !sweeps && !isCabled('filterEnv') && 'filterEnv.',
     ['modEnv', 'voiceLfo', 'globalLfo'].map((source) => !isCabled(source) && `${source}.`),
@@ -39,9 +41,10 @@ function idleBranches(preset) {
     ...preset.layers.flatMap((layer, index) =>
       idleLayerBranches(preset, layer, index).map((branch) => `layers.${index}.${branch}`)
     ),
-    ...preset.effects.flatMap((slot, index) =>
-      slot.algorithm === 'empty' ? [`effects.${index}.`] : []
-    ),
+    ...preset.effects.flatMap((slot, index) => {
+      if (slot.algorithm === 'empty') return `effects.${index}.`;
+      return slot.sync === null ? [] : `effects.${index}.params.0`;
+    }),
   ];
 }
 

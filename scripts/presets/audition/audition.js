@@ -5,6 +5,7 @@ import { highestMomentaryLoudness } from './loudness.js';
 import {
   AUDITION_SECONDS,
   AUDITION_VELOCITY,
+  isDuet,
   pressKeys,
   stereoPeak,
   timeTail,
@@ -21,6 +22,7 @@ import {
 const PHONE_SPEAKER_HZ = 250;
 const SOFT_VELOCITY = 40;
 const COMPARED_SECONDS = 0.625;
+const SOLO_SECONDS = 1.25;
 
 function opening({ left, right }) {
   const frames = COMPARED_SECONDS * SAMPLE_RATE;
@@ -52,6 +54,16 @@ function measureResponses(preset, take, spectra) {
   };
 }
 
+/** How much louder the keys' layer is than the pattern's, with each heard alone. */
+function measureKeysOverLine(preset) {
+  function loudnessWithout(layerIndex) {
+    const prepare = (engine) => engine.setParam(`layers.${layerIndex}.enabled`, false);
+    return highestMomentaryLoudness(pressKeys(preset, { prepare }).play(SOLO_SECONDS));
+  }
+  const differenceLu = loudnessWithout(0) - loudnessWithout(1);
+  return preset.patternLayer === 'a' ? differenceLu : -differenceLu;
+}
+
 /** Plays a preset once, and measures all that the rules ask about. */
 export function audition(preset) {
   const rig = pressKeys(preset);
@@ -70,6 +82,7 @@ export function audition(preset) {
     monoLossDb: loudness - highestMomentaryLoudness({ left: mono, right: mono }),
     phoneShareDb: 10 * Math.log10(powerAbove(PHONE_SPEAKER_HZ) / powerAbove(0)),
     ...measureResponses(preset, take, spectra),
+    keysOverLineLu: isDuet(preset) ? measureKeysOverLine(preset) : null,
     brightness: measureBrightness(spectra, noteHz(meanBy(played, 'note'))),
     bands: levelMatchedBands(spectra),
     settings: audibleSettings(preset),

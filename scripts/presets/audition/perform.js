@@ -13,19 +13,29 @@ const SILENCE = 10 ** (-70 / 20);
 const QUIET_SECONDS = 1;
 const LISTENING_SECONDS = 0.25;
 
-const auditionNotes = (preset) => SINGLE_NOTES[preset.category] ?? CHORD;
+/** Whether the pattern keeps to one layer, and leaves the other to the keys. */
+export const isDuet = ({ playMode, patternLayer }) => playMode !== 'off' && patternLayer !== 'both';
 
-/** A rig with the audition's keys just pressed. `prepare` gets the engine before they are. */
+const auditionNotes = (preset) =>
+  isDuet(preset) ? CHORD : (SINGLE_NOTES[preset.category] ?? CHORD);
+
+/**
+ * A rig at the preset's tempo, with the audition's keys just pressed, and Play too if a line runs
+ * under them. `prepare` gets the engine before they are.
+ */
 export function pressKeys(
   preset,
   { notes = auditionNotes(preset), velocity = AUDITION_VELOCITY, prepare } = {}
 ) {
   const rig = createRig({}, { preset });
+  if (preset.tempo !== null) rig.engine.setTempo(preset.tempo);
   prepare?.(rig.engine);
+  rig.engine.setPlaying(isDuet(preset) && preset.playMode === 'seq');
   for (const note of notes) rig.engine.noteOn(null, note, velocity, 1);
 
   function liftKeys(releaseVelocity = 64) {
     for (const note of notes) rig.engine.noteOff(null, note, releaseVelocity, 1);
+    rig.engine.setPlaying(false);
   }
   return { ...rig, liftKeys };
 }

@@ -8,6 +8,7 @@ export const TARGET_LUFS = -18;
 const TOLERANCE_LU = 3;
 const QUIETEST_PERCUSSION_LUFS = -27;
 const CEILING_DBFS = -1;
+const DUET_TOLERANCE_LU = 3;
 
 const shown = (value) => value.toFixed(1);
 
@@ -31,6 +32,10 @@ const PRESET_RULES = {
   'holds up in mono': ({ monoLossDb }) => monoLossDb > 3.5 && `loses ${shown(monoLossDb)} dB`,
   'carries on a phone speaker, if it is a bass': ({ preset, phoneShareDb }) =>
     preset.category === 'bass' && phoneShareDb < -13 && `${shown(phoneShareDb)} dB above 250 Hz`,
+  'lets both be heard, if keys play over its line': ({ keysOverLineLu }) =>
+    keysOverLineLu !== null &&
+    !(Math.abs(keysOverLineLu) <= DUET_TOLERANCE_LU) &&
+    `the keys are at ${shown(keysOverLineLu)} LU`,
   'has six voices, if it is a pad': ({ preset }) =>
     preset.category === 'pad' &&
     preset.layers.some((layer, index) => layer.enabled && countPlayableVoices(preset, index) < 6) &&

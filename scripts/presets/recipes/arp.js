@@ -33,6 +33,7 @@ import {
   phaseDistortion,
   phaser,
   plate,
+  playedOver,
   pluckedString,
   recipe,
   resonator,
@@ -44,17 +45,21 @@ import {
   splitAt,
   struck,
   tapeDelay,
+  tempo,
   unison,
   velocity,
+  voiceLfo,
   voices,
   wavetable,
   wheel,
 } from '../vocabulary/index.js';
 
 export default [
+  // The chord that feeds the arpeggio also sounds, as a dark pad.
   recipe(
     'Small Town Mystery',
-    character('vintage', 'warm', 'eerie'),
+    character('vintage', 'warm', 'eerie', 'duet'),
+    tempo(84),
     arpeggio('upDown', '1/16', { octaves: 1, gate: 0.7 }),
     analog('pulse', { shape: 0.2 }),
     second('saw', { octave: -1, fine: 6, level: 0.5 }),
@@ -64,12 +69,13 @@ export default [
     globalLfo('sine', '4/1', { cutoff: 0.9 }),
     velocity({ cutoff: 1.4 }),
     wheel({ cutoff: 2.2 }),
-    layerB(
+    playedOver(
       analog('saw'),
-      detuned(7),
-      lowPass(650),
-      amp(500, 500, 1, 2800),
+      unison({ detune: 8, width: 0.8 }),
+      lowPass(750),
+      amp(400, 500, 1, 1800),
       voices(6),
+      velocity({ cutoff: 1 }),
       wheel({ cutoff: 1.5 }),
       balance(-5)
     ),
@@ -80,18 +86,20 @@ export default [
   recipe(
     'Crystal Ladder',
     character('glassy', 'cold', 'echoing'),
+    tempo(118),
     arpeggio('up', '1/16', { octaves: 3, gate: 0.4 }),
     fm(1, [op(1, 1), op(5, 0.08, struck(450))]),
     amp(1, 900, 0, 800),
     key({ pan: 1, op2: -0.08 }),
     velocity({ op2: 0.09 }),
     wheel({ op2: 0.18 }),
-    tapeDelay(0.28, { wow: 0.1, tone: 8000 }),
+    tapeDelay(0.28, { sync: '1/8D', wow: 0.1, tone: 8000 }),
     plate(0.22)
   ),
   recipe(
     'Waterfall',
     character('plucked', 'soft', 'spacious'),
+    tempo(92),
     arpeggio('down', '1/32', { octaves: 3, gate: 0.8 }),
     additive('full', { shape: 0.24 }),
     lowPass(1000, { sweep: 1.6, track: 0.8 }),
@@ -106,6 +114,7 @@ export default [
   recipe(
     'High Score',
     character('chiptune', 'playful'),
+    tempo(150),
     arpeggio('up', '1/32T', { octaves: 2, gate: 1 }),
     analog('pulse', { shape: 0.5 }),
     amp(1, 100, 1, 10),
@@ -118,6 +127,7 @@ export default [
   recipe(
     'Dice Garden',
     character('digital', 'rubbery', 'echoing'),
+    tempo(110),
     arpeggio('random', '1/16', { octaves: 2, gate: 0.35 }),
     phaseDistortion('resonant', { shape: 0.2 }),
     lowPass(6000),
@@ -126,12 +136,13 @@ export default [
     perNote({ shape: 0.18, pan: 0.8, decay: 0.8 }),
     velocity({ shape: 0.2 }),
     wheel({ shape: 0.45 }),
-    multitap(0.3, { time: 750 }),
+    multitap(0.3, { sync: '1/4D' }),
     room(0.18)
   ),
   recipe(
     'Fingerpicker',
     character('guitar', 'plucked', 'warm'),
+    tempo(132),
     arpeggio('asPlayed', '1/8', { gate: 1, swing: 0.1 }),
     pluckedString({ pickMs: 35, scrape: 0.5, resonance: 0.93 }),
     into(lowPass(1300, { sweep: 1.8, track: 0.4, drive: 0.45 })),
@@ -142,9 +153,11 @@ export default [
     wheel({ cutoff2: 1.6 }),
     room(0.24, { decay: 1100 })
   ),
+  // A hollow pad holds the chord under the echoes.
   recipe(
     'Valley Echo',
-    character('echoing', 'plucked', 'vintage'),
+    character('echoing', 'plucked', 'vintage', 'duet'),
+    tempo(122),
     arpeggio('downUp', '1/8', { octaves: 2, gate: 0.3 }),
     wavetable('basic', { shape: 0.9 }),
     ladder(1100, { sweep: 2, track: 0.6, resonance: 0.2 }),
@@ -152,31 +165,42 @@ export default [
     filterEnv(1, 260, 0, 260),
     velocity({ cutoff: 1.5 }),
     wheel({ cutoff: 1.7, 'tapeDelay.feedback': 0.2 }),
-    tapeDelay(0.42, { time: 375, feedback: 0.5 }),
+    playedOver(
+      phaseDistortion('square', { shape: 0.3 }),
+      amp(280, 1000, 1, 900),
+      voices(6),
+      voiceLfo('sine', 0.3, { shape: 0.12, pan: 0.4 }),
+      velocity({ shape: 0.25 }),
+      wheel({ shape: 0.35 }),
+      balance(-19)
+    ),
+    tapeDelay(0.42, { sync: '1/8D', feedback: 0.5 }),
     hall(0.2)
   ),
   recipe(
     'Uplift',
     character('wide', 'buzzy', 'sweeping'),
+    tempo(138),
     arpeggio('up', '1/16', { octaves: 2, gate: 0.55 }),
     analog('saw'),
     second('saw', { octave: 1, fine: 6, level: 0.45 }),
-    unison(),
+    unison({ detune: 16, width: 0.9 }),
     lowPass(1200, { sweep: 3.2, resonance: 0.15 }),
     amp(1, 500, 0.25, 200),
     filterEnv(1, 330, 0, 250),
     globalLfo('saw', '4/1', { cutoff: 0.9 }),
     velocity({ cutoff: 1.3 }),
     wheel({ cutoff: 2.2 }),
-    multitap(0.25, { time: 750 }),
+    multitap(0.25, { sync: '1/4D' }),
     hall(0.24, { tone: 9000 })
   ),
   recipe(
     'Acid Spiral',
     character('acid', 'gritty', 'sliding'),
+    tempo(130),
     arpeggio('downUp', '1/16', { octaves: 2, gate: 0.6 }),
     analog('saw', { octave: -1 }),
-    diode(560, { resonance: 0.83, sweep: 2.2, drive: 0.3 }),
+    diode(760, { resonance: 0.97, squelch: 1, sweep: 2.2, drive: 0.3 }),
     amp(1, 900, 0.6, 30),
     filterEnv(1, 380, 0, 60),
     mono(25),
@@ -184,11 +208,12 @@ export default [
     velocity({ cutoff: 1.5 }),
     wheel({ cutoff: 1.9 }),
     saturation(0.6, { drive: 17 }),
-    bbdDelay(0.18, { time: 375 })
+    bbdDelay(0.18, { sync: '1/8D' })
   ),
   recipe(
     'Mallet Rounds',
     character('wooden', 'pure'),
+    tempo(126),
     arpeggio('upDown', '1/8T', { octaves: 2, gate: 0.5 }),
     fm(8, [op(1, 1), op(4, 0.45, struck(300)), op(9.2, 0.2, struck(90))]),
     chiff(0.2, 0.4, 18),
@@ -201,6 +226,7 @@ export default [
   recipe(
     'Chattering Choir',
     character('vocal', 'playful'),
+    tempo(112),
     arpeggio('random', '1/8', { gate: 0.7, swing: 0.2 }),
     wavetable('vocal', { shape: 0.45 }),
     detuned(7),
@@ -212,9 +238,11 @@ export default [
     ensemble(0.35),
     plate(0.25)
   ),
+  // The bass runs two octaves under the chord, which is also struck.
   recipe(
     'Bass Conveyor',
-    character('punchy', 'deep', 'digital'),
+    character('punchy', 'deep', 'digital', 'duet'),
+    tempo(124),
     arpeggio('asPlayed', '1/16', { gate: 0.5 }),
     fm(5, [op(1, 1), op(1, 0.22, struck(600)), op(3, 0.1, struck(220))], {
       octave: -2,
@@ -225,23 +253,42 @@ export default [
     globalLfo([1, -0.5, 0, -0.5], '1/4', { op2: 0.08, volume: 2 }),
     velocity({ op2: 0.18 }),
     wheel({ op3: 0.25 }),
+    playedOver(
+      phaseDistortion('saw', { shape: 0.3 }),
+      amp(2, 4000, 0.3, 260),
+      modEnv(struck(1200), { shape: 0.4 }),
+      voices(6),
+      velocity({ shape: 0.3 }),
+      wheel({ shape: 0.35 }),
+      balance(-11)
+    ),
     chorus(0.2)
   ),
+  // Glass falls at random around the chord, which a soft organ holds.
   recipe(
     'Snow Globe',
-    character('glassy', 'dreamy', 'cold'),
+    character('glassy', 'dreamy', 'cold', 'duet'),
+    tempo(78),
     arpeggio('random', '1/8T', { octaves: 3, gate: 0.6 }),
     wavetable('glass', { shape: 0.3, octave: 1 }),
     amp(2, 2200, 0, 2200),
     perNote({ pan: 0.9, shape: 0.2 }),
     velocity({ shape: 0.35 }),
     wheel({ shape: 0.5 }),
-    layerB(additive('organ', { shape: 0.35 }), amp(350, 500, 1, 3200), voices(6), balance(-9)),
+    playedOver(
+      additive('organ', { shape: 0.35 }),
+      amp(350, 500, 1, 2000),
+      voices(6),
+      velocity({ shape: 0.2 }),
+      wheel({ shape: 0.25 }),
+      balance(-9)
+    ),
     shimmer(0.4, { decay: 5000, shimmer: 0.45 })
   ),
   recipe(
     'Minimal Organ',
     character('organ', 'pulsing'),
+    tempo(104),
     arpeggio('upDown', '1/16T', { octaves: 2, gate: 0.95 }),
     additive('organ', { shape: 0.67 }),
     second('odd', { octave: -1, shape: 0.2, level: 0.35 }),
@@ -254,6 +301,7 @@ export default [
   recipe(
     'Falling Leaves',
     character('soft', 'lofi', 'dreamy'),
+    tempo(92),
     arpeggio('down', '1/8D', { octaves: 2, gate: 0.9 }),
     phaseDistortion('saw', { shape: 0.18 }),
     second('square', { shape: 0.1, octave: 1, fine: 5, level: 0.25 }),
@@ -261,14 +309,15 @@ export default [
     modEnv(struck(900), { shape: 0.35 }),
     velocity({ shape: 0.2 }),
     wheel({ shape: 0.45 }),
-    reverseEcho(0.35, { time: 750 }),
+    reverseEcho(0.35, { sync: '1/4' }),
     cassette(1, { wow: 0.5, age: 0.2 }),
     hall(0.25)
   ),
-  // Layer B swells only on notes that ring on, so a pad grows behind the pattern.
+  // The chord swells as a pad behind its own arpeggio.
   recipe(
     'Comet Tail',
-    character('digital', 'spacious', 'echoing'),
+    character('digital', 'spacious', 'echoing', 'duet'),
+    tempo(108),
     arpeggio('up', '1/8', { octaves: 2, gate: 1 }),
     wavetable('digital', { shape: 0.3 }),
     lowPass(1500, { sweep: 2.4 }),
@@ -276,20 +325,23 @@ export default [
     filterEnv(1, 250, 0, 250),
     velocity({ cutoff: 1.6 }),
     wheel({ shape: 0.5, cutoff: 1 }),
-    layerB(
+    playedOver(
       wavetable('basic', { shape: 0.6 }),
-      detuned(9),
+      unison({ detune: 10, width: 0.9 }),
       lowPass(1100),
-      amp(240, 500, 1, 4000),
-      voices(8),
-      balance(-9)
+      amp(400, 500, 1, 2200),
+      voices(6),
+      velocity({ cutoff: 1.2 }),
+      wheel({ cutoff: 1.4 }),
+      balance(-17)
     ),
-    tapeDelay(0.25),
+    tapeDelay(0.25, { sync: '1/8D' }),
     hall(0.3, { decay: 3600 })
   ),
   recipe(
     'Rubber Swing',
     character('rubbery', 'funky', 'digital'),
+    tempo(106),
     arpeggio('downUp', '1/16', { gate: 0.3, swing: 0.33 }),
     phaseDistortion('square', { shape: 0.35 }),
     second('resonant', { shape: 0.15, octave: -1, level: 0.6 }),
@@ -304,6 +356,7 @@ export default [
   recipe(
     'Iron Rain',
     character('metallic', 'hard', 'cold'),
+    tempo(128),
     arpeggio('down', '1/16', { octaves: 4, gate: 0.2 }),
     wavetable('metallic', { shape: 0.45, octave: -1 }),
     highPass(400),
@@ -318,6 +371,7 @@ export default [
   recipe(
     'Panpipe Relay',
     character('flute', 'breathy', 'hollow'),
+    tempo(100),
     arpeggio('asPlayed', '1/8T', { octaves: 2, gate: 0.55 }),
     additive('odd', { shape: 0.14 }),
     noise(0.08, 0.65),
@@ -333,6 +387,7 @@ export default [
   recipe(
     'Two Storeys',
     character('punchy', 'hollow', 'echoing'),
+    tempo(116),
     arpeggio('up', '1/16', { octaves: 1, gate: 0.6 }),
     splitAt(55),
     analog('saw', { octave: -1 }),
@@ -351,7 +406,7 @@ export default [
       wheel({ shape: 0.38 }),
       balance(2)
     ),
-    bbdDelay(0.22, { time: 375 }),
+    bbdDelay(0.22, { sync: '1/8D' }),
     plate(0.14)
   ),
 ];

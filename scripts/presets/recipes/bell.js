@@ -341,7 +341,7 @@ export default [
     filterEnv(1, 2400, 0, 2400),
     velocity({ cutoff: 1.8 }),
     wheel({ shape: 0.6, cutoff: 1 }),
-    multitap(0.25, { time: 1000, feedback: 0.2 }),
+    multitap(0.25, { sync: '1/2', feedback: 0.2 }),
     hall(0.25, { decay: 2800 })
   ),
   // Two ladders just into oscillation, set ringing by a puff of saw.

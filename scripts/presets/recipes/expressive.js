@@ -76,7 +76,7 @@ export default [
       slide({ shape: 0.4 }),
       balance(-25)
     ),
-    bbdDelay(0.18, { time: 375 }),
+    bbdDelay(0.18, { sync: '1/8D' }),
     hall(0.2)
   ),
   // Pressure is the bow's weight and slide its distance from the bridge.
@@ -185,7 +185,7 @@ export default [
     character('growling', 'gritty', 'digital'),
     phaseDistortion('resonant', { shape: 0.15, octave: -1 }),
     second('saw', { shape: 0.55, octave: -1, fine: 7, level: 0.6 }),
-    diode(1800, { resonance: 0.45, drive: 0.3 }),
+    diode(1800, { resonance: 0.45, squelch: 0.5, drive: 0.3 }),
     amp(4, 1200, 0.8, 90),
     voiceLfo('sine', '1/16', { cutoff: 1.2 }, { depth: 0 }),
     velocity({ cutoff: 1.6 }),
@@ -266,7 +266,7 @@ export default [
     pressure({ lfoDepth: 1, drive: 0.5 }),
     lift({ release: 2.5 }),
     wheel({ shape: 0.55 }),
-    multitap(0.2),
+    multitap(0.2, { sync: '1/4' }),
     room(0.15)
   ),
   recipe(
@@ -336,7 +336,7 @@ export default [
       wheel({ shape: 0.55 }),
       balance(-6)
     ),
-    tapeDelay(0.18),
+    tapeDelay(0.18, { sync: '1/8D' }),
     hall(0.2)
   ),
 ];

@@ -74,7 +74,7 @@ export default [
       balance(-2)
     ),
     chorus(0.35, { rate: 0.5, depth: 0.4 }),
-    tapeDelay(0.17, { feedback: 0.35, tone: 3800, wow: 0.15 }),
+    tapeDelay(0.17, { sync: '1/8D', feedback: 0.35, tone: 3800, wow: 0.15 }),
     hall(0.22, { decay: 2600 })
   ),
   // Three pairs: the body, a detuned copy of it, and the tine's ping at the 14th harmonic.
@@ -378,7 +378,7 @@ export default [
     velocity({ shape: 0.15 }),
     wheel({ shape: 0.35 }),
     chorus(0.35),
-    bbdDelay(0.14, { feedback: 0.25 })
+    bbdDelay(0.14, { sync: '1/8', feedback: 0.25 })
   ),
   recipe(
     'Pocket Keyboard',
@@ -442,7 +442,7 @@ export default [
     velocity({ shape: 0.35 }),
     key({ pan: 0.6 }),
     wheel({ shape: 0.4, shape2: 0.4 }),
-    multitap(0.2, { time: 500, feedback: 0.2 }),
+    multitap(0.2, { sync: '1/4', feedback: 0.2 }),
     plate(0.24, { decay: 2400 })
   ),
   // A short organ chord with a dub echo behind it.
@@ -460,7 +460,7 @@ export default [
     velocity({ op2: 0.09, op5: 0.3 }),
     wheel({ op2: 0.22 }),
     saturation(0.4, { drive: 10 }),
-    tapeDelay(0.22, { time: 375, feedback: 0.4, tone: 2500 })
+    tapeDelay(0.22, { sync: '1/8D', feedback: 0.4, tone: 2500 })
   ),
   // Three splits, each with a bass for the left hand below G3.
   recipe(
@@ -525,7 +525,7 @@ export default [
       balance(0)
     ),
     phaser(0.3, { rate: 0.25, center: 1400 }),
-    bbdDelay(0.16, { time: 375 })
+    bbdDelay(0.16, { sync: '1/8D' })
   ),
   // Three strings to a note, none of them agreeing, and tacks in the hammers.
   recipe(

@@ -13,7 +13,6 @@ import {
   chiff,
   chorus,
   comb,
-  detuned,
   diode,
   ensemble,
   filterEnv,
@@ -71,7 +70,7 @@ export default [
     lateVibrato(5.6, 18, 900),
     velocity({ cutoff: 1.3 }),
     wheel({ cutoff: 1.6 }),
-    tapeDelay(0.22, { feedback: 0.4 }),
+    tapeDelay(0.22, { sync: '1/8D', feedback: 0.4 }),
     plate(0.15)
   ),
   // Each note says "wah"; the wheel takes it on to "ee".
@@ -88,7 +87,7 @@ export default [
     velocity({ cutoff: 0.8 }),
     wheel({ cutoff: 2.4 }),
     saturation(0.4, { drive: 14 }),
-    bbdDelay(0.16)
+    bbdDelay(0.16, { sync: '1/8' })
   ),
   recipe(
     'Lucky Square',
@@ -110,13 +109,13 @@ export default [
     character('wide', 'fat', 'buzzy', 'spacious'),
     analog('saw'),
     second('saw', { octave: 1, fine: 9, level: 0.55 }),
-    unison(),
+    unison({ detune: 20, width: 1 }),
     noise(0.07, 1),
     highPass(200),
     into(lowPass(8000, { sweep: 1 })),
     amp(2, 500, 0.85, 280),
     velocity({ cutoff2: 1.4 }),
-    wheel({ cutoff2: -2.6, resonance2: 0.3 }),
+    wheel({ detune: 14, cutoff2: -2.6, resonance2: 0.3 }),
     layerB(
       analog('pulse', { octave: -1, shape: 0.2 }),
       lowPass(1800, { track: 0.5 }),
@@ -125,13 +124,14 @@ export default [
       balance(-9)
     ),
     ensemble(0.3, { vibrato: 0.1, tone: 14000 }),
-    multitap(0.22, { time: 750 }),
+    multitap(0.22, { sync: '1/4D' }),
     hall(0.24, { decay: 3000, tone: 9000 })
   ),
   recipe(
     'Sync Scream',
     character('hard', 'sweeping', 'digital'),
     wavetable('digital', { shape: 0.25 }),
+    unison({ detune: 8, width: 0.5 }),
     ladder(6500, { drive: 0.5 }),
     amp(2, 500, 0.95, 140),
     modEnv([25, 2800, 0.1, 300], { shape: 0.65 }),
@@ -196,7 +196,7 @@ export default [
     velocity({ shape: 0.4 }),
     wheel({ shape: -0.55 }),
     bitcrusher(0.7, { bits: 6, rate: 21000 }),
-    bbdDelay(0.18, { time: 188, feedback: 0.2, depth: 0 })
+    bbdDelay(0.18, { sync: '1/16D', feedback: 0.2, depth: 0 })
   ),
   // The second layer is the amplifier's feedback, which swells at the twelfth.
   recipe(
@@ -218,6 +218,7 @@ export default [
     character('brassy', 'fat', 'vintage'),
     analog('saw'),
     second('saw', { semi: 7, level: 0.6 }),
+    unison({ detune: 7, width: 0.6 }),
     lowPass(1300, { resonance: 0.3, sweep: 2, track: 0.6 }),
     amp(10, 500, 0.9, 200),
     filterEnv(70, 1400, 0.35, 250),
@@ -233,7 +234,7 @@ export default [
     'Rain on Neon',
     character('brassy', 'spacious', 'warm', 'vintage'),
     analog('saw'),
-    detuned(6),
+    unison({ detune: 7, width: 0.6 }),
     lowPass(620, { resonance: 0.22, sweep: 2.5, track: 0.6 }),
     into(highPass(190, { resonance: 0.2 })),
     amp(70, 1000, 1, 1500),
@@ -312,9 +313,10 @@ export default [
   ),
   recipe(
     'Resonant Ribbon',
-    character('digital', 'evolving', 'sliding', 'echoing'),
+    character('digital', 'evolving', 'sliding', 'wide'),
     phaseDistortion('resonant', { shape: 0.3 }),
     second('resonant', { shape: 0.18, fine: 6, level: 0.5 }),
+    unison({ detune: 6, width: 0.7 }),
     amp(5, 500, 0.9, 200),
     voiceLfo('sine', 0.6, { shape: 0.2, shape2: -0.12 }),
     legato(80),
@@ -335,21 +337,21 @@ export default [
     velocity({ shape: 0.35 }),
     wheel({ shape: 0.45, level2: 0.3 }),
     cassette(1, { wow: 0.5, age: 0.15 }),
-    tapeDelay(0.3, { time: 500, feedback: 0.45 })
+    tapeDelay(0.3, { sync: '1/4', feedback: 0.45 })
   ),
   recipe(
     'Corrosion',
     character('acid', 'gritty', 'sliding'),
     analog('saw'),
     second('pulse', { octave: -1, level: 0.4 }),
-    diode(950, { resonance: 0.82, drive: 0.6, sweep: 2.3, track: 0.6 }),
+    diode(1250, { resonance: 0.92, squelch: 1, drive: 0.6, sweep: 2.1, track: 0.6 }),
     amp(2, 500, 0.9, 70),
     filterEnv(1, 1500, 0.1, 120),
     legato(65),
     velocity({ cutoff: 1.5 }),
     wheel({ cutoff: 1.9 }),
     saturation(0.8, { drive: 22, tone: 7000 }),
-    tapeDelay(0.2, { time: 250 })
+    tapeDelay(0.2, { sync: '1/8' })
   ),
   // Each note opens from "oh" to "ah", with a breath through the same vowel.
   recipe(
@@ -391,16 +393,17 @@ export default [
   ),
   recipe(
     'Glass Needle',
-    character('glassy', 'cold', 'thin'),
+    character('glassy', 'cold', 'thin', 'wide'),
     wavetable('glass', { shape: 0.7 }),
     second('glass', { octave: 1, fine: 4, shape: 0.35, level: 0.35 }),
+    unison({ detune: 6, width: 0.8 }),
     lowPass(6000),
     amp(3, 1800, 0.6, 350),
     mono(25),
     voiceLfo('triangle', 3.1, { shape: 0.12 }),
     velocity({ shape: 0.45 }),
     wheel({ 'pitchEcho.mix': 0.3, shape2: 0.55 }),
-    pitchEcho(0.15, { time: 250, shift: 12 }),
+    pitchEcho(0.15, { sync: '1/8', shift: 12 }),
     plate(0.2)
   ),
   recipe(
@@ -408,6 +411,7 @@ export default [
     character('buzzy', 'fat', 'vintage'),
     analog('pulse', { shape: 0.5 }),
     second('pulse', { shape: 0.4, octave: -1, fine: -5, level: 0.45 }),
+    unison({ detune: 9, width: 0.6 }),
     lowPass(5200, { resonance: 0.15 }),
     amp(3, 700, 0.8, 130),
     globalLfo('triangle', 1.7, { shape: 0.4, shape2: -0.3 }),
@@ -416,7 +420,7 @@ export default [
     wheelVibrato(6.3, 45),
     wheel({ cutoff: -1.3, resonance: 0.3 }),
     flanger(0.3, { rate: 0.2, feedback: 0.4 }),
-    bbdDelay(0.2, { time: 375 })
+    bbdDelay(0.2, { sync: '1/8D' })
   ),
   recipe(
     'Fusion Flight',
@@ -453,8 +457,8 @@ export default [
     character('metallic', 'buzzy', 'pulsing', 'wide'),
     wavetable('metallic', { shape: 0.4 }),
     second('basic', { shape: 0.66, level: 0.6 }),
-    unison(),
-    diode(5000, { resonance: 0.3, drive: 0.4 }),
+    unison({ detune: 15, width: 0.7 }),
+    diode(5000, { resonance: 0.3, squelch: 0, drive: 0.4 }),
     amp(4, 500, 0.9, 120),
     voiceLfo('saw', '1/8', { shape: 0.25 }),
     mono(45),
@@ -510,7 +514,7 @@ export default [
       velocity({ op2: 0.13 }),
       balance(-2)
     ),
-    tapeDelay(0.26, { time: 500 }),
+    tapeDelay(0.26, { sync: '1/4' }),
     hall(0.22)
   ),
   recipe(
@@ -555,10 +559,10 @@ export default [
   ),
   recipe(
     'Soloist and Strings',
-    character('strings', 'lush', 'sliding'),
+    character('strings', 'lush', 'sliding', 'wide'),
     splitAt(60),
     analog('saw'),
-    detuned(9),
+    unison({ detune: 11, width: 0.9 }),
     lowPass(1300, { track: 0.3 }),
     amp(260, 800, 1, 900),
     velocity({ cutoff: 1 }),

@@ -67,7 +67,7 @@ export default [
     'Harbour Fog',
     character('warm', 'lush', 'evolving', 'wide'),
     analog('saw'),
-    detuned(9),
+    unison({ detune: 10, width: 0.8 }),
     ladder(850, { resonance: 0.15, sweep: 1, track: 0.4 }),
     amp(480, 2000, 0.95, 2200),
     filterEnv(1400, 5000, 0.4, 2400),
@@ -88,9 +88,9 @@ export default [
   // The formant filter keeps the vowel in place whatever the pitch, as a throat does.
   recipe(
     'Cloister Choir',
-    character('vocal', 'spacious', 'lush'),
+    character('vocal', 'spacious', 'lush', 'wide'),
     analog('saw'),
-    detuned(10),
+    unison({ detune: 12, width: 0.8 }),
     noise(0.08, 0.8),
     formant(720, { resonance: 0.45 }),
     amp(380, 1500, 1, 1500),
@@ -181,7 +181,7 @@ export default [
     'Warm Blanket',
     character('warm', 'soft', 'lofi'),
     analog('triangle', { shape: 0.3 }),
-    detuned(6),
+    unison({ detune: 7, width: 0.6 }),
     lowPass(620, { track: 0.3, drive: 0.2 }),
     amp(320, 1000, 1, 1500),
     globalLfo('sine', 0.3, { shape: 0.15 }),
@@ -225,13 +225,13 @@ export default [
   // A bell, and then the breath of a choir behind it: the late-eighties workstation pad.
   recipe(
     'Dream Sequence',
-    character('vocal', 'glassy', 'dreamy', 'breathy'),
+    character('vocal', 'glassy', 'dreamy', 'wide'),
     wavetable('vocal', { shape: 0.25 }),
-    detuned(8),
+    unison({ detune: 9, width: 0.8 }),
     noise(0.05, 0.9),
     lowPass(5000),
     amp(420, 1000, 1, 1800),
-    wheel({ shape: 0.45, shape2: 0.45 }),
+    wheel({ shape: 0.45 }),
     balance(-3),
     layerB(
       fm(3, [
@@ -266,11 +266,11 @@ export default [
     'Golden Horns',
     character('brassy', 'warm', 'vintage'),
     analog('saw'),
-    detuned(5),
-    diode(900, { resonance: 0.2, sweep: 2.4, track: 0.6 }),
+    unison({ detune: 6, width: 0.55 }),
+    diode(900, { resonance: 0.2, squelch: 0, sweep: 2.4, track: 0.6 }),
     amp(130, 1500, 0.85, 800),
     filterEnv(420, 3200, 0.35, 900),
-    modEnv(struck(500), { fine2: -30 }),
+    modEnv(struck(500), { detune: 18 }),
     velocity({ cutoff: 1.8, attack: -1 }),
     wheel({ cutoff: 1.8 }),
     hall(0.34, { decay: 3000, preDelay: 45 }),
@@ -281,7 +281,7 @@ export default [
     'Adagio Section',
     character('strings', 'lush', 'wide'),
     analog('saw'),
-    unison(),
+    unison({ detune: 9, width: 0.85 }),
     noise(0.04, 0.8),
     notch(1350, { resonance: 0.1 }),
     into(lowPass(3300, { resonance: 0.18, track: 0.3 })),
@@ -312,7 +312,7 @@ export default [
     perNote({ lfoRate: 0.7 }),
     velocity({ shape2: 0.3 }),
     wheel({ shape: 0.45 }),
-    multitap(0.25, { time: 750, feedback: 0.4 }),
+    multitap(0.25, { sync: '1/4D', feedback: 0.4 }),
     hall(0.28)
   ),
   recipe(
@@ -333,7 +333,7 @@ export default [
     character('pulsing', 'wide', 'buzzy'),
     analog('saw'),
     second('saw', { octave: 1, fine: -8, level: 0.5 }),
-    unison(),
+    unison({ detune: 16, width: 1 }),
     lowPass(2400),
     amp(15, 1000, 1, 500),
     voiceLfo([-1, -0.4, 0.2, 0.6, 0.85, 1, 1, 0.6], '1/4', { volume: 8, cutoff: 0.9 }),
@@ -358,17 +358,17 @@ export default [
     velocity({ cutoff: 1 }),
     wheel({ cutoff: 1.5 }),
     ensemble(0.4),
-    tapeDelay(0.22, { wow: 0.05, tone: 7000 }),
+    tapeDelay(0.22, { sync: '1/8D', wow: 0.05, tone: 7000 }),
     hall(0.15)
   ),
   recipe(
     'Aurora Veil',
-    character('dreamy', 'cold', 'evolving', 'spacious'),
+    character('dreamy', 'cold', 'evolving', 'wide'),
     wavetable('digital', { shape: 0.35 }),
-    detuned(8),
+    unison({ detune: 10, width: 0.9 }),
     bandPass(1700, { resonance: 0.35, track: 0.5 }),
     amp(800, 1000, 1, 2600),
-    voiceLfo('sine', 0.19, { shape: 0.3, shape2: -0.25 }),
+    voiceLfo('sine', 0.19, { shape: 0.3 }),
     globalLfo('sine', 0.11, { cutoff: 0.9 }),
     velocity({ cutoff: 1 }),
     wheel({ cutoff: 1.2, resonance: 0.2 }),
@@ -443,9 +443,9 @@ export default [
   ),
   recipe(
     'Notch Drift',
-    character('sweeping', 'buzzy', 'evolving'),
+    character('sweeping', 'buzzy', 'evolving', 'wide'),
     analog('saw', { shape: 0.5 }),
-    detuned(12),
+    unison({ detune: 14, width: 0.9 }),
     notch(700, { resonance: 0.05 }),
     into(notch(2600, { resonance: 0.05 })),
     amp(330, 1000, 1, 1700),
@@ -466,7 +466,7 @@ export default [
     voiceLfo('smoothRandom', 0.6, { resonance: 0.12, pan: 0.6 }),
     velocity({ cutoff2: 1.4 }),
     wheel({ level: -0.3, noise: 0.7, cutoff2: 1 }),
-    reverseEcho(0.25, { time: 750 }),
+    reverseEcho(0.25, { sync: '1/4D' }),
     plate(0.3, { decay: 3600 })
   ),
   // A flickering reed, with the crackle of a fire far behind.
@@ -475,7 +475,7 @@ export default [
     character('warm', 'reedy', 'lofi'),
     wavetable('reed', { shape: 0.3 }),
     second('basic', { shape: 0.33, octave: -1, level: 0.5 }),
-    diode(1900, { resonance: 0.4, drive: 0.45 }),
+    diode(1900, { resonance: 0.4, squelch: 0, drive: 0.45 }),
     amp(380, 4000, 0.75, 1600),
     voiceLfo('smoothRandom', 3.2, { cutoff: 0.35, volume: 1.5 }),
     velocity({ cutoff: 1.4 }),
@@ -496,7 +496,7 @@ export default [
     'Starfield',
     character('dreamy', 'glassy', 'spacious', 'echoing'),
     wavetable('basic', { shape: 0.45 }),
-    detuned(6),
+    unison({ detune: 7, width: 0.6 }),
     lowPass(1200),
     amp(600, 1000, 1, 2400),
     velocity({ cutoff: 1.8 }),
@@ -509,7 +509,7 @@ export default [
       wheel({ volume: 4 }),
       balance(-11)
     ),
-    multitap(0.3, { time: 750, feedback: 0.4 }),
+    multitap(0.3, { sync: '1/4D', feedback: 0.4 }),
     hall(0.3, { decay: 4500, tone: 10000 })
   ),
   recipe(
@@ -557,9 +557,9 @@ export default [
   ),
   recipe(
     'Thin Air',
-    character('thin', 'cold', 'spacious'),
+    character('thin', 'cold', 'spacious', 'wide'),
     analog('saw'),
-    detuned(11),
+    unison({ detune: 13, width: 1 }),
     highPass(1500, { resonance: 0.35, track: 0.5, sweep: 1 }),
     into(lowPass(7500)),
     amp(700, 1000, 1, 2400),
@@ -592,12 +592,12 @@ export default [
     'Soft Focus',
     character('soft', 'warm', 'dreamy', 'wide'),
     phaseDistortion('saw', { shape: 0.32 }),
-    unison(),
+    unison({ detune: 10, width: 0.8 }),
     amp(90, 5000, 0.5, 1700),
     modEnv([500, 4000, 0.1, 1500], { shape: 0.25 }),
     velocity({ shape: 0.3 }),
-    wheel({ shape: 0.45 }),
-    reverseEcho(0.35, { time: 500, tone: 4000 }),
+    wheel({ shape: 0.45, width: 0.2 }),
+    reverseEcho(0.35, { sync: '1/4', tone: 4000 }),
     hall(0.3, { decay: 3400, tone: 4000 })
   ),
   recipe(
@@ -625,7 +625,7 @@ export default [
     perNote({ lfoRate: 0.6, pan: 0.7 }),
     velocity({ cutoff: 1.3 }),
     wheel({ lfoRate: 1.2, shape: 0.33, cutoff: 1 }),
-    pitchEcho(0.18, { time: 500, shift: 12 }),
+    pitchEcho(0.18, { sync: '1/4', shift: 12 }),
     plate(0.28, { decay: 3200 })
   ),
   // The wheel walks from a dark pad to a bright one.
@@ -649,7 +649,7 @@ export default [
   ),
   recipe(
     'Earth and Sky',
-    character('deep', 'dreamy', 'spacious'),
+    character('deep', 'dreamy', 'spacious', 'wide'),
     splitAt(55),
     analog('saw', { octave: -1 }),
     detuned(6),
@@ -660,7 +660,7 @@ export default [
     wheel({ cutoff: 1.6 }),
     layerB(
       additive('odd', { octave: 1, shape: 0.32 }),
-      detuned(7),
+      unison({ detune: 8, width: 0.9 }),
       amp(750, 1000, 1, 2600),
       voiceLfo('triangle', 0.35, { shape: 0.11, pan: 0.5 }),
       wheel({ shape: 0.32 }),

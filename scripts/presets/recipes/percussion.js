@@ -146,7 +146,7 @@ export default [
     mono(),
     velocity({ decay: 1.2, release: 1.2, cutoff: -0.4 }),
     wheel({ decay: 1.6, release: 1.6 }),
-    bbdDelay(0.2, { time: 250, feedback: 0.3, depth: 0 }),
+    bbdDelay(0.2, { sync: '1/8', feedback: 0.3, depth: 0 }),
     room(0.12, { decay: 500, tone: 14000 })
   ),
   recipe(
@@ -223,7 +223,7 @@ export default [
     velocity({ level2: 0.24 }),
     wheel({ decay: -1.3, release: -1.3, shape: 0.5 }),
     room(0.2, { decay: 600 }),
-    tapeDelay(0.16, { time: 375, feedback: 0.25 })
+    tapeDelay(0.16, { sync: '1/8D', feedback: 0.25 })
   ),
   // Two squares a little under a fifth apart.
   recipe(
@@ -250,7 +250,7 @@ export default [
     mono(),
     velocity({ shape: 0.06, cutoff: -1 }),
     wheel({ shape: 0.6, 'tapeDelay.tone': 1.3 }),
-    tapeDelay(0.42, { time: 375, feedback: 0.62, tone: 2800, wow: 0.5 }),
+    tapeDelay(0.42, { sync: '1/8D', feedback: 0.62, tone: 2800, wow: 0.5 }),
     plate(0.16, { decay: 1600 })
   ),
   recipe(
@@ -295,7 +295,7 @@ export default [
     velocity({ filterDecay: 1 }),
     wheel({ filterDecay: 1.5, decay: 1, release: 1 }),
     mono(),
-    tapeDelay(0.3, { time: 250, feedback: 0.4 })
+    tapeDelay(0.3, { sync: '1/8', feedback: 0.4 })
   ),
   // A kit on two halves of the keyboard: a kick below C4 and a snare from there up.
   recipe(
@@ -321,6 +321,6 @@ export default [
     ),
     saturation(0.7, { drive: 14, output: 4 }),
     bitcrusher(0.8, { bits: 6, rate: 7000 }),
-    multitap(0.12, { time: 250, feedback: 0.1 })
+    multitap(0.12, { sync: '1/8', feedback: 0.1 })
   ),
 ];

@@ -120,7 +120,7 @@ export default [
     'Pizzicato Tiptoe',
     character('strings', 'playful', 'wooden'),
     analog('saw'),
-    unison(),
+    unison({ detune: 10, width: 0.6 }),
     ladder(560, { resonance: 0.2, sweep: 2.3, track: 0.7 }),
     into(highPass(150, { resonance: 0.25 })),
     amp(4, 520, 0, 420),
@@ -184,7 +184,7 @@ export default [
     character('wide', 'punchy', 'echoing'),
     analog('saw'),
     second('saw', { octave: 1, fine: 7, level: 0.5 }),
-    unison(),
+    unison({ detune: 15, width: 0.9 }),
     lowPass(420, { sweep: 4.8, track: 0.4 }),
     amp(1, 1500, 0, 600),
     filterEnv(1, 640, 0, 500),
@@ -197,7 +197,7 @@ export default [
       voices(4),
       balance(-6)
     ),
-    tapeDelay(0.3, { wow: 0.05, tone: 7500 }),
+    tapeDelay(0.3, { sync: '1/8D', wow: 0.05, tone: 7500 }),
     hall(0.25, { decay: 3000, tone: 9000 })
   ),
   recipe(
@@ -217,7 +217,7 @@ export default [
       balance(-8)
     ),
     stereo(1),
-    tapeDelay(0.2, { time: 375, feedback: 0.3 }),
+    tapeDelay(0.2, { sync: '1/8D', feedback: 0.3 }),
     plate(0.25, { decay: 1500, preDelay: 35 })
   ),
   // The bridge's buzz is a band that sweeps down through the harmonics, over sympathetic strings.
@@ -258,7 +258,7 @@ export default [
     filterEnv(1, 150, 0, 80),
     velocity({ cutoff: 1.2 }),
     wheel({ 'tapeDelay.feedback': 0.3, 'tapeDelay.mix': 0.2, cutoff: 0.8 }),
-    tapeDelay(0.3, { time: 375, feedback: 0.55, tone: 2300, wow: 0.5 }),
+    tapeDelay(0.3, { sync: '1/8D', feedback: 0.55, tone: 2300, wow: 0.5 }),
     plate(0.15, { decay: 1200, lowCut: 400 })
   ),
   recipe(
@@ -271,20 +271,20 @@ export default [
     perNote({ shape: 0.15, pan: 0.7 }),
     velocity({ shape: 0.45 }),
     wheel({ 'pitchEcho.mix': 0.25, decay: 1.2 }),
-    pitchEcho(0.24, { time: 188, shift: 12, feedback: 0.35, tone: 9000 }),
+    pitchEcho(0.24, { sync: '1/16D', shift: 12, feedback: 0.35, tone: 9000 }),
     hall(0.2)
   ),
   recipe(
     'Bubble Wrap',
     character('rubbery', 'playful', 'acid'),
     analog('pulse', { shape: 0.3 }),
-    diode(330, { resonance: 0.86, sweep: 3.6, track: 0.7 }),
+    diode(440, { resonance: 0.93, squelch: 0.5, sweep: 3.3, track: 0.7 }),
     amp(1, 620, 0, 280),
     filterEnv(14, 260, 0, 200),
     perNote({ cutoff: 0.35, pan: 0.5 }),
     velocity({ cutoff: 1.3 }),
     wheel({ filterDecay: 1.8, cutoff: 0.8 }),
-    bbdDelay(0.25, { time: 125, feedback: 0.45 })
+    bbdDelay(0.25, { sync: '1/16', feedback: 0.45 })
   ),
   recipe(
     'Hammered Wire',
@@ -311,7 +311,7 @@ export default [
     velocity({ shape: 0.3 }),
     wheel({ 'bitcrusher.rate': -2 }),
     bitcrusher(0.8, { bits: 7, rate: 16000, tone: 8000 }),
-    bbdDelay(0.25, { time: 250, feedback: 0.35, depth: 0 })
+    bbdDelay(0.25, { sync: '1/8', feedback: 0.35, depth: 0 })
   ),
   recipe(
     'Little Doo',
@@ -363,7 +363,7 @@ export default [
     modEnv(struck(280), { shape: 0.4, shape2: 0.39 }),
     velocity({ shape: 0.16 }),
     wheel({ shape: 0.36, 'reverseEcho.feedback': 0.3 }),
-    reverseEcho(0.55, { time: 750, feedback: 0.4 }),
+    reverseEcho(0.55, { sync: '1/4D', feedback: 0.4 }),
     hall(0.22, { decay: 3200 })
   ),
   recipe(

@@ -29,6 +29,7 @@ import {
   into,
   key,
   ladder,
+  lateVibrato,
   layerB,
   legato,
   lowPass,
@@ -44,6 +45,7 @@ import {
   phaser,
   pitchEcho,
   plate,
+  playedOver,
   pluckedString,
   recipe,
   resonator,
@@ -59,6 +61,7 @@ import {
   stereo,
   struck,
   tapeDelay,
+  tempo,
   unison,
   velocity,
   voiceLfo,
@@ -67,7 +70,7 @@ import {
   wheel,
 } from '../vocabulary/index.js';
 
-// Every line is in C, and a key transposes it: C3 plays it as written.
+// Every line is in C. Play gives it as written, and so does C3 where a key transposes it.
 
 /** Layer A as a kick drum for steps on C0: fixed in pitch, and far under the split. */
 const kickDrum = [
@@ -83,9 +86,10 @@ export default [
   recipe(
     'Acid Corridor',
     character('acid', 'gritty', 'sliding'),
+    tempo(132),
     sequence('minor', 'C2! C2 C3 ~C2 . Eb2 C2! ~Bb2 | C2 . G2! ~Ab2 ~G2 C2 Eb3! ~C3'),
     analog('saw'),
-    diode(420, { resonance: 0.82, drive: 0.3, sweep: 2.7 }),
+    diode(540, { resonance: 0.98, squelch: 1, drive: 0.3, sweep: 2.5 }),
     amp(1, 2000, 0.7, 25),
     filterEnv(1, 600, 0, 80),
     mono(),
@@ -93,11 +97,13 @@ export default [
     velocity({ cutoff: 2.6 }),
     wheel({ cutoff: 2 }),
     saturation(0.7, { drive: 18 }),
-    tapeDelay(0.16, { feedback: 0.3 })
+    tapeDelay(0.16, { sync: '1/8D', feedback: 0.3 })
   ),
+  // The left hand moves the line from key to key, and the right holds strings over it.
   recipe(
     'Berlin Night Train',
-    character('vintage', 'echoing', 'sweeping'),
+    character('vintage', 'echoing', 'sweeping', 'duet'),
+    tempo(112),
     sequence('minor', 'C3! G3 C4 G3, Eb3 G3 Bb3*2?60 G3, | C3! G3 D4 G3, Eb4 C4 G3*3?40 Bb2', {
       gate: 0.45,
     }),
@@ -109,13 +115,27 @@ export default [
     globalLfo('sine', '4/1', { cutoff: 1, filterDecay: 0.6 }),
     velocity({ cutoff: 1.8 }),
     wheel({ cutoff: 2 }),
-    tapeDelay(0.33, { feedback: 0.5 }),
+    splitAt(60),
+    playedOver(
+      analog('saw'),
+      unison({ detune: 11, width: 0.9 }),
+      highPass(200),
+      into(lowPass(2600, { track: 0.4 })),
+      amp(240, 1000, 1, 1100),
+      voices(6),
+      velocity({ cutoff2: 1.2 }),
+      wheel({ cutoff2: 1.3 }),
+      balance(-6)
+    ),
+    tapeDelay(0.33, { sync: '1/8D', feedback: 0.5 }),
     hall(0.18),
     aged({ tolerance: 0.25 })
   ),
+  // Disco octaves, with brass stabs on the keys.
   recipe(
     'Mirrorball Octaves',
-    character('funky', 'punchy', 'vintage'),
+    character('funky', 'punchy', 'vintage', 'duet'),
+    tempo(122),
     sequence('dorian', 'C2! C2, C3 C3, C2 C2, C3 C3, | Eb2! Eb2, Eb3 Eb3, F2 F2, F3 G2'),
     analog('saw'),
     second('saw', { fine: 8, level: 0.55 }),
@@ -124,13 +144,25 @@ export default [
     filterEnv(1, 260, 0, 80),
     velocity({ cutoff: 1.6 }),
     wheel({ cutoff: 1.8, resonance: 0.25 }),
-    bbdDelay(0.18, { time: 125, feedback: 0.1 }),
+    playedOver(
+      analog('saw'),
+      detuned(9),
+      lowPass(1200, { sweep: 2.2, track: 0.5 }),
+      amp(8, 700, 0.75, 160),
+      filterEnv(40, 700, 0.35, 200),
+      voices(6),
+      velocity({ cutoff: 1.5 }),
+      wheel({ cutoff: 1.3 }),
+      balance(-8)
+    ),
+    bbdDelay(0.18, { sync: '1/16', feedback: 0.1 }),
     stereo(1)
   ),
-  // Eighth-note bass through four chords; layer B smears each root into a pad of fifths.
+  // Eighth-note bass through four chords, with a pulse pad on the keys.
   recipe(
     'Midnight Highway',
-    character('vintage', 'fat', 'warm'),
+    character('vintage', 'fat', 'warm', 'duet'),
+    tempo(116),
     sequence(
       'minor',
       'C2! C2 C2 C2 C2! C2 C2 G2 | Ab1! Ab1 Ab1 Ab1 Ab1! Ab1 Ab1 Eb2 | Eb2! Eb2 Eb2 Eb2 Eb2! Eb2 Eb2 Bb2 | Bb1! Bb1 Bb1 Bb1 Bb1! Bb1 D2 Bb2*2',
@@ -143,34 +175,48 @@ export default [
     filterEnv(1, 650, 0.1, 150),
     velocity({ cutoff: 1.5 }),
     wheel({ cutoff: 2 }),
-    layerB(
-      analog('saw', { octave: 2 }),
-      second('saw', { octave: 2, semi: 7, fine: 4, level: 0.5 }),
-      lowPass(1500),
-      amp(300, 500, 1, 1100),
-      voices(4),
+    playedOver(
+      analog('pulse', { shape: 0.35 }),
+      unison({ detune: 9, width: 0.8 }),
+      lowPass(1900, { track: 0.4 }),
+      amp(120, 1000, 1, 900),
+      voices(6),
+      voiceLfo('triangle', 0.7, { shape: 0.25 }),
+      velocity({ cutoff: 1.2 }),
       wheel({ cutoff: 1.3 }),
-      balance(-15)
+      balance(-11)
     ),
     chorus(0.45),
     plate(0.14, { decay: 1600, lowCut: 400 })
   ),
-  // Twelve steps against a four-beat bar, with an echo that interlocks with them.
+  // Twelve steps against a four-beat bar, an echo that interlocks with them, and clarinets to play.
   recipe(
     'Wooden Lattice',
-    character('wooden', 'pure', 'echoing'),
+    character('wooden', 'pure', 'echoing', 'duet'),
+    tempo(126),
     sequence('majorPentatonic', 'C4! G4 . A4 E4, G4 D5! . A4 G4, E5?70 D4'),
     fm(7, [op(1, 1), op(4, 0.07, struck(120)), op(3.99, 0.4, struck(300))]),
     amp(1, 750, 0, 650),
     key({ pan: 1 }),
     velocity({ op2: 0.08, op3: 0.45 }),
     wheel({ op2: 0.2, decay: 1 }),
-    tapeDelay(0.3, { time: 375, feedback: 0.2, wow: 0, tone: 9000 }),
+    playedOver(
+      additive('odd', { shape: 0.25 }),
+      lowPass(1600, { track: 0.6 }),
+      amp(140, 600, 0.9, 320),
+      voices(6),
+      velocity({ cutoff: 1.4 }),
+      wheel({ cutoff: 1.2, shape: 0.2 }),
+      balance(-10)
+    ),
+    tapeDelay(0.3, { sync: '1/8D', feedback: 0.2, wow: 0, tone: 9000 }),
     room(0.2, { decay: 1000 })
   ),
+  // Seven glass notes go round over a choir on the keys.
   recipe(
     'Seven Sisters',
-    character('glassy', 'dreamy', 'echoing'),
+    character('glassy', 'dreamy', 'echoing', 'duet'),
+    tempo(104),
     sequence('lydian', 'C4! G4 B4 F#4, D5 E4?75 A4', { rate: '1/8', gate: 0.6 }),
     wavetable('glass', { shape: 0.4 }),
     second('basic', { shape: 0.33, octave: -1, level: 0.4 }),
@@ -179,12 +225,25 @@ export default [
     perNote({ pan: 0.6 }),
     velocity({ shape: 0.4 }),
     wheel({ shape: 0.45, shape2: 0.35 }),
-    multitap(0.28, { time: 750 }),
+    playedOver(
+      wavetable('vocal', { shape: 0.3 }),
+      lowPass(3000),
+      amp(320, 1000, 1, 1200),
+      voices(6),
+      voiceLfo('sine', 4.9, { pitch: 0.1 }),
+      perNote({ lfoRate: 0.25, pan: 0.5 }),
+      velocity({ cutoff: 1.2 }),
+      wheel({ shape: 0.4 }),
+      balance(-7)
+    ),
+    multitap(0.28, { sync: '1/4D' }),
     shimmer(0.25, { decay: 4000 })
   ),
+  // A bass line, with a clavinet on the keys whose wah is the wheel.
   recipe(
     'Funk Errand',
-    character('funky', 'rubbery', 'sliding'),
+    character('funky', 'rubbery', 'sliding', 'duet'),
+    tempo(102),
     sequence(
       'dorian',
       "C2!_ - . C3' . Bb2, C3' . | Eb2! ~F2 . F2,' G2 . Bb1 ~C2 | C2! . C2,' C3!' . G2 Bb2 ~A2 | . F2 Eb2,?70 F2 ~G2 . Bb2*2?60 G2,",
@@ -198,11 +257,24 @@ export default [
     mono(),
     velocity({ cutoff: 2 }),
     wheel({ cutoff: 1.6 }),
+    playedOver(
+      analog('pulse', { shape: 0.78 }),
+      highPass(350),
+      into(lowPass(2000, { resonance: 0.35, sweep: 1.6, track: 0.5 })),
+      amp(1, 3200, 0, 35),
+      filterEnv(1, 400, 0, 60),
+      voices(6),
+      velocity({ cutoff2: 1.8 }),
+      wheel({ cutoff2: -1.1, resonance2: 0.2 }),
+      balance(-7)
+    ),
     room(0.08, { decay: 350 })
   ),
+  // The left hand runs the lute, and the right has a reed pipe.
   recipe(
     'Dune Caravan',
-    character('nasal', 'plucked', 'sliding'),
+    character('nasal', 'plucked', 'sliding', 'duet'),
+    tempo(96),
     sequence('phrygian', 'C4! - Db4 ~C4 Bb3 C4 . Eb4*2 | ~F4 Eb4, Db4! - C4*3?50 Bb3,', {
       gate: 0.7,
     }),
@@ -214,12 +286,25 @@ export default [
     fromFilterEnv({ shape: 0.4 }),
     velocity({ shape: 0.4 }),
     wheel({ cutoff: 1.3, resonance: 0.3 }),
+    splitAt(60),
+    playedOver(
+      wavetable('reed', { shape: 0.45, octave: 1 }),
+      noise(0.04, 0.6),
+      lowPass(2600, { resonance: 0.2, track: 0.5 }),
+      amp(45, 400, 0.9, 140),
+      legato(70),
+      lateVibrato(5.8, 26, 600),
+      velocity({ cutoff: 1.2 }),
+      wheel({ shape: 0.45 }),
+      balance(-9)
+    ),
     resonator(0.2, { pitch: 48, decay: 2200 }),
     hall(0.22)
   ),
   recipe(
     'Powdered Wig',
     character('plucked', 'thin', 'buzzy'),
+    tempo(100),
     sequence(
       'harmonicMinor',
       'C4! G3 Eb4 G3 D4 G3 F4 G3 | Eb4! G3 G4 G3 F4 Eb4 D4 C4 | Ab4! C4 F4 C4 G4 C4 Eb4 C4 | F4! Ab3 D4 Ab3 B3 G3 D4*2 B3',
@@ -235,9 +320,11 @@ export default [
     wheel({ cutoff2: -1.8, resonance2: 0.45 }),
     room(0.25, { decay: 1300 })
   ),
+  // The keys have the chip's other channel, for the tune.
   recipe(
     'Boss Level',
-    character('chiptune', 'playful', 'hard'),
+    character('chiptune', 'playful', 'hard', 'duet'),
+    tempo(150),
     sequence('harmonicMinor', 'C3! C4 G3 C3 Eb4*2 C3 D4 B3 | Ab2! Ab3 Eb3 C4*3 G2! G3 B3*2 D4*4', {
       gate: 0.75,
     }),
@@ -248,12 +335,21 @@ export default [
     globalLfo([-1, 0, 0.6, 0], '1/1', { shape: 0.45 }),
     velocity({ shape: 0.3 }),
     wheel({ 'bitcrusher.rate': -2.3 }),
+    playedOver(
+      analog('pulse', { shape: 0.3, octave: 1 }),
+      amp(1, 300, 0.7, 20),
+      mono(),
+      lateVibrato(6.8, 35, 400),
+      velocity({ shape: 0.3 }),
+      balance(-1)
+    ),
     bitcrusher(1, { bits: 5, rate: 20000 })
   ),
   // Random order and thinning odds: it never plays the same bar twice.
   recipe(
     'Rain on Tiles',
     character('pure', 'soft', 'echoing'),
+    tempo(92),
     sequence('minorPentatonic', 'C5 Eb5?85 G4 F5,?75 Bb4 G5,*2?70 C6,?60 C4!', {
       direction: 'random',
       gate: 0.3,
@@ -264,12 +360,13 @@ export default [
     perNote({ pan: 0.8, decay: 0.7 }),
     velocity({ shape: 0.09 }),
     wheel({ shape: 0.35 }),
-    multitap(0.3, { time: 690, skew: 0.4 }),
+    multitap(0.3, { sync: '1/4', skew: 0.4 }),
     hall(0.3, { decay: 3200 })
   ),
   recipe(
     'Pendulum Stair',
     character('plucked', 'soft', 'spacious'),
+    tempo(98),
     sequence('major', 'C3! G3 C4 D4 E4 G4 B4, D5, E5!', { direction: 'pingPong', gate: 0.8 }),
     additive('full', { shape: 0.35 }),
     lowPass(900, { sweep: 2, track: 0.8 }),
@@ -284,6 +381,7 @@ export default [
   recipe(
     'Backwards Glance',
     character('reedy', 'dreamy', 'echoing'),
+    tempo(88),
     sequence('dorian', 'C4 D4, Eb4 G4 ~A4 Bb4, D5! - G4, F4', {
       direction: 'reverse',
       rate: '1/8',
@@ -295,12 +393,13 @@ export default [
     filterEnv(230, 300, 1, 60),
     velocity({ cutoff: 1.4 }),
     wheel({ shape: 0.7, cutoff: 0.8 }),
-    reverseEcho(0.4, { time: 500 }),
+    reverseEcho(0.4, { sync: '1/4' }),
     plate(0.22, { decay: 2600 })
   ),
   recipe(
     'Dream Dissolve',
     character('dreamy', 'glassy', 'spacious'),
+    tempo(76),
     sequence('wholeTone', 'C4 D4 E4 F#4 G#4 A#4 C5! D5, E5, F#5,?70 G#5,?50', {
       direction: 'pingPong',
       rate: '1/16T',
@@ -313,9 +412,11 @@ export default [
     wheel({ op2: 0.2 }),
     dreamCloud(0.45, { decay: 5000, tone: 8000 })
   ),
+  // An organ trio: the left hand moves the walking bass, and the right has the upper manual.
   recipe(
     'Back Alley Shuffle',
-    character('organ', 'gritty', 'vintage'),
+    character('organ', 'gritty', 'vintage', 'duet'),
+    tempo(118),
     sequence('blues', 'C2! C2, Eb2 C2, F2 ~F#2 G2! Bb2, | C3! Bb2, G2 F#2, ~F2 Eb2, C2 G1,?80', {
       rate: '1/8',
       swing: 0.33,
@@ -328,6 +429,16 @@ export default [
     mono(),
     velocity({ shape: 0.34 }),
     wheel({ shape: 0.26, 'rotary.speed': 2.8 }),
+    splitAt(60),
+    playedOver(
+      additive('organ', { shape: 0.5 }),
+      chiff(0.2, 0.7, 20),
+      amp(3, 100, 1, 45),
+      voices(6),
+      velocity({ shape: 0.25 }),
+      wheel({ shape: 0.3 }),
+      balance(-7)
+    ),
     rotary(1, { speed: 0.9, drive: 0.5 }),
     room(0.14)
   ),
@@ -335,6 +446,7 @@ export default [
   recipe(
     'Four on the Floor',
     character('drum', 'punchy', 'hollow'),
+    tempo(124),
     sequence('minor', 'C0! . C4 C4, C0! . C4 Eb4, | C0! . C4 C4, C0! G4?60 Bb4 C4*2?50', {
       gate: 0.6,
     }),
@@ -352,6 +464,7 @@ export default [
   recipe(
     'Kitchen Drummer',
     character('drum', 'noisy', 'lofi'),
+    tempo(94),
     sequence(
       'chromatic',
       "C0! C7, C7' C7,?60 C4! C7, C7' C0 | C7, C7,*2?50 C0! C7, C4! C7,?70 C7*3?60 C4,?50",
@@ -374,6 +487,7 @@ export default [
   recipe(
     'Call and Answer',
     character('funky', 'playful', 'punchy'),
+    tempo(108),
     sequence(
       'mixolydian',
       'C2! . G4 E4, C2 Bb4 . G4, | Bb1! . F4 D4, Bb1 C5 ~D5 . | F2! . A4 F4, F2 C5 . A4, | G2! . Bb4*2 G4, G1 E4 ~F4 ~E4',
@@ -397,11 +511,12 @@ export default [
       pan(0.2),
       balance(-3)
     ),
-    bbdDelay(0.2, { time: 375 })
+    bbdDelay(0.2, { sync: '1/8D' })
   ),
   recipe(
     'Ratchet Works',
     character('metallic', 'hard', 'digital'),
+    tempo(114),
     sequence('phrygian', 'C3! C3*2 C3, Db3*3 C3 C4*4?70 C3, G3*2 | C3! Bb2*3?60 C3, Eb3*2 Db3*4', {
       rate: '1/8',
       gate: 0.4,
@@ -420,6 +535,7 @@ export default [
   recipe(
     'Forest Gallop',
     character('punchy', 'hard', 'deep'),
+    tempo(144),
     sequence('phrygian', 'C2! . C2 C2 C2! . C2 C2 | C2! . C2 Db2 C2! . Eb2?70 C3', { gate: 0.65 }),
     analog('saw'),
     lowPass(260, { sweep: 4.6, resonance: 0.1 }),
@@ -434,6 +550,7 @@ export default [
   recipe(
     'Dub Chamber',
     character('echoing', 'spacious', 'lofi'),
+    tempo(118),
     sequence('minor', 'C3! . . . . C3,?70 . . | . . C3 . . . F3,?50 .'),
     analog('saw'),
     second('saw', { semi: 7, level: 0.7 }),
@@ -452,13 +569,14 @@ export default [
       wheel({ cutoff: 1.5 }),
       balance(-5)
     ),
-    tapeDelay(0.45, { feedback: 0.68, tone: 2400, wow: 0.4 }),
+    tapeDelay(0.45, { sync: '1/8D', feedback: 0.68, tone: 2400, wow: 0.4 }),
     hall(0.3, { decay: 3600 }),
     aged({ wear: 0.2 })
   ),
   recipe(
     'Robot Gossip',
     character('vocal', 'digital', 'playful'),
+    tempo(116),
     sequence('minorPentatonic', 'C3! C3 Eb3 ~C3 . G3 F3,*2 C3 | Bb2! ~C3 . C4 ~Bb3 G3,?70 F3', {
       gate: 0.8,
     }),
@@ -477,18 +595,20 @@ export default [
   recipe(
     'Five Lanterns',
     character('glassy', 'metallic', 'echoing'),
+    tempo(90),
     sequence('majorPentatonic', 'C5! G4 A4?80 E5, D5', { rate: '1/8D', gate: 0.5 }),
     fm(3, [op(1, 1), op(3.5, 0.1, struck(1600)), op(0.5, 0.45), op(1, 0.05)]),
     amp(1, 3200, 0, 3000),
     perNote({ pan: 0.6 }),
     velocity({ op2: 0.11 }),
     wheel({ op2: 0.17, op4: 0.15 }),
-    tapeDelay(0.3, { time: 500, feedback: 0.4 }),
+    tapeDelay(0.3, { sync: '1/4', feedback: 0.4 }),
     plate(0.22, { decay: 3000 })
   ),
   recipe(
     'Jig at the Crossroads',
     character('reedy', 'playful'),
+    tempo(116),
     sequence(
       'mixolydian',
       'C5! G4 G4, E5 C5 C5, | Bb4! F4 F4, D5 C5 Bb4, | C5! G4 G4, E5 F5 G5 | F5! D5 Bb4, C5!*2 - .',
@@ -506,9 +626,10 @@ export default [
   recipe(
     'Slow Orbit',
     character('sliding', 'dreamy', 'spacious', 'wide'),
+    tempo(84),
     sequence('lydian', 'C3! - ~G3 - ~F#3 ~D4 - ~B3 | ~E4 - ~A3?80', { rate: '1/4', gate: 1 }),
     analog('saw'),
-    unison(),
+    unison({ detune: 10, width: 0.8 }),
     ladder(900, { resonance: 0.4, track: 0.6 }),
     amp(250, 1000, 1, 1500),
     glide(280),
@@ -522,12 +643,13 @@ export default [
       voiceLfo('sine', 0.4, { pan: 0.6, shape: 0.3 }),
       balance(-13)
     ),
-    pitchEcho(0.25, { time: 750, shift: 12 }),
+    pitchEcho(0.25, { sync: '1/8D', shift: 12 }),
     hall(0.4, { decay: 5000 })
   ),
   recipe(
     'Mainframe',
     character('digital', 'playful', 'cold'),
+    tempo(140),
     sequence('chromatic', "C5 F#5' A4 Eb6,' G5*2 B4 E6,?60 Db5' Ab5*3?70 D6, F4! Bb5", {
       direction: 'random',
       gate: 0.4,
@@ -538,11 +660,12 @@ export default [
     velocity({ shape: 0.3 }),
     wheel({ 'ringMod.mix': 0.6 }),
     ringMod(0.15, { frequency: 620 }),
-    bbdDelay(0.2, { time: 94, feedback: 0.35 })
+    bbdDelay(0.2, { sync: '1/32D', feedback: 0.35 })
   ),
   recipe(
     'Hands in the Air',
     character('wide', 'fat', 'buzzy', 'echoing'),
+    tempo(138),
     sequence(
       'minor',
       'C4! . C4 Eb4! . C4 G4! . | C4 Ab4! . G4 Eb4! . D4 Eb4, | Bb3! . Bb3 D4! . Bb3 F4! . | Bb3 G4! . F4 D4! . Eb4*2 D4,',
@@ -550,7 +673,7 @@ export default [
     ),
     analog('saw'),
     second('saw', { octave: 1, fine: 8, level: 0.6 }),
-    unison(),
+    unison({ detune: 18, width: 0.9 }),
     lowPass(2000, { sweep: 2.6 }),
     into(highPass(200)),
     amp(1, 600, 0.5, 220),
@@ -564,12 +687,14 @@ export default [
       filterEnv(1, 300, 0, 100),
       balance(-5)
     ),
-    tapeDelay(0.28, { wow: 0.05, tone: 8000 }),
+    tapeDelay(0.28, { sync: '1/8D', wow: 0.05, tone: 8000 }),
     hall(0.25, { tone: 9000 })
   ),
+  // A swung organ bass, with an electric piano on the keys.
   recipe(
     'Two-Step Organ',
-    character('organ', 'hollow', 'funky'),
+    character('organ', 'hollow', 'funky', 'duet'),
+    tempo(132),
     sequence('dorian', 'C3! . . C3, . . Eb3! - | . G2 . Bb2! . C3, F3?70 ~Eb3', {
       swing: 0.28,
       gate: 0.7,
@@ -584,11 +709,25 @@ export default [
     amp(1, 900, 0.3, 70),
     velocity({ op4: 0.45 }),
     wheel({ feedback: 0.6, op4: 0.5 }),
+    playedOver(
+      fm(3, [
+        op(1, 1),
+        op(1, 0.14, [1, 4000, 0.3, 400]),
+        op(1, 0.35, struck(2500)),
+        op(14, 0.04, struck(600)),
+      ]),
+      amp(1, 6500, 0, 240),
+      voices(8),
+      velocity({ op2: 0.12 }),
+      wheel({ op2: 0.14 }),
+      balance(-8)
+    ),
     plate(0.12, { decay: 900, lowCut: 300 })
   ),
   recipe(
     'Porch Roll',
     character('guitar', 'plucked', 'playful'),
+    tempo(112),
     sequence('majorPentatonic', 'C3! E4 G4 C4 E4, G4 D4! G4, | G2! D4 ~E4 G4 C4, A4 G4 E4,?80', {
       gate: 0.95,
       swing: 0.08,
@@ -605,6 +744,7 @@ export default [
   recipe(
     'Steel Mill',
     character('metallic', 'hard', 'gritty'),
+    tempo(126),
     sequence('phrygian', "C2! C2' C3' C2 Db2! C2' C2*2 G2 | C2! C2' Bb2' C2 Eb2! Db2*2?70", {
       gate: 0.55,
     }),
@@ -630,6 +770,7 @@ export default [
   recipe(
     'Lullaby Wheel',
     character('glassy', 'soft', 'lofi'),
+    tempo(96),
     sequence(
       'major',
       'E5! G4, C5 D5! G4, B4 | C5! E4, A4 B4! E4, G4 | A4! C4, F4 G4! C4, E5 | F5! D5, B4 C5! - -',
@@ -647,6 +788,7 @@ export default [
   recipe(
     'Eleven Steps Down',
     character('digital', 'sweeping', 'echoing'),
+    tempo(124),
     sequence('dorian', 'C2! G2 Bb2, C3 Eb3, F3 G3! A3, Bb3?80 D4, Eb4*2', {
       direction: 'reverse',
       gate: 0.55,
@@ -659,28 +801,41 @@ export default [
     velocity({ cutoff: 1.8 }),
     wheel({ shape: 0.5 }),
     phaser(0.35),
-    tapeDelay(0.22, { time: 250 })
+    tapeDelay(0.22, { sync: '1/8' })
   ),
+  // A square-wave acid line, and a soft pad on the keys that stays under its resonance.
   recipe(
     'Slide Rule',
-    character('acid', 'sliding', 'hollow'),
+    character('acid', 'sliding', 'hollow', 'duet'),
+    tempo(126),
     sequence('blues', 'C3! ~Eb3 ~C3 . G3 ~F#3 ~F3 Eb3, | C3! ~C4 ~Bb3 . G3*2 ~Bb3 ~G2', {
       gate: 0.7,
       swing: 0.12,
     }),
     analog('pulse'),
-    diode(900, { resonance: 0.74, sweep: 2, track: 0.4 }),
+    diode(1000, { resonance: 0.93, squelch: 1, sweep: 1.9, track: 0.4 }),
     amp(2, 1500, 0.8, 30),
     filterEnv(1, 1100, 0, 80),
     legato(85),
     velocity({ cutoff: 2 }),
     wheel({ cutoff: 1.8 }),
+    playedOver(
+      analog('triangle', { shape: 0.5 }),
+      unison({ detune: 12, width: 0.9 }),
+      lowPass(800, { track: 0.4 }),
+      amp(90, 1000, 1, 600),
+      voices(6),
+      velocity({ cutoff: 1 }),
+      wheel({ shape: 0.35, cutoff: 1 }),
+      balance(-2)
+    ),
     phaser(0.4, { rate: 0.2 }),
-    bbdDelay(0.25, { time: 375 })
+    bbdDelay(0.25, { sync: '1/8D' })
   ),
   recipe(
     'Heartbeat Monitor',
     character('deep', 'eerie', 'spacious'),
+    tempo(132),
     sequence('minor', "C2! C2, . . G5,' . . . | C2! C2, . . Ab5,' . Eb5,'?40 .", { gate: 0.8 }),
     splitAt(60),
     additive('full', { shape: 0.39 }),
@@ -697,9 +852,11 @@ export default [
     ),
     hall(0.3, { decay: 3800, tone: 4000 })
   ),
+  // The left hand moves the ostinato, and the right has the horns.
   recipe(
     'Chase Strings',
-    character('strings', 'punchy', 'wide'),
+    character('strings', 'punchy', 'wide', 'duet'),
+    tempo(136),
     sequence(
       'harmonicMinor',
       'C3! C3, C3, Eb3! C3, C3, G3! C3, | C3, Ab3! C3, C3, G3! F3, Eb3 B2',
@@ -707,7 +864,7 @@ export default [
     ),
     analog('saw'),
     second('saw', { octave: -1, fine: 5, level: 0.5 }),
-    unison(),
+    unison({ detune: 11, width: 0.75 }),
     noise(0.08, 0.7),
     comb(310, { resonance: 0.15 }),
     into(lowPass(2300, { sweep: 1 })),
@@ -715,11 +872,21 @@ export default [
     filterEnv(8, 220, 0, 150),
     velocity({ cutoff2: 1.8 }),
     wheel({ cutoff2: 1.4 }),
+    splitAt(60),
+    playedOver(
+      fm(1, [op(1, 1), op(1, 0.17, [80, 1500, 0.75, 300])], { feedback: 0.3 }),
+      amp(45, 800, 0.9, 260),
+      voices(6),
+      velocity({ op2: 0.14 }),
+      wheel({ op2: 0.12 }),
+      balance(-12)
+    ),
     hall(0.3, { decay: 2000 })
   ),
   recipe(
     'Bronze Cycle',
     character('metallic', 'deep'),
+    tempo(86),
     sequence(
       'phrygian',
       'C3! G4, Ab4 G4, Eb4 Db4, Eb4 G4, | G3 Ab4, C5 Ab4, G4 Eb4,*2?60 Db4 C4,',
@@ -741,6 +908,7 @@ export default [
   recipe(
     'Triplet Growl',
     character('growling', 'vocal', 'gritty'),
+    tempo(140),
     sequence('minorPentatonic', 'C2! - - C2*2 C2*2 Eb2 | F2! - ~Eb2 C2*3 G2?70 ~Bb1', {
       rate: '1/8T',
       gate: 0.9,
@@ -760,6 +928,7 @@ export default [
   recipe(
     'Firefly Field',
     character('dreamy', 'pure', 'echoing'),
+    tempo(88),
     sequence('lydian', 'C5 E5,?85 G5 B5,?75 D6,?70 F#5?80 A4 E4 G4!', {
       direction: 'random',
       rate: '1/8',
@@ -771,12 +940,13 @@ export default [
     perNote({ pan: 0.9, lfoRate: 0.5 }),
     velocity({ shape: 0.21 }),
     wheel({ shape: 0.43 }),
-    pitchEcho(0.25, { time: 375, shift: 7, feedback: 0.3 }),
+    pitchEcho(0.25, { sync: '1/8D', shift: 7, feedback: 0.3 }),
     dreamCloud(0.35, { decay: 5000 })
   ),
   recipe(
     'Tape Head Nod',
     character('lofi', 'piano', 'warm'),
+    tempo(84),
     sequence(
       'dorian',
       'C2! . . G3, Eb4 . Bb3 . | . C2, D4 . F4,?70 ~G4 . . | F2! . . A3, Eb4 . C4 . | . G1 Bb3 . D4*2?50 . G3, .',
@@ -787,7 +957,7 @@ export default [
     lowPass(500, { drive: 0.4 }),
     amp(3, 2000, 0.3, 700),
     mono(),
-    wheel({ cutoff: 1.3 }),
+    wheel({ cutoff: 1.3, shape: 0.45 }),
     layerB(
       fm(1, [op(1, 1), op(1, 0.13, struck(1800))]),
       amp(2, 3000, 0, 1100),
@@ -802,6 +972,7 @@ export default [
   recipe(
     'Sonar Sweep',
     character('metallic', 'sweeping', 'echoing'),
+    tempo(110),
     sequence('wholeTone', "C3! F#3' C4' D3, G#3*2 E4'?70", { direction: 'pingPong', gate: 0.35 }),
     analog('saw'),
     noise(0.3, 0.8),
@@ -812,6 +983,6 @@ export default [
     globalLfo('sine', '2/1', { cutoff2: 1.3, pan: 0.5 }),
     velocity({ cutoff2: 1 }),
     wheel({ resonance2: -0.4, decay: 1.3, release: 1.3 }),
-    multitap(0.3, { time: 500, feedback: 0.45 })
+    multitap(0.3, { sync: '1/4', feedback: 0.45 })
   ),
 ];

@@ -283,7 +283,7 @@ export default [
     velocity({ cutoff: 1.2 }),
     wheel({ resonance: 0.3, cutoff: -1.3 }),
     bitcrusher(0.6, { bits: 6, rate: 6000, jitter: 0.3 }),
-    pitchEcho(0.3, { time: 125, shift: -5 })
+    pitchEcho(0.3, { sync: '1/16', shift: -5 })
   ),
   recipe(
     'Whale Road',

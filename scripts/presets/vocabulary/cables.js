@@ -11,6 +11,8 @@ const LAYER_TARGETS = {
   pitch: 'pitch',
   volume: 'volume',
   pan: 'pan',
+  detune: 'unisonDetune',
+  width: 'unisonWidth',
   shape: 'osc.0.tablePos',
   shape2: 'osc.1.tablePos',
   level: 'osc.0.level',

@@ -1,4 +1,5 @@
 import { SCALES } from '../../../src/preset/enumerations.js';
+import { layerB, patchPart } from './recipe.js';
 
 const PITCH_CLASSES = { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11 };
 const ACCIDENTALS = { '#': 1, b: -1, '': 0 };
@@ -48,6 +49,12 @@ export function sequence(scale, text, { gate = 0.5, ...settings } = {}) {
     Object.assign(patch.seq.steps, steps);
   };
 }
+
+/** In BPM. It comes before the effects, whose synced times depend on it. */
+export const tempo = (bpm) => patchPart({ tempo: bpm });
+
+/** Keeps the pattern to layer A, and makes layer B of `parts`, for the keys to play over it. */
+export const playedOver = (...parts) => [patchPart({ patternLayer: 'a' }), layerB(parts)];
 
 export function arpeggio(mode, rate, { swing = 0, ...settings } = {}) {
   return ({ patch }) => {

@@ -20,9 +20,9 @@ export function layerB(...parts) {
   };
 }
 
-/** Sets fields of the layer. */
+/** Sets fields of the layer. They are copied, since a velocity cable lowers its target in place. */
 export function layerPart(fields) {
-  return ({ layer }) => Object.assign(layer, fields);
+  return ({ layer }) => Object.assign(layer, structuredClone(fields));
 }
 
 /** Sets fields of the patch. */

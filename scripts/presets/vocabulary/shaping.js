@@ -27,9 +27,14 @@ export const bandPass = filter('svf', 'bp');
 export const highPass = filter('svf', 'hp');
 export const notch = filter('svf', 'notch');
 export const ladder = filter('ladder');
-export const diode = filter('diode');
 export const comb = filter('comb');
 export const formant = filter('formant');
+
+/** `squelch` (0–1) thins the resonance at low cutoffs. It changes the voice, so it must be given. */
+export function diode(cutoff, options) {
+  if (options?.squelch === undefined) throw new Error('a diode filter needs its squelch');
+  return filter('diode')(cutoff, options);
+}
 
 /** Makes a filter the second one, after the first. */
 export const into = (part) => (draft) => part(draft, 1);
@@ -47,9 +52,12 @@ export const filterEnv = (...times) => layerPart({ filterEnv: envelopeOf(...time
 export const mono = (glide = 0) => layerPart({ voiceMode: 'mono', glide });
 export const legato = (glide) => layerPart({ voiceMode: 'legato', glide });
 export const glide = (ms) => layerPart({ glide: ms });
-export const unison = () => layerPart({ unison: 'three' });
 export const voices = (count) => layerPart({ voices: count });
 export const pan = (position) => layerPart({ pan: position });
+
+/** Three copies, `detune` cents apart. At `width` 0 they all stay in the centre. */
+export const unison = ({ detune, width }) =>
+  layerPart({ unison: 'three', unisonDetune: detune, unisonWidth: width });
 
 /** The layer's level against the other one, in dB. The build then trims both together. */
 export const balance = (volume) => layerPart({ volume });

@@ -8,13 +8,17 @@ import {
 } from '../../../src/engine/testing/measure.js';
 import { createRig } from '../../../src/engine/testing/rig.js';
 import {
+  amp,
   analog,
+  diode,
   hall,
   ladder,
   layerB,
   pluckedString,
   recipe,
   sequence,
+  tapeDelay,
+  tempo,
   velocity,
   wheel,
 } from './index.js';
@@ -58,6 +62,16 @@ test('a cable goes to the layer that it is written in, or to an effect by name',
   );
 });
 
+test("a synced echo keeps its time at the recipe's tempo when Sync is turned off", () => {
+  const [synced] = cook(tempo(100), tapeDelay(0.3, { sync: '1/8D' })).effects;
+  assert.deepEqual({ ...synced, sync: null }, cook(tapeDelay(0.3, { time: 450 })).effects[0]);
+});
+
+test('a recipe cooks the same twice', () => {
+  const parts = [amp(40, 500, 1, 100), velocity({ attack: 1 })];
+  assert.deepEqual(structuredClone(cook(...parts)), cook(...parts));
+});
+
 test('steps are read from text', () => {
   const plain = { note: null, velocity: 92, gate: 0.5, probability: 100, ratchet: 1, tie: false };
   assert.deepEqual(parseSteps("C3!_ ~Eb3 - | . F#4,'*3?60", 0.5), [
@@ -71,6 +85,7 @@ test('steps are read from text', () => {
 
 test('a mistake in a recipe is named', () => {
   assert.throws(() => cook(analog('vocal')), /va has no vocal wave/);
+  assert.throws(() => cook(diode(500)), /needs its squelch/);
   assert.throws(() => cook(wheel({ cutof: 1 })), /cutof is not a target/);
   assert.throws(() => cook(velocity({ shape: 0.5 })), /tablePos has no room to move/);
   assert.throws(() => cook(sequence('major', 'C3 H3')), /"H3" is not a step/);
