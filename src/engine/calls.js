@@ -11,6 +11,7 @@ const PERFORMER_CALLS = [
   'stopAll',
   'cutAll',
   'auditionNote',
+  'playPhrase',
   'setRecording',
   'setRecordCursor',
   'setOutputLatency',

@@ -6,6 +6,7 @@ const eachLayer = (makeRole) => [0, 1].map(makeRole);
 const PLAYS = role(false, true, null, true);
 const PLAYS_UNLATCHED = role(false, true, null, false);
 const DRIVES = role(true, false, null, true);
+export const DRIVES_UNLATCHED = role(true, false, null, false);
 const PLAYS_LAYER = eachLayer((layer) => role(false, true, layer, true));
 const PLAYS_LAYER_UNLATCHED = eachLayer((layer) => role(false, true, layer, false));
 const DRIVES_AND_PLAYS_LAYER = eachLayer((layer) => role(true, true, layer, true));

@@ -53,6 +53,12 @@ export class Keys {
     return key;
   }
 
+  /** Presses a key that has `role` whatever the patch says, and leaves the latches alone. */
+  pressInRole(address, velocity, role) {
+    const key = this.add(address, velocity, createExpression(), false);
+    this.reportKey(Object.assign(key, { role, keepsRole: true, down: true }));
+  }
+
   /** Returns the key, if it was down. */
   lift(address, releaseVelocity = RELEASE_VELOCITY.initial) {
     const key = this.find(address);

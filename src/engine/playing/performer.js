@@ -5,11 +5,12 @@ import { Audition } from './audition.js';
 import { Clock } from './clock.js';
 import { ClockFollower } from './clockFollower.js';
 import * as inputs from './inputs.js';
-import { patternLayerOf } from './keyRole.js';
+import { DRIVES_UNLATCHED, patternLayerOf, plainRole } from './keyRole.js';
 import { Keys, createExpression } from './keys.js';
 import { Metronome } from './metronome.js';
 import { PatternPlayer } from './patternPlayer.js';
 import { PerformanceReporter, restoreLatches } from './performanceState.js';
+import { Phrase } from './phrase.js';
 import { Recorder } from './recorder.js';
 import { StepSequence } from './stepSequence.js';
 import { applyVelocityCurve } from './velocityCurves.js';
@@ -34,6 +35,7 @@ export class Performer {
     this.recorder = new Recorder({ clock, patch, player, sequence, emit });
     this.metronome = new Metronome({ clock, grid: player.grid, sound });
     this.audition = new Audition({ clock, sound });
+    this.phrase = new Phrase({ clock, keys });
     this.clockFollower = new ClockFollower({ clock, transport: this, emit });
     this.reporter = new PerformanceReporter({ keys, emit });
     this.velocityCurve = inputs.PLAYING_SETTINGS.children.velocityCurve.initial;
@@ -61,6 +63,7 @@ export class Performer {
       this.emit?.({ type: 'learned', note: address.note });
       return;
     }
+    this.endPhrase();
     const isRecorded = isKeyPress && recorder.mode !== 'off';
     const curved = applyVelocityCurve(this.velocityCurve, orDefault(inputs.VELOCITY, velocity));
     const key = keys.press(address, curved, expression, isRecorded);
@@ -99,18 +102,36 @@ export class Performer {
     this.audition.start(patternLayerOf(this.patch), note, orDefault(inputs.VELOCITY, velocity));
   }
 
+  /** `target` is a layer, null for where keys would sound, or 'pattern' to drive one that is idle. */
+  playPhrase(notes, target) {
+    this.endPhrase();
+    if (!Array.isArray(notes) || this.silenced) return;
+    if (target !== 'pattern') {
+      this.phrase.start(notes, plainRole(target === 0 || target === 1 ? target : null));
+    } else if (this.patch.playMode !== 'off' && !this.player.pattern) {
+      this.phrase.start(notes, DRIVES_UNLATCHED);
+    }
+  }
+
+  /** It settles by itself, so that a pattern which the player starts next begins at its top. */
+  endPhrase() {
+    if (this.phrase.end()) this.settle();
+  }
+
   setHold(on) {
     this.keys.hold = Boolean(on);
     this.settle();
   }
 
   setPlaying(on) {
+    this.endPhrase();
     if (this.playing && !on && this.patch.playMode === 'seq') return this.stopPattern();
     this.playing = Boolean(on);
     this.settle();
   }
 
   stopPattern() {
+    this.phrase.end();
     this.keys.removeWhere((key) => key.latched && key.role.drivesPattern);
     this.playing = false;
     this.settle();
@@ -160,6 +181,7 @@ export class Performer {
   setRecording(requestedMode) {
     const mode = coerceValue(inputs.RECORDING_MODE, requestedMode, this.recorder.mode);
     if (mode === this.recorder.mode) return;
+    this.endPhrase();
     this.recorder.setMode(mode);
     if (mode === 'realtime') this.playing = true;
     if (mode === 'step' || mode === 'realtime') {
@@ -190,6 +212,7 @@ export class Performer {
   /** Note-offs may never arrive during an interruption, so only latches and Play outlive it. */
   silence() {
     this.silenced = true;
+    this.phrase.end();
     this.keys.liftWhere(() => true);
     this.keys.pedals.clear();
     this.audition.end();
@@ -205,6 +228,7 @@ export class Performer {
     // Play belongs to the sequencer. Left on, it would start the next sequence by itself.
     if (path === 'playMode') this.playing &&= this.patch.playMode === 'seq';
     else if (!PLAYING_PATH.test(path)) return;
+    this.phrase.end();
     this.settle();
     this.player.patchChanged();
     this.followWithClick(false);
@@ -217,13 +241,17 @@ export class Performer {
 
   /** Fires what is due on this frame. Returns the frames, up to `maxFrames`, until more is. */
   fireDueEvents(maxFrames) {
-    const { player, metronome, audition, clockFollower } = this;
+    const { player, metronome, audition, phrase, clockFollower } = this;
     const { frame } = this.clock;
     if (clockFollower.dueFrame <= frame) clockFollower.letGo();
     if (audition.dueFrame <= frame) audition.end();
+    if (phrase.dueFrame <= frame) {
+      phrase.fireDueEvents();
+      this.settle();
+    }
     if (player.dueFrame <= frame) player.fireDueEvents();
     if (metronome.dueFrame <= frame) metronome.click();
-    const patternFrame = Math.min(player.dueFrame, metronome.dueFrame);
+    const patternFrame = Math.min(player.dueFrame, metronome.dueFrame, phrase.dueFrame);
     const dueFrame = Math.min(patternFrame, audition.dueFrame, clockFollower.dueFrame);
     return Math.min(maxFrames, dueFrame - frame) | 0;
   }
@@ -241,7 +269,9 @@ export class Performer {
     const { keys, player, sequence } = this;
     keys.followPatch();
     const wanted = this.wantedPattern();
-    if (wanted === sequence) sequence.offerKey(keys.chord[keys.chord.length - 1]);
+    // A phrase plays a sequence as written, and that is no running line, whose tempo would be kept.
+    const isAuditioned = this.phrase.drivesPattern;
+    if (wanted === sequence && !isAuditioned) sequence.offerKey(keys.chord[keys.chord.length - 1]);
     else sequence.transposingKey = null;
 
     const pattern = this.silenced ? null : wanted;
@@ -253,7 +283,7 @@ export class Performer {
     keys.voice(this.silenced);
     this.recorder.follow();
     this.followWithClick(false);
-    this.reporter.report(this.playing, pattern !== null);
+    this.reporter.report(this.playing, pattern !== null && !isAuditioned);
   }
 
   wantedPattern() {

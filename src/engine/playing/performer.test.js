@@ -70,7 +70,18 @@ const anyCall = fc.oneof(
   fc.oneof(
     midi(0xfa, whole(0, 0), whole(0, 0)),
     call('configure', plainRecord({ midiClock: fc.boolean() })),
-    call('auditionNote', whole(0, 127), whole(1, 127))
+    call('auditionNote', whole(0, 127), whole(1, 127)),
+    call(
+      'playPhrase',
+      fc.array(
+        plainRecord({
+          note: whole(58, 62),
+          startSeconds: hundredths(0, 0.05),
+          seconds: hundredths(0, 0.05),
+        })
+      ),
+      oneOf([null, 0, 1, 'pattern'])
+    )
   ),
   edit(
     'arp',
