@@ -97,14 +97,26 @@ export function createSession(send, firstPatch = createInitPreset()) {
     if (before.playing && !playing && recording === 'realtime') disarm();
   });
 
+  function takeMorphBack() {
+    if (performanceStore.getState().liveMorph !== null) perform('restoreMorph', null);
+  }
+
   function edit(valuesByPath, group = null) {
     const before = patchStore.getState().patch;
     const patch = withValues(before, valuesByPath);
     if (patch !== before) history.commit(patch, gestureGroup ?? group);
     // Setting the morph takes it back from its controller, even to the amount that it had.
-    if ('morphAmount' in valuesByPath && performanceStore.getState().liveMorph !== null) {
-      perform('restoreMorph', null);
-    }
+    if ('morphAmount' in valuesByPath) takeMorphBack();
+  }
+
+  /** An edit that takes a part of another preset, which `source` names. It is an undo of its own. */
+  function borrow(valuesByPath, source) {
+    const { patch: before, tried } = patchStore.getState();
+    const patch = withValues(before, valuesByPath);
+    if (patch === before && source.id === (tried ?? before).id) return;
+    // A copy, since the caller's object would keep a plug-in's closed panel in memory.
+    history.commit(patch, null, { ...source });
+    takeMorphBack();
   }
 
   function endEdit(gesture) {
@@ -122,7 +134,7 @@ export function createSession(send, firstPatch = createInitPreset()) {
     perform('setRecordCursor', (Number(index) + (direction === 'redo' ? 1 : 0)) % length);
   }
 
-  /** Returns what changed, as `{ earlier, later, paths, isLoad }`, or null if nothing did. */
+  /** Returns what changed, as `{ earlier, later, paths, isLoad, borrowed }`, or null if nothing did. */
   function travel(direction) {
     const from = patchStore.getState();
     history.travel(direction);
@@ -133,7 +145,8 @@ export function createSession(send, firstPatch = createInitPreset()) {
     );
     const paths = listChanges(earlier, later).map(([path]) => path);
     moveCursorWith(direction, paths);
-    return { earlier, later, paths, isLoad: to.lineage !== from.lineage };
+    const { borrowed } = direction === 'undo' ? from : to;
+    return { earlier, later, paths, isLoad: to.lineage !== from.lineage, borrowed };
   }
 
   /** Everything but the history, as JSON. An engine's `restore` takes it. */
@@ -152,6 +165,8 @@ export function createSession(send, firstPatch = createInitPreset()) {
 
     /** Sets leaves or branches by path, with numbers clamped. An unknown path throws. */
     edit: (valuesByPath) => edit(valuesByPath),
+
+    borrow,
 
     /** Until `endEdit(gesture)`, all edits are one undo. `gesture` is any value that names it. */
     beginEdit(gesture) {

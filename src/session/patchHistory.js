@@ -8,6 +8,8 @@ const MAX_ENTRIES = 500;
 /** What saving decides. No edit or undo changes these. */
 const SAVED_FIELDS = ['id', 'name', 'category', 'origin', 'createdAt', 'updatedAt', 'tempo'];
 
+const OWN = { borrowed: null, tried: null };
+
 /** `lineage` is one object for all the versions that descend from one load. */
 const versionOf = (patch, baseline, lineage) => ({
   patch,
@@ -22,11 +24,13 @@ const rebased = (patch, baseline, lineage) =>
 
 /**
  * The patch's versions. `store` holds the present one: `{ patch, baseline, dirty }`, where
- * `baseline` is the preset as it was loaded or saved, or null if it is stored nowhere.
+ * `baseline` is the preset as it was loaded or saved, or null if it is stored nowhere. `borrowed`
+ * names the preset that this very version took a part of, and `tried` the last such since a load
+ * or a save. Each is `{ id, name, category, origin, part }` or null.
  */
 export function createPatchHistory(firstPatch) {
   const store = createStore(
-    temporal(() => versionOf(firstPatch, firstPatch, {}), { limit: MAX_ENTRIES })
+    temporal(() => ({ ...versionOf(firstPatch, firstPatch, {}), ...OWN }), { limit: MAX_ENTRIES })
   );
   const timeline = store.temporal;
 
@@ -40,7 +44,11 @@ export function createPatchHistory(firstPatch) {
   }
 
   /** Changes every version, past and future too, so that travelling never undoes what is stored. */
-  function rewrite(change) {
+  function rewrite(findChanges) {
+    const change = (version) => {
+      const changes = findChanges(version);
+      return changes ? { ...version, ...changes } : version;
+    };
     timeline.setState(({ pastStates, futureStates }) => ({
       pastStates: pastStates.map(change),
       futureStates: futureStates.map(change),
@@ -53,11 +61,15 @@ export function createPatchHistory(firstPatch) {
     timeline,
 
     /** Edits that follow each other with the same `group` make one entry. */
-    commit(patch, group) {
-      const { baseline, lineage } = store.getState();
+    commit(patch, group, borrowed = null) {
+      const { baseline, lineage, tried } = store.getState();
       const joins = group !== null && group === openGroup;
       openGroup = group;
-      (joins ? amend : store.setState)(versionOf(patch, baseline, lineage));
+      (joins ? amend : store.setState)({
+        ...versionOf(patch, baseline, lineage),
+        borrowed,
+        tried: borrowed ?? tried,
+      });
     },
 
     /** A gesture that ends where it began leaves no entry. */
@@ -71,7 +83,8 @@ export function createPatchHistory(firstPatch) {
 
     load(preset, baseline) {
       openGroup = null;
-      store.setState(rebased(shareUnchanged(store.getState().patch, preset), baseline, {}));
+      const patch = shareUnchanged(store.getState().patch, preset);
+      store.setState({ ...rebased(patch, baseline, {}), ...OWN });
     },
 
     /** `direction` is 'undo' or 'redo'. */
@@ -92,15 +105,22 @@ export function createPatchHistory(firstPatch) {
     markSaved(preset, source) {
       rewrite((version) =>
         version.lineage === source?.lineage || version.baseline?.id === preset.id
-          ? rebased({ ...version.patch, ...pick(preset, SAVED_FIELDS) }, preset, version.lineage)
-          : version
+          ? {
+              ...rebased(
+                { ...version.patch, ...pick(preset, SAVED_FIELDS) },
+                preset,
+                version.lineage
+              ),
+              tried: null,
+            }
+          : null
       );
     },
 
     /** The preset with this id has left storage, so its sound now exists only here. */
     markUnsaved(id) {
       rewrite((version) =>
-        version.baseline?.id === id ? versionOf(version.patch, null, version.lineage) : version
+        version.baseline?.id === id ? versionOf(version.patch, null, version.lineage) : null
       );
     },
   };

@@ -17,6 +17,8 @@ export const setPatchValues = session.edit;
 /** Replaces the patch with no question asked. The interface goes through presetFlow.js. */
 export const loadPatch = session.load;
 
+export const borrowIntoPatch = session.borrow;
+
 export const markPatchSaved = session.markSaved;
 export const markPatchUnsaved = session.markUnsaved;
 
