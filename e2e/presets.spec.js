@@ -62,8 +62,10 @@ test('acceptance 3: Duplicate name', async ({ app, page }) => {
   await launchWith(app, DARK_PAD);
   const before = await readStoredPresets(page);
   await app.tap('save');
+  const cancelSpot = await app.pointOf('save-cancel');
   await submitSave(app, 'dark pad');
   await expect(page.getByRole('button', { name: 'Overwrite' })).toBeVisible();
+  expect(await app.pointOf('save-cancel')).toEqual(cancelSpot);
   await app.tap(page.getByRole('button', { name: 'Rename' }));
   await expect(page.getByTestId('save-name')).toBeFocused();
   expect(await readStoredPresets(page)).toEqual(before);
@@ -126,4 +128,39 @@ test('a long list opens at the loaded preset, scrolls, searches and plays', asyn
   await app.tap(presetRow(page, 'Étude 147'));
   await expect(presetRow(page, 'Étude 147')).toHaveAttribute('aria-current', 'true');
   await expect.poll(app.audio.level).toBeGreaterThan(AUDIBLE_LEVEL);
+});
+
+test('Play auditions in the browser, and the picker takes a sound as one undo', async ({
+  app,
+  page,
+}) => {
+  const ending = (last) =>
+    userPreset(last, `${'Wide warm evolving strings'.padEnd(38, ' pad')} ${last}`);
+  await launchWith(app, { 'preset:1': ending('1'), 'preset:2': ending('2') });
+  await app.tap('browse');
+  await app.tap('play');
+  await expect.poll(app.audio.level).toBeGreaterThan(AUDIBLE_LEVEL);
+  await expect(page.getByTestId('audition')).toBeChecked();
+  await expect(page.getByTestId('dirty')).toBeHidden();
+
+  await app.tap('load');
+  await app.tap('load-sound');
+  await app.tap('category-bass');
+  await app.tap(presetRow(page, 'Foundation'));
+  await app.tap(presetRow(page, 'Rubber Band'));
+  await expect(presetRow(page, 'Rubber Band')).toHaveAttribute('aria-current', 'true');
+  await expect(page.getByTestId('preset-name')).toHaveText(FACTORY_INDEX[0].name);
+  await app.tap('undo');
+  await expect(page.getByTestId('toast')).toHaveText('Undone: Sound of “Rubber Band”');
+  await expect(presetRow(page, 'Foundation')).toHaveAttribute('aria-current', 'true');
+  await app.tap('undo');
+
+  await leaveBrowser(app);
+  await openUserTab(app);
+  await expect(page.getByTestId('load')).toContainText('Everything');
+  await app.tap('preset-2');
+  // Long names keep their ends, in the list and in the header.
+  for (const place of ['preset-2', 'preset-name']) {
+    await expect(page.getByTestId(place).getByText(/^.{0,8}2$/)).toBeInViewport({ ratio: 1 });
+  }
 });

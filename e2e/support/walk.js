@@ -30,7 +30,9 @@ const STOPS = [
   [['preset-next'], 'prompt-discard'],
   [['prompt-save'], 'save-name'],
   [['save-cancel', 'browse', 'tab-user'], 'bin-mine'],
-  [['share'], 'export-backup'],
+  [['load'], 'load-sound'],
+  [['options-close', 'rename-mine'], 'rename-sheet'],
+  [['save-cancel', 'share'], 'export-backup'],
   [['transfer-close', 'unreadable-open'], 'unreadable-export'],
   [['transfer-close', 'bin-mine'], 'delete-confirm'],
 ];

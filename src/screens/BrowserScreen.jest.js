@@ -66,3 +66,17 @@ test('a dirty patch is kept on backgrounding, and saved on the way to another', 
   await press(/^Mine/);
   expect(getPatchValue('splitNote')).toBe(31);
 });
+
+test('a preset is starred, renamed and moved to another category from its row', async () => {
+  await press('Starred', 'radio');
+  expect(await screen.findByText(/^Nothing is starred/)).toBeOnTheScreen();
+  await press('All', 'radio');
+  await press('Star Dark Pad', 'switch');
+  await press('Starred', 'radio');
+  await press('Rename Dark Pad');
+  fireEvent.changeText(screen.getByTestId('save-name'), 'Night');
+  await activate(screen.getByTestId('save-category-lead'));
+  await press('Save');
+  expect(await screen.findByLabelText('Night, Lead')).toBeOnTheScreen();
+  expect(JSON.parse(await AsyncStorage.getItem('preset:dark')).category).toBe('lead');
+});

@@ -1,5 +1,7 @@
 // What the lists need of each stored preset. A record is read again only once it has been written.
 import pick from 'lodash/pick.js';
+import { estimateTone } from '../preset/tone.js';
+import { readTraits } from '../preset/traits.js';
 import { readOutline, writeOutline } from '../services/storage/outlineRecord.js';
 import {
   listPresetStamps,
@@ -14,7 +16,11 @@ const MOST_READ_FIRST = 100;
 /** By id: `{ id, stamp }`, and a readable preset's `summary` or another's `fault`. */
 const entries = new Map();
 
-const summarize = (preset) => pick(preset, ['id', 'name', 'category', 'origin']);
+const summarize = (preset) => ({
+  ...pick(preset, ['id', 'name', 'category', 'origin']),
+  tone: estimateTone(preset),
+  traits: readTraits(preset),
+});
 
 function check({ id, text }) {
   if (text === null) return { id, fault: 'refused' };

@@ -6,13 +6,17 @@ import { FACTORY_INDEX, loadFactoryPreset } from '../preset/factory.js';
 import { PresetError } from '../preset/schema.js';
 import { readPresetRecord } from '../services/storage/presetRecords.js';
 import { listChanges } from '../session/patchValues.js';
+import { selectCurrentPreset } from './browsingStore.js';
 import { readIndex } from './libraryIndex.js';
 import { markPatchSaved, markPatchUnsaved, usePatchStore } from './patchStore.js';
-import { compareNames, filterPresets } from './presetSearch.js';
-import { refreshStars } from './starStore.js';
+import { compareNames, searchPresets } from './presetSearch.js';
+import { refreshStars, useStarStore } from './starStore.js';
+
+/** As a filter's category, this lists the starred presets of every category. */
+export const STARRED = 'starred';
 
 export const useLibraryStore = create(() => ({
-  /** `{ id, name, category, origin }` of each readable user preset, by name. */
+  /** `{ id, name, category, origin, tone, traits }` of each readable user preset, by name. */
   userPresets: [],
   unreadableIds: [],
   oversizedCount: 0,
@@ -89,26 +93,31 @@ export async function findPreset(id) {
   return preset ? { preset, notices: [] } : readPresetRecord(id);
 }
 
-export function listPresets({ origin, category, query }, userPresets) {
-  return filterPresets(origin === 'user' ? userPresets : FACTORY_INDEX, category, query);
+export function listPresets(
+  { origin, category, query },
+  userPresets = getState().userPresets,
+  stars = useStarStore.getState().stars
+) {
+  const isShown = (preset) =>
+    category === STARRED ? stars.has(preset.id) : category === null || preset.category === category;
+  return searchPresets((origin === 'user' ? userPresets : FACTORY_INDEX).filter(isShown), query);
 }
 
 export function setFilter(changes) {
   setState(({ filter }) => ({ filter: { ...filter, ...changes } }));
 }
 
-/** The browser's filter if it lists the loaded preset; otherwise that preset's whole tab. */
+/** The browser's filter if it lists the current preset; otherwise that preset's whole tab. */
 export function findFilterAroundPatch() {
-  const { filter, userPresets, status } = getState();
-  const { id, origin } = usePatchStore.getState().patch;
+  const { filter, status } = getState();
+  const { id, origin } = selectCurrentPreset(usePatchStore.getState());
   const wholeTab = { origin, category: null, query: '' };
-  const isListedBy = (candidate) =>
-    listPresets(candidate, userPresets).some((preset) => preset.id === id);
+  const isListedBy = (candidate) => listPresets(candidate).some((preset) => preset.id === id);
   if (origin === 'user' && status === 'reading') return wholeTab;
   return [filter, wholeTab].find(isListedBy) ?? filter;
 }
 
-/** Makes the browser list the loaded preset. */
+/** Makes the browser list the current preset. */
 export function revealPatch() {
   setFilter(findFilterAroundPatch());
 }

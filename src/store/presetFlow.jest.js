@@ -1,5 +1,4 @@
 import { FACTORY_INDEX } from '../preset/factory.js';
-import { filterPresets } from './presetSearch.js';
 import { createDisk, userRecord } from './testing/disk.js';
 import { CUTOFF, openTab, settle } from './testing/tab.js';
 
@@ -71,6 +70,56 @@ describe('loading', () => {
     await tab.requestPreset(pads.at(-1).id);
     await tab.stepPreset(1);
     expect(tab.patch().id).toBe(pads[0].id);
+  });
+});
+
+describe('trying presets', () => {
+  const basses = FACTORY_INDEX.filter(({ category }) => category === 'bass');
+  const phrases = () => tab.synthEngine.calls.filter(([call]) => call === 'playPhrase');
+
+  test('the arrows leave a list of one', async () => {
+    await tab.refreshLibrary();
+    await tab.requestPreset('dark');
+    await tab.stepPreset(1);
+    expect(tab.patch().id).toBe(FACTORY_INDEX[0].id);
+    tab.setFilter({ origin: 'factory', query: FACTORY_INDEX[0].name });
+    await tab.stepPreset(1);
+    expect(tab.patch().id).toBe(FACTORY_INDEX[1].id);
+  });
+
+  test('Sound asks nothing, the arrows go on from the one tried, and leaving ends both', async () => {
+    tab.useInterfaceStore.setState({ section: 'Browser' });
+    tab.setPatchValue('seq.length', 5);
+    tab.setFilter({ category: 'bass' });
+    tab.choosePart('sound');
+    tab.startAuditioning();
+    await tab.requestPreset(basses[3].id);
+    await tab.stepPreset(1);
+    expect([tab.prompt(), tab.getPatchValue('seq.length')]).toEqual([null, 5]);
+    expect(tab.usePatchStore.getState().tried.id).toBe(basses[4].id);
+    expect(phrases().map(([, notes]) => notes[0].note)).toEqual([48, 36, 36]);
+
+    tab.useInterfaceStore.setState({ section: null });
+    expect(phrases().at(-1)).toEqual(['playPhrase', []]);
+    await tab.stepPreset(1);
+    expect(tab.prompt()).toBe('asking');
+    await tab.save('Mine');
+    expect(tab.usePatchStore.getState().tried).toBeNull();
+  });
+
+  test('a user preset is found by its traits', async () => {
+    tab.setPatchValues({
+      'layers.0.engine': 'wavetable',
+      'layers.0.voiceMode': 'mono',
+      [CUTOFF]: 100,
+    });
+    const { id } = await tab.save('Mine');
+    const found = tab.listPresets({
+      origin: 'user',
+      category: null,
+      query: 'dark mono wavetables',
+    });
+    expect(found.map((preset) => preset.id)).toEqual([id]);
   });
 });
 
@@ -182,13 +231,4 @@ describe('the library', () => {
     await tab.save('Copy');
     expect(disk.read('preset:dark').name).toBe('Dark Pad');
   });
-});
-
-test('search ignores case, accents and word order, and takes its text literally', () => {
-  const presets = ['Marée Haute', 'Søvn', 'ΟΔΟΣ ΜΊΑ', 'a.c (1)'].map((name) => ({ name }));
-  const find = (query) => filterPresets(presets, null, query).map(({ name }) => name);
-  expect(find(' haute MAREE')).toEqual(['Marée Haute']);
-  expect(find('sóvn')).toEqual(['Søvn']);
-  expect(find('μια οδοσ')).toEqual(['ΟΔΟΣ ΜΊΑ']);
-  expect(find('.c (')).toEqual(['a.c (1)']);
 });

@@ -1,11 +1,19 @@
 // Leaving one patch for another: nothing here replaces a dirty patch without asking.
 import { Mutex } from 'async-mutex';
+import pick from 'lodash/pick.js';
 import random from 'lodash/random.js';
 import { create } from 'zustand';
 import { FACTORY_INDEX } from '../preset/factory.js';
 import { createInitPreset } from '../preset/initialPreset.js';
 import { PARAMETERS } from '../preset/parameters.js';
 import { createSignal } from '../services/audio/signal.js';
+import { borrowLayer, borrowSound } from '../session/edits/borrowing.js';
+import {
+  LAYER_OF_PART,
+  playAudition,
+  selectCurrentPreset,
+  useBrowsingStore,
+} from './browsingStore.js';
 import { showToast } from './interfaceStore.js';
 import {
   findFilterAroundPatch,
@@ -14,7 +22,8 @@ import {
   refreshLibrary,
   useLibraryStore,
 } from './libraryStore.js';
-import { loadPatch, usePatchStore } from './patchStore.js';
+import { borrowIntoPatch, loadPatch, usePatchStore } from './patchStore.js';
+import { usePerformanceStore } from './performanceStore.js';
 import { updateSettings } from './settingsStore.js';
 
 /** The id that New asks for. */
@@ -65,18 +74,40 @@ async function load(id, { discardEdits }) {
   loadPatch(record.preset);
   showNotices(record.notices);
   if (id === INITIAL_ID) newPresets.emit();
+  else playAudition();
   await updateSettings({ lastPresetId: id });
 }
+
+/** Taking a part of a preset is an edit, so there is nothing to ask. */
+async function borrow(id, part) {
+  const record = await fetchPreset(id);
+  if (!record) return refreshLibrary();
+  const { preset, notices } = record;
+  const { patch } = usePatchStore.getState();
+  const { liveMorph } = usePerformanceStore.getState();
+  const { edits, leftOutCables } =
+    part === 'sound'
+      ? borrowSound(patch, preset)
+      : borrowLayer(patch, preset, LAYER_OF_PART[part], liveMorph);
+  borrowIntoPatch(edits, { ...pick(preset, ['id', 'name', 'category', 'origin']), part });
+  showNotices(notices);
+  if (leftOutCables > 0) showToast('library.load.cablesLeftOut', { count: leftOutCables });
+  playAudition();
+}
+
+const take = (id, part) =>
+  part === 'everything' ? load(id, { discardEdits: false }) : borrow(id, part);
 
 const unlessPrompting = (operation) =>
   presetOperations.runExclusive(() => usePresetFlowStore.getState().prompt || operation());
 
-export function requestPreset(id) {
-  return unlessPrompting(() => load(id, { discardEdits: false }));
+/** Loads a preset, or the part of it that the browser's picker names. */
+export function requestPreset(id, part = useBrowsingStore.getState().part) {
+  return unlessPrompting(() => take(id, part));
 }
 
 export function requestNewPreset() {
-  return requestPreset(INITIAL_ID);
+  return requestPreset(INITIAL_ID, 'everything');
 }
 
 /** Calls `listener` once New has loaded, which a prompt may delay. Returns how to stop. */
@@ -89,18 +120,26 @@ export async function followReturnedPreset() {
   if (origin === 'user') await refreshLibrary();
 }
 
+/** The list that the arrows walk: the narrowest that has somewhere to go from `current`. */
+function findListAround(current) {
+  // Parts are tried from the list on show, which need not hold the patch that takes them.
+  const isBuilding = useBrowsingStore.getState().part !== 'everything';
+  const filter = isBuilding ? useLibraryStore.getState().filter : findFilterAroundPatch();
+  const lists = [filter, { ...filter, category: null, query: '' }].map((each) => listPresets(each));
+  return lists.find((presets) => presets.some(({ id }) => id !== current.id)) ?? FACTORY_INDEX;
+}
+
 /** Loads the previous (−1) or next (1) preset of the browser's list, wrapping at its ends. */
 export function stepPreset(direction) {
   return unlessPrompting(async () => {
-    const { patch } = usePatchStore.getState();
-    if (patch.origin === 'user' && useLibraryStore.getState().status === 'reading') {
+    const current = selectCurrentPreset(usePatchStore.getState());
+    if (current.origin === 'user' && useLibraryStore.getState().status === 'reading') {
       await refreshLibrary();
     }
-    const listed = listPresets(findFilterAroundPatch(), useLibraryStore.getState().userPresets);
-    const presets = listed.length ? listed : FACTORY_INDEX;
-    const position = presets.findIndex((preset) => preset.id === patch.id);
+    const presets = findListAround(current);
+    const position = presets.findIndex(({ id }) => id === current.id);
     const target = position < 0 ? Math.min(direction, 0) : (position + direction) % presets.length;
-    await load(presets.at(target).id, { discardEdits: false });
+    await take(presets.at(target).id, useBrowsingStore.getState().part);
   });
 }
 

@@ -1,5 +1,6 @@
 import deburr from 'lodash/deburr.js';
 import memoize from 'lodash/memoize.js';
+import { i18n } from '../services/translation.js';
 import { foldCase, toNameKey } from '../utils/nameKey.js';
 
 /** The preset that has this name or its look-alike, by preference `ownId`'s. Accents count. */
@@ -11,23 +12,72 @@ export function findNamesake(presets, name, ownId) {
   return nearest.find(({ id }) => id === ownId) ?? nearest[0];
 }
 
+const nameOrder = new Intl.Collator(undefined, { numeric: true });
+
+export const compareNames = (first, second) => nameOrder.compare(first.name, second.name);
+
 function foldForSearch(text) {
   // deburr drops the marks that decomposing splits off, and spells out letters such as ø and æ.
   return deburr(foldCase(text.normalize('NFKD'))).replaceAll('ς', 'σ');
 }
 
-const foldName = memoize(foldForSearch);
+/** Text with a space around each word, both as written ("lo-fi") and cut at its punctuation. */
+const toSearchText = memoize((text) => {
+  const folded = foldForSearch(text);
+  return ` ${folded} ${folded.replace(/[^\p{L}\p{N}]+/gu, ' ')} `;
+});
 
-const nameOrder = new Intl.Collator(undefined, { numeric: true });
-
-export const compareNames = (first, second) => nameOrder.compare(first.name, second.name);
-
-/** The presets in a category (null for any) whose names hold every word of the query. */
-export function filterPresets(presets, category, query) {
-  const words = foldForSearch(query).split(/\s+/);
-  return presets.filter(
-    (preset) =>
-      (category === null || preset.category === category) &&
-      words.every((word) => foldName(preset.name).includes(word))
+const keysOfTag = (tag) =>
+  ['library.traits', 'character', 'effects.algorithms', 'library.categories'].map(
+    (branch) => `${branch}.${tag}`
   );
+
+/** For a language, the function that gives a category's, trait's or character word's search text. */
+const tagTextsIn = memoize((language) =>
+  memoize((tag) =>
+    toSearchText(['en', language].map((lng) => i18n.t(keysOfTag(tag), { lng })).join(' '))
+  )
+);
+
+const listTags = ({ category, tone, words = [], traits = [] }) =>
+  [category, tone, ...words, ...traits].filter(Boolean);
+
+/**
+ * The test of whether a search text has a word that begins with `word`, or is its singular in
+ * English or Spanish. A singular must be the whole word, or "bass" would find "Basement".
+ */
+function matcherOf(word) {
+  const singulars = [/s$/, /es$/].map((ending) => word.replace(ending, ''));
+  const needles = [
+    ` ${word}`,
+    ...singulars.filter(({ length }) => length > 1).map((stem) => ` ${stem} `),
+  ];
+  return (text) => needles.some((needle) => text.includes(needle));
+}
+
+/**
+ * The presets that match every word of `query`. Those with more of the words in their names come
+ * first, and those that have one only inside a longer word, as "Harp" has "arp", come last.
+ */
+export function searchPresets(presets, query) {
+  const words = foldForSearch(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  if (words.length === 0) return presets;
+  const textOfTag = tagTextsIn(i18n.language);
+  const scorers = words.map((word) => {
+    const matches = matcherOf(word);
+    const matchesTag = memoize((tag) => matches(textOfTag(tag)));
+    return (preset) => {
+      const name = toSearchText(preset.name);
+      if (matches(name)) return 1;
+      if (listTags(preset).some((tag) => matchesTag(tag))) return 0;
+      return name.includes(word) ? -1 : -Infinity;
+    };
+  });
+  return presets
+    .map((preset) => ({ preset, score: scorers.reduce((sum, score) => sum + score(preset), 0) }))
+    .filter(({ score }) => score > -Infinity)
+    .sort((first, second) => second.score - first.score)
+    .map(({ preset }) => preset);
 }

@@ -2,7 +2,10 @@
 
 const circle = (x, y, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
+const STAR = 'M12 3l2.8 5.9 6.2.8-4.6 4.5 1.2 6.3L12 17.4l-5.6 3.1 1.2-6.3L3 9.7l6.2-.8z';
+
 export const FILLED_GLYPHS = {
+  starred: STAR,
   play: 'M8 5.5v13l10.5-6.5z',
   stop: 'M7 7h10v10H7z',
   record: circle(12, 12, 5.5),
@@ -24,6 +27,9 @@ export const OUTLINE_GLYPHS = {
   list: 'M9 6h11M9 12h11M9 18h11M4 6h1M4 12h1M4 18h1',
   save: 'M5 4h11.5L20 7.5V19a1 1 0 0 1-1 1H5a1 1 0 0 1-1-1V5a1 1 0 0 1 1-1zM8 4v4.5h7M8 20v-6.5h8V20',
   trash: 'M4 7h16M9 7V4h6v3M6.5 7l1 13h9l1-13M10.5 11v5M13.5 11v5',
+  star: STAR,
+  pencil: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5',
+  speaker: 'M3 9.5h4L12 5v14l-5-4.5H3zM15.5 9a4.5 4.5 0 0 1 0 6M18.5 6a8.5 8.5 0 0 1 0 12',
   undo: 'M8.5 4.5L4 9l4.5 4.5M4 9h10.5a5.25 5.25 0 0 1 0 10.5H10',
   redo: 'M15.5 4.5L20 9l-4.5 4.5M20 9H9.5a5.25 5.25 0 0 0 0 10.5H14',
   copy: 'M9 9h11v11H9zM5 15H4V4h11v1',

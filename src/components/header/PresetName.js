@@ -9,6 +9,7 @@ import { usePerformanceStore } from '../../store/performanceStore.js';
 import Glyph from '../chassis/Glyph.js';
 import Led from '../chassis/Led.js';
 import Legend from '../chassis/Legend.js';
+import NameLegend from '../chassis/NameLegend';
 import TouchSurface from '../controls/TouchSurface.js';
 
 const SMALL_TYPE_BELOW_POINTS = 150;
@@ -56,15 +57,13 @@ export default function PresetName({ width, onBrowse }) {
                 <Led color={comparing ? palette.green : palette.amber} />
               </View>
             ) : null}
-            <Legend
-              kind="body"
+            <NameLegend
+              name={name}
               size={width < SMALL_TYPE_BELOW_POINTS ? 14 : 16}
               color={palette.text}
               style={styles.name}
               testID="preset-name"
-            >
-              {name}
-            </Legend>
+            />
           </View>
           <View style={[styles.line, styles.hint]}>
             <Glyph name={comparing ? 'save' : 'list'} size={11} color={hintColor} />

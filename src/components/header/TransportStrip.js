@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/theme.js';
 import { tapHaptic } from '../../services/haptics.js';
-import { showToast } from '../../store/interfaceStore.js';
+import { startAuditioning } from '../../store/browsingStore.js';
+import { showToast, useInterfaceStore } from '../../store/interfaceStore.js';
 import { getPatchValue } from '../../store/patchStore.js';
 import { cutAll, setHold, usePerformanceStore } from '../../store/performanceStore.js';
 import { togglePlay, useCanStop } from '../../store/sequencer/playMode.js';
@@ -23,8 +24,11 @@ export default function TransportStrip({ onOpen }) {
   const hold = usePerformanceStore((state) => state.hold);
   const canStop = useCanStop();
   const pressPlay = () => {
+    const hasNothingToRun = !canStop && getPatchValue('playMode') !== 'seq';
+    const isBrowsing = useInterfaceStore.getState().section === 'Browser';
+    if (hasNothingToRun && isBrowsing) return startAuditioning();
     // Play runs the sequencer, so a patch without one is taken to where it is switched on.
-    if (!canStop && getPatchValue('playMode') !== 'seq') onOpen('Sequencer');
+    if (hasNothingToRun) onOpen('Sequencer');
     togglePlay();
   };
   return (

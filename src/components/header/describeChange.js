@@ -91,6 +91,9 @@ const LEADING_BRANCHES = ['layerMode', 'patternLayer'];
 /** Names what an undo or a redo has changed, as "Cutoff, layer A". It may be in another view. */
 export function describeChange(t, change) {
   if (change.isLoad) return t('history.load', { name: change.later.name });
+  if (change.borrowed) {
+    return t(`history.borrowed.${change.borrowed.part}`, { name: change.borrowed.name });
+  }
   const all = change.paths.map((path) => path.split('.'));
   // Cables follow the effect or the layer that they end at.
   const paths = all.some(([branch]) => branch !== 'matrix')

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { gaps, palette } from '../../constants/theme.js';
 import { setFilter } from '../../store/libraryStore.js';
 import { requestNewPreset } from '../../store/presetFlow.js';
@@ -8,13 +8,20 @@ import Legend from '../chassis/Legend.js';
 import usePanelScale from '../chassis/usePanelScale.js';
 import PanelButton from '../controls/PanelButton.js';
 import SegmentedChoice from '../controls/SegmentedChoice.js';
+import AuditionButton from './AuditionButton.js';
+import LoadPicker from './LoadPicker.js';
 import SearchField from './SearchField.js';
 
 const ORIGINS = ['factory', 'user'];
 
+/** Below this, words give way to the search field. */
+const NARROW_BELOW_POINTS = 720;
+
 export default function BrowserToolbar({ filter, count }) {
   const { t } = useTranslation();
   const scale = usePanelScale();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW_POINTS;
+  const countText = t('library.count', { count });
   return (
     <View style={styles.bar}>
       <SegmentedChoice
@@ -22,19 +29,23 @@ export default function BrowserToolbar({ filter, count }) {
         options={ORIGINS.map((value) => ({ value, label: t(`library.${value}`) }))}
         value={filter.origin}
         onChange={(origin) => setFilter({ origin })}
-        style={{ width: 184 * scale }}
+        style={{ width: 140 * scale }}
         testID="tab"
       />
-      <SearchField value={filter.query} onChange={(query) => setFilter({ query })} />
-      <Legend
-        kind="readout"
-        color={palette.textMuted}
-        aria-live="polite"
-        style={[styles.count, { width: 84 * scale }]}
-        testID="preset-count"
-      >
-        {t('library.count', { count })}
-      </Legend>
+      <SearchField value={filter.query} onChange={(query) => setFilter({ query })}>
+        <Legend
+          kind="readout"
+          color={palette.textMuted}
+          role="status"
+          aria-label={countText}
+          style={!filter.query && styles.lastInField}
+          testID="preset-count"
+        >
+          {isNarrow ? count : countText}
+        </Legend>
+      </SearchField>
+      <AuditionButton showLabel={!isNarrow} />
+      <LoadPicker />
       <PanelButton
         icon="share"
         label={t('library.transfer.menu')}
@@ -46,7 +57,6 @@ export default function BrowserToolbar({ filter, count }) {
         icon="plus"
         label={t('library.new')}
         onPress={requestNewPreset}
-        style={{ minWidth: 80 * scale }}
         testID="new"
       />
     </View>
@@ -55,5 +65,5 @@ export default function BrowserToolbar({ filter, count }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: gaps.tight },
-  count: { textAlign: 'center' },
+  lastInField: { marginRight: 12 },
 });

@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { palette } from '../../constants/theme.js';
+import { gaps, palette } from '../../constants/theme.js';
 import { CATEGORIES } from '../../preset/enumerations.js';
-import { setFilter } from '../../store/libraryStore.js';
+import { setFilter, STARRED } from '../../store/libraryStore.js';
 import Segment from '../controls/Segment.js';
 import useTouchSize from '../controls/useTouchSize.js';
 
@@ -12,6 +12,11 @@ import useTouchSize from '../controls/useTouchSize.js';
 function CategoryChips({ chosen }) {
   const { t } = useTranslation();
   const height = useTouchSize();
+  const chips = [
+    [null, t('library.allCategories')],
+    [STARRED, t('library.starred')],
+    ...CATEGORIES.map((category) => [category, t(`library.categories.${category}`)]),
+  ];
   return (
     <View role="radiogroup" aria-label={t('library.category')} style={{ height }}>
       <ScrollView
@@ -20,14 +25,12 @@ function CategoryChips({ chosen }) {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.chips}
       >
-        {[null, ...CATEGORIES].map((category) => (
+        {chips.map(([category, label]) => (
           <Segment
             key={category ?? 'all'}
-            option={{
-              label: t(category ? `library.categories.${category}` : 'library.allCategories'),
-            }}
+            option={{ label }}
             isChosen={category === chosen}
-            accent={palette.violet}
+            accent={category === STARRED ? palette.amber : palette.violet}
             onPress={() => setFilter({ category: category === chosen ? null : category })}
             style={styles.chip}
             testID={`category-${category ?? 'all'}`}
@@ -41,6 +44,6 @@ function CategoryChips({ chosen }) {
 export default memo(CategoryChips);
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1 },
+  chips: { flexGrow: 1, gap: gaps.normal },
   chip: { flexShrink: 0, paddingHorizontal: 0 },
 });

@@ -5,6 +5,7 @@ import {
   listPresets,
   refreshLibrary,
   setFilter,
+  STARRED,
   useLibraryStore,
 } from '../../store/libraryStore.js';
 import Legend from '../chassis/Legend.js';
@@ -19,10 +20,11 @@ function explain({ t, filter, userPresets, status, onSave }) {
     }
     return { title: t('library.emptyTitle'), label: t('library.emptyHint'), act: onSave };
   }
-  const title = t('library.noMatchTitle');
+  const lacksStars = filter.category === STARRED && !filter.query;
+  const title = t(lacksStars ? 'library.noStarsTitle' : 'library.noMatchTitle');
   const origin = filter.origin === 'user' ? 'factory' : 'user';
   const count = listPresets({ ...filter, origin }, userPresets).length;
-  if (count > 0 && filter.query) {
+  if (count > 0 && (filter.query || lacksStars)) {
     const label = t('library.otherTabMatches', { count, tab: t(`library.${origin}`) });
     return { title, label, act: () => setFilter({ origin }) };
   }

@@ -2,17 +2,18 @@ import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { clamp } from '../../preset/taper.js';
-import { usePatchValue } from '../../store/patchStore.js';
+import { selectCurrentPreset } from '../../store/browsingStore.js';
+import { usePatchStore } from '../../store/patchStore.js';
 import useLatest from '../controls/useLatest.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import PresetRow from './PresetRow.js';
 import UserPresetRow from './UserPresetRow.js';
 
 /** The presets in columns. Only the rows near the window exist, and it follows the loaded one. */
-function PresetGrid({ presets, columns, height, showsCategory, onDelete }) {
+function PresetGrid({ presets, columns, height, onRename, onDelete }) {
   const rowHeight = useTouchSize();
   const list = useRef(null);
-  const loadedId = usePatchValue('id');
+  const loadedId = usePatchStore((version) => selectCurrentPreset(version).id);
   const [revealedId, setRevealedId] = useState(null);
 
   const visibleRows = Math.ceil(height / rowHeight);
@@ -46,17 +47,17 @@ function PresetGrid({ presets, columns, height, showsCategory, onDelete }) {
         {item.origin === 'user' ? (
           <UserPresetRow
             preset={item}
-            showsCategory={showsCategory}
             isRevealed={item.id === revealedId}
             onReveal={setRevealedId}
+            onRename={onRename}
             onDelete={askToDelete}
           />
         ) : (
-          <PresetRow preset={item} showsCategory={showsCategory} />
+          <PresetRow preset={item} />
         )}
       </View>
     ),
-    [columns, rowHeight, showsCategory, revealedId, askToDelete]
+    [columns, rowHeight, revealedId, onRename, askToDelete]
   );
 
   return (

@@ -10,7 +10,8 @@ import { TEXT_FIELD_PROPS } from '../controls/textFieldProps.js';
 
 const MAX_QUERY_LENGTH = 100;
 
-export default function SearchField({ value, onChange }) {
+/** `children` stand at the field's end. */
+export default function SearchField({ value, onChange, children }) {
   const { t } = useTranslation();
   const size = useTouchSize();
   const [isFocused, setFocused] = useState(false);
@@ -32,6 +33,7 @@ export default function SearchField({ value, onChange }) {
         style={styles.input}
         testID="search"
       />
+      {children}
       {value ? (
         <TouchSurface
           label={t('library.clearSearch')}

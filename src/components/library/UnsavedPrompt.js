@@ -9,6 +9,7 @@ import {
   usePresetFlowStore,
 } from '../../store/presetFlow.js';
 import Dialog from '../chassis/Dialog.js';
+import { shieldSecondTap } from '../chassis/tapShieldStore.js';
 import Question from './Question.js';
 import SaveForm, { SAVE_SHEET } from './SaveForm.js';
 
@@ -33,7 +34,10 @@ export default function UnsavedPrompt() {
   const save = {
     active: true,
     label: t('library.save'),
-    onPress: chooseToSave,
+    onPress() {
+      shieldSecondTap();
+      chooseToSave();
+    },
     testID: 'prompt-save',
   };
   return (

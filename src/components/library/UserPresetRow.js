@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { palette, radii, TOUCH_POINTS } from '../../constants/theme.js';
+import { palette, radii } from '../../constants/theme.js';
 import { clamp } from '../../preset/taper.js';
-import Glyph from '../chassis/Glyph.js';
 import Legend from '../chassis/Legend.js';
 import TouchSurface from '../controls/TouchSurface.js';
 import PresetRow from './PresetRow.js';
+import RowButton from './RowButton.js';
 
 const REVEAL_POINTS = 88;
 const SWIPE_START_POINTS = 12;
 const SETTLE = { duration: 140 };
 
 /**
- * A preset that can be deleted. A swipe to the left reveals Delete; the bin does the same job for
+ * A preset that can be renamed or deleted. A swipe to the left reveals Delete; the bin does the same job for
  * a mouse, a keyboard or a screen reader. `onReveal` is given the id of the open row, or null.
  */
-function UserPresetRow({ preset, showsCategory, isRevealed, onReveal, onDelete }) {
+function UserPresetRow({ preset, isRevealed, onReveal, onRename, onDelete }) {
   const { t } = useTranslation();
   const resting = isRevealed ? REVEAL_POINTS : 0;
   const revealed = useSharedValue(resting);
@@ -52,16 +52,19 @@ function UserPresetRow({ preset, showsCategory, isRevealed, onReveal, onDelete }
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View style={styles.row} collapsable={false}>
-        <PresetRow
-          preset={preset}
-          showsCategory={showsCategory && !isRevealed}
-          endInset={isRevealed ? undefined : TOUCH_POINTS}
-        />
-        {isRevealed ? null : (
-          <TouchSurface {...deleteProps} style={styles.bin} testID={`bin-${preset.id}`}>
-            <Glyph name="trash" size={16} color={palette.textMuted} />
-          </TouchSurface>
-        )}
+        <PresetRow preset={preset}>
+          {isRevealed ? null : (
+            <>
+              <RowButton
+                icon="pencil"
+                label={t('library.renameNamed', { name: preset.name })}
+                onPress={() => onRename(preset)}
+                testID={`rename-${preset.id}`}
+              />
+              <RowButton icon="trash" {...deleteProps} testID={`bin-${preset.id}`} />
+            </>
+          )}
+        </PresetRow>
         <Animated.View style={[styles.window, plateStyle]}>
           {isRevealed ? (
             <TouchSurface {...deleteProps} style={styles.plate} testID="delete">
@@ -82,15 +85,6 @@ export default memo(UserPresetRow);
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  bin: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: 0,
-    width: TOUCH_POINTS,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   window: { overflow: 'hidden' },
   plate: {
     flex: 1,

@@ -50,6 +50,7 @@ export async function openTab(disk, { pluginHost = null, memory = {} } = {}) {
   }));
   const tab = {
     ...require('../../services/audio/synthEngine.js'),
+    ...require('../browsingStore.js'),
     ...require('../interfaceStore.js'),
     ...require('../launch.js'),
     ...require('../libraryStore.js'),
