@@ -27,7 +27,7 @@ export function pressKeys(
   preset,
   { notes = auditionNotes(preset), velocity = AUDITION_VELOCITY, prepare } = {}
 ) {
-  const rig = createRig({}, { preset });
+  const rig = createRig({}, { preset, hasLazyVoices: true });
   if (preset.tempo !== null) rig.engine.setTempo(preset.tempo);
   prepare?.(rig.engine);
   rig.engine.setPlaying(isDuet(preset) && preset.playMode === 'seq');

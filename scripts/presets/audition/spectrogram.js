@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
-import { rms, spectrum } from '../../../src/engine/testing/measure.js';
+import { spectrum } from '../../../src/engine/testing/measure.js';
 import {
   BAND_RATIOS,
   brightnessOf,
@@ -62,5 +62,8 @@ export function levelMatchedBands(spectra) {
 
 /** The RMS difference in dB. */
 export function bandDistance(first, second) {
-  return rms(first.map((level, cell) => level - second[cell]));
+  // A plain loop, since every pair of presets is compared.
+  let sum = 0;
+  for (let cell = 0; cell < first.length; cell++) sum += (first[cell] - second[cell]) ** 2;
+  return Math.sqrt(sum / first.length);
 }
