@@ -36,6 +36,7 @@ export class FeedbackLoop {
     this.squelch = new Ramp();
     this.powerFollowing = 0;
     this.isNeeded = false;
+    this.isSteady = true;
     this.square = 0;
     this.power = 0;
     this.bass = 0;
@@ -61,7 +62,9 @@ export class FeedbackLoop {
     excess.aim(timing, jump);
     squelch.aim(timing, jump);
     this.isNeeded = excess.value + excess.target + squelch.value + squelch.target > 0;
-    if (!this.isNeeded) this.reset();
+    this.isSteady = excess.value + excess.target === 0 && squelch.step === 0;
+    if (!this.isNeeded) this.bass = 0;
+    if (this.isSteady) this.square = this.power = 0;
     this.powerFollowing = Math.min(1, 2 * warped) / CONTROL_FRAMES;
     const leadRadians = (squelch.target * this.squelchWarped * circuit.cornerRatio) / warped;
     this.oscillatingShare = 1 + SHARE_PER_RADIAN * leadRadians;

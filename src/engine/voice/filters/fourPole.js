@@ -1,17 +1,11 @@
 import { add, complex, divide, polynomial } from '../../dsp/complex.js';
 import { Ramp } from '../../dsp/ramp.js';
-import { SIGNALS } from '../scratch.js';
 import { FeedbackLoop } from './feedbackLoop.js';
+import { processMoving, processPlain, processSquelched } from './fourPoleLoops.js';
 import { TwoPole } from './twoPole.js';
-
-const signals = SIGNALS;
 
 // A cutoff that moves by less than this share can step there, with its buzz 80 dB down.
 const LARGEST_STEP = 0.002;
-// Half of the excess feedback has given way at this output power.
-const KNEE_POWER = 2 / 3;
-// The output's square is smoothed twice, first at this speed, as its top ripple would fold back.
-const SQUARE_FOLLOWING = 1 / 6;
 
 /**
  * Four one-pole stages inside a zero-delay feedback loop, wired as a `circuit`, which has:
@@ -55,8 +49,8 @@ export class FourPoleFilter {
     loop.update(this, settings, timing, jump);
     const refactors = loop.linearGain !== this.factoredGain;
     if (refactors) this.factor();
-    const steps = jump || (isNear && !refactors && !loop.isNeeded);
-    this.isSteady = steps && !loop.isNeeded;
+    const steps = jump || (isNear && !refactors && loop.isSteady);
+    this.isSteady = steps && loop.isSteady;
     ringing.band += loop.kick;
     ringing.warped = warped * this.ringingRatio;
     damped.warped = warped * this.dampedRatio;
@@ -80,112 +74,9 @@ export class FourPoleFilter {
   }
 
   process(from, to) {
-    if (this.isSteady) this.processSteady(from, to);
-    else this.processMoving(from, to);
-  }
-
-  /** The commonest case, with no ramps and no outer loop, in half the time. */
-  processSteady(from, to) {
-    const { ringing, damped } = this;
-    const keep1 = ringing.bandKeep.value;
-    const coupling1 = ringing.coupling.value;
-    const follow1 = ringing.lowFollow.value;
-    const keep2 = damped.bandKeep.value;
-    const coupling2 = damped.coupling.value;
-    const follow2 = damped.lowFollow.value;
-    // Each pair passes on the sum of two states, which is twice their mean.
-    const inputGain = 0.25 * this.inputGain.value;
-    let { band: band1, low: low1 } = ringing;
-    let { band: band2, low: low2 } = damped;
-    for (let frame = from | 0; frame < to; frame++) {
-      const error1 = inputGain * signals[frame] - low1;
-      const next1 = low1 + coupling1 * band1 + follow1 * error1;
-      band1 = keep1 * band1 + coupling1 * error1;
-      const error2 = low1 + next1 - low2;
-      const next2 = low2 + coupling2 * band2 + follow2 * error2;
-      band2 = keep2 * band2 + coupling2 * error2;
-      signals[frame] = low2 + next2;
-      low1 = next1;
-      low2 = next2;
-    }
-    ringing.band = band1;
-    ringing.low = low1;
-    damped.band = band2;
-    damped.low = low2;
-  }
-
-  processMoving(from, to) {
-    const { ringing, damped, loop } = this;
-    const isLooped = loop.isNeeded === true;
-    const { bassFollowing, powerFollowing } = loop;
-    const { bassMakeUp } = this.circuit;
-    const perLostBass = 1 / (1 - bassMakeUp);
-    const keepStep1 = ringing.bandKeep.step;
-    const couplingStep1 = ringing.coupling.step;
-    const followStep1 = ringing.lowFollow.step;
-    const keepStep2 = damped.bandKeep.step;
-    const couplingStep2 = damped.coupling.step;
-    const followStep2 = damped.lowFollow.step;
-    const inputStep = this.inputGain.step;
-    let keep1 = ringing.bandKeep.value;
-    let coupling1 = ringing.coupling.value;
-    let follow1 = ringing.lowFollow.value;
-    let keep2 = damped.bandKeep.value;
-    let coupling2 = damped.coupling.value;
-    let follow2 = damped.lowFollow.value;
-    let inputGain = this.inputGain.value;
-    let { band: band1, low: low1 } = ringing;
-    let { band: band2, low: low2 } = damped;
-    for (let frame = from | 0; frame < to; frame++) {
-      let input = inputGain * signals[frame];
-      if (isLooped) {
-        const { excess, squelch, square, power, bass } = loop;
-        const extra = (excess.value * KNEE_POWER) / (KNEE_POWER + power);
-        const bassGain = squelch.value * ((1 - inputGain) * perLostBass + extra);
-        const loopGain = extra - bassGain * bassFollowing;
-        input -= bassGain * (1 - bassFollowing) * bass;
-        // The output is coasting + through × input, which lets the loop be solved with no delay.
-        const coasting1 = (2 - follow1) * low1 + coupling1 * band1;
-        const coasting = (2 - follow2) * low2 + coupling2 * band2 + follow2 * coasting1;
-        const through = 0.25 * follow1 * follow2;
-        const wanted = bassMakeUp * signals[frame];
-        const shortfall = (wanted - coasting - through * input) * (1 / (1 + through * loopGain));
-        input += loopGain * shortfall;
-        loop.bass = bass + 2 * bassFollowing * (shortfall - bass);
-        const output = wanted - shortfall;
-        loop.square = square + SQUARE_FOLLOWING * (output * output - square);
-        loop.power = power + powerFollowing * (square - power);
-        excess.value += excess.step;
-        squelch.value += squelch.step;
-      }
-      const error1 = 0.25 * input - low1;
-      const next1 = low1 + coupling1 * band1 + follow1 * error1;
-      band1 = keep1 * band1 + coupling1 * error1;
-      const error2 = low1 + next1 - low2;
-      const next2 = low2 + coupling2 * band2 + follow2 * error2;
-      band2 = keep2 * band2 + coupling2 * error2;
-      signals[frame] = low2 + next2;
-      low1 = next1;
-      low2 = next2;
-      keep1 += keepStep1;
-      coupling1 += couplingStep1;
-      follow1 += followStep1;
-      keep2 += keepStep2;
-      coupling2 += couplingStep2;
-      follow2 += followStep2;
-      inputGain += inputStep;
-    }
-    ringing.bandKeep.value = keep1;
-    ringing.coupling.value = coupling1;
-    ringing.lowFollow.value = follow1;
-    damped.bandKeep.value = keep2;
-    damped.coupling.value = coupling2;
-    damped.lowFollow.value = follow2;
-    this.inputGain.value = inputGain;
-    ringing.band = band1;
-    ringing.low = low1;
-    damped.band = band2;
-    damped.low = low2;
+    if (!this.isSteady) processMoving(this, from, to);
+    else if (this.loop.isNeeded) processSquelched(this, from, to);
+    else processPlain(this, from, to);
   }
 
   response(hz) {
