@@ -1,4 +1,5 @@
 import { Amplifier } from './amplifier.js';
+import { findClassicFilter, mixClassicVoice } from './classicVoice.js';
 import { FilterPair } from './filters/filterPair.js';
 import { FIRST_SHELF, SECOND_SHELF, swapWithShelf } from './scratch.js';
 import { Sources } from './sources.js';
@@ -13,6 +14,8 @@ export class SignalPath {
     // Runs only in a wide voice, whose left side goes through `filters`.
     this.rightFilters = new FilterPair(sampleRate);
     this.amplifier = new Amplifier();
+    // The one filter, while the voice fits the loop in classicVoice.js.
+    this.classicFilter = null;
   }
 
   reset(structure, random) {
@@ -33,6 +36,7 @@ export class SignalPath {
     }
     this.sources.update(voice, timing, jump);
     this.filters.update(voice, timing, jump);
+    this.classicFilter = structure.isClassic ? findClassicFilter(this, structure) : null;
   }
 
   updateRightSide(voice, timing, jump, wasWide) {
@@ -46,6 +50,8 @@ export class SignalPath {
     if (this.amplifier.isClosed) return;
     if (this.unison.isWide) {
       this.renderWide(structure, from, frames);
+    } else if (this.classicFilter !== null) {
+      mixClassicVoice(this, from, frames);
     } else {
       for (let copy = 0; copy < structure.copies; copy++)
         this.sources.render(frames, structure, copy);

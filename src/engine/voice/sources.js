@@ -85,12 +85,13 @@ export class Sources {
   render(frames, structure, copy) {
     if (structure.routes !== null) this.fm.renderCopy(frames, structure, copy);
     const { oscillators } = this;
-    const arePaired = oscillators[0].isSteadyAnalog && oscillators[1].isSteadyAnalog;
-    if (arePaired) oscillators[0].renderSteadyPair(oscillators[1], frames, copy);
-    for (let index = arePaired ? SUB : 0; index <= SUB; index++) {
-      const oscillator = oscillators[index];
-      if (oscillator.isAudible && copy < oscillator.copies) oscillator.render(frames, copy);
-    }
-    if (copy === 0 && this.noise.isAudible) this.noise.render(frames);
+    if (oscillators[0].isAudible) oscillators[0].render(frames, copy);
+    if (oscillators[1].isAudible) oscillators[1].render(frames, copy);
+    if (copy === 0) this.renderSubAndNoise(frames);
+  }
+
+  renderSubAndNoise(frames) {
+    if (this.oscillators[SUB].isAudible) this.oscillators[SUB].render(frames, 0);
+    if (this.noise.isAudible) this.noise.render(frames);
   }
 }

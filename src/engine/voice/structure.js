@@ -26,6 +26,7 @@ export function describeStructure(layer) {
   );
   const isParallel = layer.filterRouting === 'parallel' && filters.length === 2;
   const last = filters.at(-1);
+  const endsInLowPass = !isParallel && last?.type === 'svf' && last.mode === 'lp';
   return {
     key: structureKey(layer),
     copies,
@@ -38,6 +39,8 @@ export function describeStructure(layer) {
     carrierGain: 1 / Math.sqrt(carriers * copies),
     filters,
     isParallel,
-    endsInLowPass: !isParallel && last?.type === 'svf' && last.mode === 'lp',
+    endsInLowPass,
+    // It may fit the loop in classicVoice.js.
+    isClassic: endsInLowPass && filters.length === 1 && copies === 1,
   };
 }

@@ -17,7 +17,7 @@ const DC_CUTOFF_HZ = 8;
 const FADE_IN_SECONDS = 0.004;
 
 /**
- * Saturation ahead of a filter, by x/√(1+x²), at twice the rate. It delays by about four frames,
+ * Saturation ahead of a filter, by x/√(1+x²), at twice the rate. It delays by about three frames,
  * so it fades in when a sounding note first needs it, and then stays until the note ends.
  */
 export class Drive {

@@ -24,6 +24,9 @@ export class FilterStage {
     this.filter = this.filters.svf;
     this.saturator = new Drive(sampleRate);
     this.mode = 'lp';
+    // How far the key and the envelope move the cutoff.
+    this.nepers = 0;
+    this.ratio = 1;
     this.cutoffHz = HIGHEST_HZ;
     this.resonance = 0;
     this.squelch = 0;
@@ -51,7 +54,11 @@ export class FilterStage {
       voice.tolerance * voice.card.cutoffOctaves;
     const nepers =
       octaves * Math.LN2 + values[this.envAmountSlot] * voice.filterEnvelope.level * RANGE_NEPERS;
-    const cutoffHz = values[this.cutoffSlot] * Math.exp(nepers);
+    if (nepers !== this.nepers) {
+      this.nepers = nepers;
+      this.findRatio();
+    }
+    const cutoffHz = values[this.cutoffSlot] * this.ratio;
     this.cutoffHz =
       cutoffHz < LOWEST_HZ ? LOWEST_HZ : cutoffHz > this.highestHz ? this.highestHz : cutoffHz;
     this.resonance = values[this.resonanceSlot];
@@ -62,6 +69,18 @@ export class FilterStage {
     const keepsInStep = voice.structure.isParallel && values[this.otherDriveSlot] > 0;
     if (this.drive > 0 || keepsInStep || this.saturator.isActive)
       this.saturator.update(this, timing, jump);
+  }
+
+  /** A series for e to a sixteenth of `nepers`, squared four times. Math.exp takes twice as long. */
+  findRatio() {
+    const part = this.nepers * (1 / 16);
+    const square = part * part;
+    const high = 1 / 24 + part * (1 / 120) + square * (1 / 720 + part * (1 / 5040));
+    let ratio = 1 + part + square * (1 / 2 + part * (1 / 6) + square * high);
+    ratio *= ratio;
+    ratio *= ratio;
+    ratio *= ratio;
+    this.ratio = ratio * ratio;
   }
 
   /** For the last stage of a voice, if it is the svf's low-pass. */

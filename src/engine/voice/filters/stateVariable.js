@@ -1,6 +1,6 @@
 import { Ramp } from '../../dsp/ramp.js';
 import { MIX_CENTRE, NEAR_SILENCE, SIGNALS } from '../scratch.js';
-import { TwoPole } from './twoPole.js';
+import { LARGEST_STEP, TwoPole } from './twoPole.js';
 
 const signals = SIGNALS;
 const mixCentre = MIX_CENTRE;
@@ -14,6 +14,7 @@ export class StateVariableFilter {
     this.radiansPerHz = Math.PI / sampleRate;
     this.poles = new TwoPole();
     this.resonance = -1;
+    this.isSteady = false;
     this.inputGain = 0;
     this.lowGain = 0;
     this.bandGain = new Ramp();
@@ -25,12 +26,19 @@ export class StateVariableFilter {
 
   update({ cutoffHz, resonance, mode }, timing, jump) {
     const { poles } = this;
-    if (resonance !== this.resonance) {
+    const resonanceMoves = resonance !== this.resonance;
+    if (resonanceMoves) {
       this.resonance = resonance;
       poles.damping = Math.SQRT2 * Math.exp(-Q_RANGE_NEPERS * resonance);
     }
-    poles.warped = Math.tan(cutoffHz * this.radiansPerHz);
-    poles.aim(timing, jump);
+    // The tangent as a Padé fraction, which saves a call and is within 0.05% at the highest cutoff.
+    const angle = cutoffHz * this.radiansPerHz;
+    const square = angle * angle;
+    const warped = (angle * (945 + square * (square - 105))) / (945 + square * (15 * square - 420));
+    const isNear = Math.abs(warped - poles.warped) < LARGEST_STEP * warped;
+    this.isSteady = jump || (mode === 'lp' && timing.onGrid && isNear && !resonanceMoves);
+    poles.warped = warped;
+    poles.aim(timing, this.isSteady);
     // A low-pass's mix doesn't depend on its resonance.
     if (mode === 'lp' && !jump) return;
     // High-pass and notch are what is left of the input once other outputs are taken from it.

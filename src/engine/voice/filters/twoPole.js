@@ -1,6 +1,9 @@
 import { complex, divide, polynomial } from '../../dsp/complex.js';
 import { Ramp } from '../../dsp/ramp.js';
 
+/** A cutoff that moves by less than this share can step there, with its buzz 80 dB down. */
+export const LARGEST_STEP = 0.002;
+
 /**
  * Two trapezoidal integrators in a loop: the bilinear state-variable filter. Set `warped`
  * (tan πf/fs) and `damping` (1/Q), and `aim` ramps the coefficients of one sample's step to them:

@@ -174,34 +174,6 @@ export class TableOscillator {
     this.phases[copy] = phase;
   }
 
-  /** Two of them in one loop, which reads and writes the signal half as often. */
-  renderSteadyPair(other, frames, copy) {
-    const table1 = this.firstTable | 0;
-    const table2 = other.firstTable | 0;
-    const increment1 = this.increments[copy];
-    const increment2 = other.increments[copy];
-    const gain1 = this.gain.value;
-    const gain2 = other.gain.value;
-    const slopeGain1 = gain1 * this.fractionScale;
-    const slopeGain2 = gain2 * this.fractionScale;
-    let phase1 = this.phases[copy];
-    let phase2 = other.phases[copy];
-    for (let frame = 0; frame < frames; frame++) {
-      const index1 = (table1 + (phase1 >>> 20)) | 0;
-      const index2 = (table2 + (phase2 >>> 20)) | 0;
-      const before1 = tables[index1];
-      const before2 = tables[index2];
-      signals[frame] +=
-        gain1 * before1 +
-        slopeGain1 * (phase1 & 0xfffff) * (tables[(index1 + 1) | 0] - before1) +
-        (gain2 * before2 + slopeGain2 * (phase2 & 0xfffff) * (tables[(index2 + 1) | 0] - before2));
-      phase1 = (phase1 + increment1) | 0;
-      phase2 = (phase2 + increment2) | 0;
-    }
-    this.phases[copy] = phase1;
-    other.phases[copy] = phase2;
-  }
-
   renderBlend(frames, copy) {
     const { firstTable, secondTable, fractionBits, fractionScale } = this;
     const fractionMask = (1 << fractionBits) - 1;
