@@ -146,6 +146,7 @@ test('Play auditions in the browser, and the picker takes a sound as one undo', 
   await app.tap('load');
   await app.tap('load-sound');
   await app.tap('category-bass');
+  await expect(presetRow(page, FACTORY_INDEX[0].name)).toBeHidden();
   await app.tap(presetRow(page, 'Foundation'));
   await app.tap(presetRow(page, 'Rubber Band'));
   await expect(presetRow(page, 'Rubber Band')).toHaveAttribute('aria-current', 'true');
