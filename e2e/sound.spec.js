@@ -114,8 +114,10 @@ test('a cable modulates the sound until a long press removes it', async ({ app, 
   await expect.poll(() => app.audio.level()).toBeGreaterThan(AUDIBLE_LEVEL);
   const open = await brightness(app);
   await app.drag('jack-ampEnv', 'jack-layers.0.filters.0.cutoff');
-  await expect.poll(() => brightness(app)).toBeLessThan(open * 0.7);
+  // The cutoff has made room, and the envelope opens it again.
+  await expect(page.getByTestId('toast')).toContainText('Cutoff was moved');
+  await expect.poll(() => brightness(app)).toBeGreaterThan(open * 0.9);
   await app.longPress(await app.pointOf('cable-0', { x: 0.375, y: 0.9 }));
   await expect(page.getByTestId('matrix-page-slots')).toHaveText('Slots 0/16');
-  await expect.poll(() => brightness(app)).toBeGreaterThan(open * 0.9);
+  await expect.poll(() => brightness(app)).toBeLessThan(open * 0.7);
 });

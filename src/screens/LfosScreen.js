@@ -1,11 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import LfoEditor from '../components/lfos/LfoEditor.js';
 import LfoPicture from '../components/lfos/LfoPicture.js';
-import { isSourcePatched } from '../components/matrix/cableRules.js';
+import { whySourceIdle } from '../components/sections/idleParameters.js';
 import SectionFrame from '../components/sections/SectionFrame.js';
 import SelectorColumn from '../components/sections/SelectorColumn.js';
+import useKeptPage from '../components/sections/useKeptPage.js';
 import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
 import { usePatchStore } from '../store/patchStore.js';
 
@@ -14,8 +14,8 @@ const LFOS = ['voiceLfo', 'globalLfo'];
 export default function LfosScreen() {
   const { t } = useTranslation();
   const layer = useSelectedLayer();
-  const [chosen, setChosen] = useState('voiceLfo');
-  const isInUse = usePatchStore(({ patch }) => isSourcePatched(patch, layer.index, chosen));
+  const [chosen, setChosen] = useKeptPage('lfo', 'voiceLfo');
+  const idleReason = usePatchStore(({ patch }) => whySourceIdle(patch, layer.index, chosen));
   const nameOf = (lfo) => t(`parameters.source.${lfo}`);
 
   return (
@@ -33,7 +33,7 @@ export default function LfosScreen() {
         path={`${layer.path}.${chosen}`}
         owner={nameOf(chosen)}
         accent={layer.accent}
-        notice={isInUse ? null : t('modulation.lfos.unused')}
+        notice={idleReason && t(`unheard.${idleReason}`)}
       />
     </SectionFrame>
   );

@@ -7,13 +7,13 @@ import Legend from '../components/chassis/Legend.js';
 import Panel from '../components/chassis/Panel.js';
 import useIsShort from '../components/chassis/useIsShort.js';
 import SegmentedChoice from '../components/controls/SegmentedChoice.js';
-import { SLOT_COUNT } from '../components/matrix/cableRules.js';
 import PatchBay from '../components/matrix/PatchBay.js';
 import SlotList from '../components/matrix/SlotList.js';
 import SectionFrame from '../components/sections/SectionFrame.js';
+import useKeptPage from '../components/sections/useKeptPage.js';
 import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
 import { gaps, palette, radii, SHORT_STAGE_POINTS } from '../constants/theme.js';
-import { isSlotFree } from '../session/edits/cables.js';
+import { isSlotFree, SLOT_COUNT } from '../session/edits/cables.js';
 import { usePatchStore } from '../store/patchStore.js';
 
 const PAGES = ['bay', 'slots'];
@@ -21,7 +21,7 @@ const PAGES = ['bay', 'slots'];
 export default function MatrixScreen() {
   const { t } = useTranslation();
   const { accent } = useSelectedLayer();
-  const [page, setPage] = useState('bay');
+  const [page, setPage] = useKeptPage('matrix', 'bay');
   const [armed, setArmed] = useState(null);
   const free = usePatchStore(({ patch }) => patch.matrix.filter(isSlotFree).length);
   const counts = { used: SLOT_COUNT - free, total: SLOT_COUNT };

@@ -1,26 +1,28 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import PatchSegments from '../components/controls/PatchSegments.js';
 import PatchStepper from '../components/controls/PatchStepper.js';
 import SegmentedChoice from '../components/controls/SegmentedChoice.js';
-import { methodEdits } from '../components/oscillators/methodEdits.js';
 import OperatorEnvelopePage from '../components/oscillators/OperatorEnvelopePage.js';
 import OperatorPage from '../components/oscillators/OperatorPage.js';
 import OscillatorPage from '../components/oscillators/OscillatorPage.js';
 import SectionFrame from '../components/sections/SectionFrame.js';
+import useKeptPage from '../components/sections/useKeptPage.js';
 import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
-import { getPatchValue, setPatchValues, usePatchValue } from '../store/patchStore.js';
+import { changeMethod } from '../session/edits/methods.js';
+import { usePatchValue } from '../store/patchStore.js';
+import { editSettingAside } from '../store/setAside.js';
 
 const FM_PAGES = ['operators', 'mixer'];
 
 export default function OscillatorsScreen() {
   const { t } = useTranslation();
-  const { path, accent } = useSelectedLayer();
+  const { index, path, accent } = useSelectedLayer();
   const isFm = usePatchValue(`${path}.engine`) === 'fm';
-  const [fmPage, setFmPage] = useState('operators');
-  const [openOperator, setOpenOperator] = useState(null);
+  const [fmPage, setFmPage] = useKeptPage('fm', 'operators');
+  const [openOperator, setOpenOperator] = useKeptPage('operator', null);
+  const isOperatorOpen = usePatchValue(`${path}.fm.operatorCount`) > (openOperator ?? Infinity);
   const layer = { layerPath: path, accent };
 
   const showFmPage = (page) => {
@@ -28,14 +30,19 @@ export default function OscillatorsScreen() {
     setOpenOperator(null);
   };
   const chooseMethod = (method) => {
-    setPatchValues(methodEdits(path, getPatchValue(path), method));
+    editSettingAside(path, (patch, waves) => changeMethod(patch, index, method, waves));
     showFmPage('operators');
   };
   const renderPage = () => {
     if (!isFm || fmPage === 'mixer') return <OscillatorPage {...layer} />;
-    if (openOperator === null) return <OperatorPage {...layer} onOpenEnvelope={setOpenOperator} />;
+    if (!isOperatorOpen) return <OperatorPage {...layer} onOpenEnvelope={setOpenOperator} />;
     return (
-      <OperatorEnvelopePage {...layer} index={openOperator} onClose={() => setOpenOperator(null)} />
+      <OperatorEnvelopePage
+        {...layer}
+        layerIndex={index}
+        index={openOperator}
+        onClose={() => setOpenOperator(null)}
+      />
     );
   };
 

@@ -2,10 +2,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import LayerSelector from '../components/header/LayerSelector.js';
-import { createInitPreset } from '../preset/initialPreset.js';
+import { createEffectSlot, createInitPreset } from '../preset/index.js';
 import { synthEngine } from '../services/audio/synthEngine.js';
+import { i18n } from '../services/translation.js';
 import { selectLayer, useInterfaceStore } from '../store/interfaceStore.js';
-import { getPatchValue, loadPatch, setPatchValues } from '../store/patchStore.js';
+import { getPatchValue, loadPatch, setPatchValues, undo } from '../store/patchStore.js';
 import EnvelopesScreen from './EnvelopesScreen.js';
 import FiltersScreen from './FiltersScreen.js';
 import LayersScreen from './LayersScreen.js';
@@ -15,6 +16,12 @@ import OscillatorsScreen from './OscillatorsScreen.js';
 import TweaksScreen from './TweaksScreen.js';
 
 const HIDDEN = { includeHiddenElements: true };
+const CUTOFF = 'layers.0.filters.0.cutoff';
+
+function toastText() {
+  const { key, values } = useInterfaceStore.getState().toast;
+  return i18n.t(key, values);
+}
 
 const press = (testID) => fireEvent(screen.getByTestId(testID), 'accessibilityTap');
 
@@ -29,7 +36,7 @@ function show(View) {
 
 beforeEach(() => {
   loadPatch(createInitPreset());
-  selectLayer(0);
+  useInterfaceStore.setState({ selectedLayer: 0, pages: {}, toast: null });
   synthEngine.emit({ type: 'morph', position: null });
 });
 
@@ -52,17 +59,107 @@ test('Split turns layer B on and recentres a morph that had silenced a layer', (
   expect(getPatchValue('morphAmount')).toBe(0.5);
 });
 
-test('a new method moves the waves to its own', () => {
+test('a new method has its own waves, and the old ones come back until another sound loads', () => {
+  const waves = () => getPatchValue('layers.0.osc').map(({ wave }) => wave);
+  setPatchValues({ 'layers.0.osc.0.wave': 'pulse' });
   show(OscillatorsScreen);
   press('layers.0.engine-additive');
-  expect(getPatchValue('layers.0.osc').map(({ wave }) => wave)).toEqual(['full', 'full']);
+  expect(waves()).toEqual(['full', 'full']);
+  press('layers.0.engine-va');
+  expect(waves()).toEqual(['pulse', 'saw']);
+
+  const additive = createInitPreset();
+  additive.layers[0].engine = 'additive';
+  act(() => loadPatch(additive));
+  press('layers.0.engine-va');
+  expect(waves()).toEqual(['saw', 'saw']);
 });
 
-test('two taps make a cable, pushing toward the side with room', () => {
+test('two taps make a cable and room for it in one undo, and the same cable is refused', () => {
   show(MatrixScreen);
-  press('jack-modWheel');
-  press('jack-layers.0.filters.0.cutoff');
-  expect(getPatchValue('matrix.0')).toMatchObject({ source: 'modWheel', amount: -0.5 });
+  const join = () => ['modWheel', CUTOFF].forEach((id) => press(`jack-${id}`));
+  join();
+  expect(getPatchValue('matrix.0')).toMatchObject({ source: 'modWheel', amount: 0.5 });
+  expect(toastText()).toBe('Cutoff was moved, to make room for the cable');
+  join();
+  expect(getPatchValue('matrix.1.source')).toBe('none');
+  expect(toastText()).toMatch(/^Cable 1 already joins these/);
+  act(() => void undo());
+  expect([getPatchValue('matrix.0.source'), getPatchValue(CUTOFF)]).toEqual(['none', 20000]);
+});
+
+test('a cable from layer B’s global LFO to an effect shows layer A’s, which plays', () => {
+  setPatchValues({ 'layers.1.enabled': true, 'effects.0': createEffectSlot('hall') });
+  selectLayer(1);
+  show(MatrixScreen);
+  press('jack-globalLfo');
+  press('jack-effects.0.mix');
+  expect(toastText()).toMatch(/follow layer A’s global LFO/);
+  act(() => setPatchValues({ 'matrix.1': { source: 'key', destination: 'layers.0.pan' } }));
+  const pointsOf = (slot) => screen.getByTestId(`cable-${slot}`, HIDDEN).props.d.match(/[\d.]+/g);
+  expect(pointsOf(0).slice(0, 2)).toEqual(pointsOf(1).slice(-2));
+  press('matrix-page-slots');
+  expect(screen.getByTestId('matrix.0.source')).toHaveTextContent(/Global LFO A/);
+
+  screen.unmount();
+  show(LfosScreen);
+  press('select-globalLfo');
+  expect(screen.getByTestId('lfo-notice')).toHaveTextContent(/follow layer A’s/);
+});
+
+test('a pitch cable shows no more than the 24 semitones it gives, and stays as stored', () => {
+  setPatchValues({ 'matrix.0': { source: 'modEnv', destination: 'layers.0.pitch', amount: 0.8 } });
+  show(MatrixScreen);
+  press('matrix-page-slots');
+  expect(screen.getByTestId('matrix.0.amount-value')).toHaveTextContent('+24 st');
+  expect(screen.getByTestId('matrix.0.amount-increase')).toBeDisabled();
+  expect(getPatchValue('matrix.0.amount')).toBe(0.8);
+  press('matrix.0.amount-decrease');
+  expect(getPatchValue('matrix.0.amount')).toBe(23 / 48);
+});
+
+test.each([
+  ['select-globalLfo', 'layers.0.globalLfo.depth', LfosScreen],
+  ['select-modEnv', 'layers.0.modEnv.attack', EnvelopesScreen],
+  ['matrix-page-slots', 'matrix-slots', MatrixScreen],
+  ['fm-page-mixer', 'layers.0.subLevel', OscillatorsScreen],
+  ['operator-2-envelope', 'layers.0.fm.operators.1.env.attack', OscillatorsScreen],
+])('a view opens again where %s left it', (tab, shown, View) => {
+  setPatchValues({ 'layers.0.engine': 'fm' });
+  show(View);
+  press(tab);
+  screen.unmount();
+  show(View);
+  expect(screen.getByTestId(shown)).toBeTruthy();
+});
+
+test('an operator’s envelope says when the amp release cuts it off', () => {
+  setPatchValues({ 'layers.0.engine': 'fm' });
+  show(OscillatorsScreen);
+  press('operator-1-envelope');
+  expect(screen.getByTestId('envelope-notice')).toHaveTextContent(/amp release cuts off/);
+  act(() => setPatchValues({ 'layers.0.ampEnv.release': 400 }));
+  expect(screen.queryByTestId('envelope-notice')).toBeNull();
+});
+
+test('a filter envelope on a wide-open filter says why it is not heard, in both views', () => {
+  show(FiltersScreen);
+  fireEvent(screen.getByTestId('layers.0.filters.0.envAmount'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  expect(toastText()).toMatch(/wide open: lower Cutoff/);
+  show(EnvelopesScreen);
+  press('select-filterEnv');
+  expect(screen.getByTestId('envelope-notice')).toHaveTextContent(/wide open/);
+});
+
+test('LFO bars come back with more steps, and the view says that all are one cycle', () => {
+  setPatchValues({ 'layers.0.voiceLfo': { shape: 'stepped', steps: [1, 0, -1, 0.5] } });
+  show(LfosScreen);
+  for (const side of ['decrease', 'decrease', 'increase', 'increase'])
+    press(`lfo-step-count-${side}`);
+  expect(getPatchValue('layers.0.voiceLfo.steps')).toEqual([1, 0, -1, 0.5]);
+  expect(screen.getByText(/all 4 steps as one cycle/)).toBeTruthy();
 });
 
 test('a cable taken to an outlet asks for its destination, and then ends there', () => {

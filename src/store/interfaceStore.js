@@ -10,13 +10,15 @@ export const useInterfaceStore = create(() => ({
   toast: null,
   /** The section or other screen on show, or null on the main panel. */
   section: null,
+  /** The tab or page that each view was left on, by name. */
+  pages: {},
   ...pluginHost?.view,
 }));
 
 // A plug-in's panel starts afresh each time that it is opened, and should be where it was left.
 if (pluginHost?.view) {
-  useInterfaceStore.subscribe(({ selectedLayer, octaveShift, section }) =>
-    Object.assign(pluginHost.view, { selectedLayer, octaveShift, section })
+  useInterfaceStore.subscribe(({ selectedLayer, octaveShift, section, pages }) =>
+    Object.assign(pluginHost.view, { selectedLayer, octaveShift, section, pages })
   );
 }
 

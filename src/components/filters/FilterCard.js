@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePatchValue } from '../../store/patchStore.js';
+import { filterKindEdit } from '../../session/edits/filters.js';
+import { setPatchValues, usePatchStore, usePatchValue } from '../../store/patchStore.js';
 import Panel from '../chassis/Panel.js';
 import PatchPicker from '../controls/PatchPicker.js';
 import PatchToggle from '../controls/PatchToggle.js';
+import { explainUnheard } from '../sections/explainUnheard.js';
 import ParameterRotary, { SNUG } from '../sections/ParameterRotary.js';
 import { useSectionGap } from '../sections/SectionFrame.js';
 
@@ -18,6 +20,10 @@ export default function FilterCard({ layerPath, index, accent }) {
   const owner = t('sound.filters.name', { number: index + 1 });
   const type = usePatchValue(`${path}.type`);
   const hasSquelch = type === 'diode';
+  const choose = (name) => (value) => {
+    setPatchValues(filterKindEdit(usePatchStore.getState().patch, path, { [name]: value }));
+    explainUnheard(`${path}.${name}`);
+  };
 
   return (
     <Panel role="group" aria-label={owner} style={[styles.fill, { gap, padding: gap }]}>
@@ -27,6 +33,7 @@ export default function FilterCard({ layerPath, index, accent }) {
           path={`${path}.type`}
           label={t('parameters.names.type')}
           labelOf={(each) => t(`parameters.filterType.${each}`)}
+          onChange={choose('type')}
           accent={accent}
           style={styles.fill}
         />
@@ -35,6 +42,7 @@ export default function FilterCard({ layerPath, index, accent }) {
             path={`${path}.mode`}
             label={t('parameters.names.mode')}
             labelOf={(mode) => t(`parameters.filterMode.${mode}`)}
+            onChange={choose('mode')}
             columns={2}
             accent={accent}
             style={styles.fill}

@@ -3,13 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { LFO_SHAPES } from '../../preset/enumerations.js';
 import { whole } from '../../preset/fields.js';
-import { getPatchValue, setPatchValue, usePatchValue } from '../../store/patchStore.js';
+import { LFO_STEPS, resizeLfoSteps } from '../../session/edits/lfoSteps.js';
+import { usePatchValue } from '../../store/patchStore.js';
+import { editSettingAside } from '../../store/setAside.js';
 import Legend from '../chassis/Legend.js';
 import PatchSegments from '../controls/PatchSegments.js';
 import ValueStepper from '../controls/ValueStepper.js';
-import { resizeSteps, STEPS } from './stepEdits.js';
 
-const STEP_COUNT = whole(STEPS.minLength, STEPS.maxLength, STEPS.initial.length, 'count');
+const STEP_COUNT = whole(
+  LFO_STEPS.minLength,
+  LFO_STEPS.maxLength,
+  LFO_STEPS.initial.length,
+  'count'
+);
 
 const SHAPE_ICONS = {
   sine: 'M2 12C5 2 9 2 12 12s7 10 10 0',
@@ -46,7 +52,9 @@ export default function LfoShapeRow({ path, accent }) {
           field={STEP_COUNT}
           value={stepCount}
           onChange={(count) =>
-            setPatchValue(stepsPath, resizeSteps(getPatchValue(stepsPath), count))
+            editSettingAside(stepsPath, (patch, bars) =>
+              resizeLfoSteps(patch, stepsPath, count, bars)
+            )
           }
           accent={accent}
           style={styles.rest}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, withAlpha } from '../../constants/theme.js';
+import { LFO_STEPS } from '../../session/edits/lfoSteps.js';
 import useFieldAccess from '../controls/useFieldAccess.js';
-import { STEPS } from './stepEdits.js';
 
 const CAP_POINTS = 3;
 
@@ -11,7 +11,7 @@ const CAP_POINTS = 3;
 export default function StepBar({ index, value, reach, accent, onChange }) {
   const { t } = useTranslation();
   const label = t('modulation.lfos.step', { number: index + 1 });
-  const access = useFieldAccess({ label, field: STEPS.item, value, onChange });
+  const access = useFieldAccess({ label, field: LFO_STEPS.item, value, onChange });
   const bar = {
     height: Math.max(CAP_POINTS, Math.abs(value) * reach),
     backgroundColor: withAlpha(accent, 0.3),

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { gaps, palette } from '../../constants/theme.js';
+import { gaps, palette, withAlpha } from '../../constants/theme.js';
+import { paintLfoSteps } from '../../session/edits/lfoSteps.js';
 import { getPatchValue, setPatchValue, usePatchValue } from '../../store/patchStore.js';
 import { Stroke } from '../../utils/stroke.js';
+import Legend from '../chassis/Legend.js';
 import useFingers from '../controls/useFingers.js';
 import StepBar from './StepBar.js';
-import { paintSteps } from './stepEdits.js';
 
 const INSET = gaps.normal;
 
@@ -16,7 +17,7 @@ export default function StepEditor({ path, accent, width, height }) {
   const { t } = useTranslation();
   const steps = usePatchValue(path);
   const reach = height / 2 - INSET;
-  const paint = (painted) => setPatchValue(path, paintSteps(getPatchValue(path), painted));
+  const paint = (painted) => setPatchValue(path, paintLfoSteps(getPatchValue(path), painted));
 
   const gesture = useFingers(
     (landing) => {
@@ -50,6 +51,9 @@ export default function StepEditor({ path, accent, width, height }) {
             onChange={(next) => paint([{ column: index, value: next }])}
           />
         ))}
+        <Legend kind="body" size={12} style={styles.caption}>
+          {t('modulation.lfos.cycle', { steps: steps.length })}
+        </Legend>
       </View>
     </GestureDetector>
   );
@@ -57,6 +61,14 @@ export default function StepEditor({ path, accent, width, height }) {
 
 const styles = StyleSheet.create({
   editor: { flex: 1, flexDirection: 'row', cursor: 'pointer' },
+  caption: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    paddingHorizontal: gaps.normal,
+    backgroundColor: withAlpha(palette.display, 0.85),
+    pointerEvents: 'none',
+  },
   zeroLine: {
     position: 'absolute',
     top: '50%',

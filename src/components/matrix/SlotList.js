@@ -2,8 +2,8 @@ import range from 'lodash/range.js';
 import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
+import { SLOT_COUNT } from '../../session/edits/cables.js';
 import Panel from '../chassis/Panel.js';
-import { SLOT_COUNT } from './cableRules.js';
 import SlotRow from './SlotRow.js';
 
 const SLOTS = range(SLOT_COUNT);

@@ -2,20 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '../../constants/theme.js';
-import { EMPTY_CABLE, isSlotFree } from '../../session/edits/cables.js';
-import {
-  setPatchValue,
-  setPatchValues,
-  usePatchStore,
-  usePatchValue,
-} from '../../store/patchStore.js';
+import { EMPTY_CABLE, isSlotFree, takesFirstLayersLfo } from '../../session/edits/cables.js';
+import { setPatchValue, usePatchValue } from '../../store/patchStore.js';
 import PanelButton from '../controls/PanelButton.js';
 import PatchPicker from '../controls/PatchPicker.js';
 import PatchToggle from '../controls/PatchToggle.js';
 import CableAmount from './CableAmount.js';
 import { cableColor } from './cableColors.js';
-import { destinationEdit } from './cableRules.js';
 import DestinationPicker from './DestinationPicker.js';
+import { setCableEnds } from './patchCables.js';
 
 /** One of the matrix's slots, in full. */
 export default function SlotRow({ index }) {
@@ -27,6 +22,7 @@ export default function SlotRow({ index }) {
   const isFree = isSlotFree({ source, destination });
   const accent = isFree ? palette.textMuted : cableColor(index);
   const name = t('modulation.matrix.slot', { number });
+  const sourceName = source === 'none' ? '—' : t(`parameters.source.${source}`);
 
   return (
     <View role="group" aria-label={name} style={styles.row}>
@@ -41,15 +37,18 @@ export default function SlotRow({ index }) {
         path={`${path}.source`}
         label={t('parameters.names.source')}
         labelOf={(value) => t(`parameters.source.${value}`)}
-        text={source === 'none' ? '—' : undefined}
+        text={
+          takesFirstLayersLfo({ source, destination })
+            ? t('modulation.matrix.ofFirstLayer', { source: sourceName })
+            : sourceName
+        }
+        onChange={(next) => setCableEnds(index, { source: next })}
         accent={accent}
         style={styles.source}
       />
       <DestinationPicker
         value={destination}
-        onChange={(next) =>
-          setPatchValues(destinationEdit(usePatchStore.getState().patch, index, next))
-        }
+        onChange={(next) => setCableEnds(index, { destination: next })}
         accent={accent}
         style={styles.destination}
         testID={`${path}.destination`}

@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 
-import { hasBothEnds } from '../../session/edits/cables.js';
+import { hasBothEnds, takesFirstLayersLfo } from '../../session/edits/cables.js';
 import { distanceBetween } from '../graphs/plot.js';
 import { jackFor } from './bayLayout.js';
 
@@ -25,7 +25,10 @@ export function hangCable(from, to, slotIndex, floorY) {
 
 export function layOutCables(matrix, bay) {
   return matrix.filter(hasBothEnds).map((slot) => {
-    const [from, to] = [slot.source, slot.destination].map((id) => jackFor(bay, id));
+    // In layer B's bay, layer A's LFO is behind the jack that stands for that layer.
+    const isFromOtherLayer = takesFirstLayersLfo(slot) && bay.otherLayer.index === 0;
+    const source = isFromOtherLayer ? `${bay.otherLayer.path}.${slot.source}` : slot.source;
+    const [from, to] = [source, slot.destination].map((id) => jackFor(bay, id));
     return { slot, points: hangCable(from, to, slot.index, bay.height) };
   });
 }

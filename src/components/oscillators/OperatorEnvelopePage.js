@@ -7,15 +7,18 @@ import Legend from '../chassis/Legend.js';
 import Panel from '../chassis/Panel.js';
 import PanelButton from '../controls/PanelButton.js';
 import EnvelopeEditor from '../envelopes/EnvelopeEditor.js';
+import useEnvelopeNotice from '../envelopes/useEnvelopeNotice.js';
 import SectionFrame from '../sections/SectionFrame.js';
 import AlgorithmDiagram from './AlgorithmDiagram.js';
 import { useOperatorRole } from './useOperatorRole.js';
 
 /** One operator's envelope. It opens in place of the grid, so the keyboard stays playable. */
-export default function OperatorEnvelopePage({ layerPath, index, accent, onClose }) {
+export default function OperatorEnvelopePage({ layerPath, layerIndex, index, accent, onClose }) {
   const { t } = useTranslation();
   const owner = t('sound.oscillators.operator', { number: index + 1 });
   const role = useOperatorRole(layerPath, index + 1);
+  const envelope = `fm.operators.${index}.env`;
+  const notice = useEnvelopeNotice(layerIndex, envelope);
   return (
     <SectionFrame inner row>
       <Panel style={styles.heading}>
@@ -30,7 +33,7 @@ export default function OperatorEnvelopePage({ layerPath, index, accent, onClose
         </Display>
         <PanelButton label={t('common.done')} onPress={onClose} testID="operator-envelope-done" />
       </Panel>
-      <EnvelopeEditor path={`${layerPath}.fm.operators.${index}.env`} {...{ owner, accent }} />
+      <EnvelopeEditor path={`${layerPath}.${envelope}`} {...{ owner, accent, notice }} />
     </SectionFrame>
   );
 }

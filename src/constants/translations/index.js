@@ -11,6 +11,7 @@ import enSequencer from './en/sequencer.json';
 import enSettings from './en/settings.json';
 import enSound from './en/sound.json';
 import enTour from './en/tour.json';
+import enUnheard from './en/unheard.json';
 import esAudio from './es/audio.json';
 import esCharacter from './es/character.json';
 import esCommon from './es/common.json';
@@ -24,6 +25,7 @@ import esSequencer from './es/sequencer.json';
 import esSettings from './es/settings.json';
 import esSound from './es/sound.json';
 import esTour from './es/tour.json';
+import esUnheard from './es/unheard.json';
 
 export const TRANSLATIONS = {
   en: {
@@ -40,6 +42,7 @@ export const TRANSLATIONS = {
     settings: enSettings,
     sound: enSound,
     tour: enTour,
+    unheard: enUnheard,
   },
   es: {
     audio: esAudio,
@@ -55,6 +58,7 @@ export const TRANSLATIONS = {
     settings: esSettings,
     sound: esSound,
     tour: esTour,
+    unheard: esUnheard,
   },
 };
 
