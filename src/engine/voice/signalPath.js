@@ -36,6 +36,7 @@ export class SignalPath {
     }
     this.sources.update(voice, timing, jump);
     this.filters.update(voice, timing, jump);
+    if (jump) this.sources.startEarly(this.filters.countDrives(structure));
     this.classicFilter = structure.isClassic ? findClassicFilter(this, structure) : null;
   }
 

@@ -1,3 +1,4 @@
+import { DRIVE_DELAY_FRAMES } from './filters/drive.js';
 import { FmOscillator } from './methods/fm.js';
 import { TableOscillator } from './methods/tableOscillator.js';
 import { Noise } from './noise.js';
@@ -79,6 +80,14 @@ export class Sources {
     }
     this.noise.update(values, timing, jump);
     if (this.noise.isAudible && this.noise.gain.step !== 0) this.isSettled = false;
+  }
+
+  /** Makes up for the drives' delay, so that the same wave in the other layer stays in phase. */
+  startEarly(drives) {
+    for (let index = 0; index <= SUB; index++) {
+      const { isAudible, phases, increments } = this.oscillators[index];
+      if (isAudible) phases[0] += drives * DRIVE_DELAY_FRAMES * increments[0];
+    }
   }
 
   /** Adds one unison copy to the signal. The sub and the noise go with the first. */

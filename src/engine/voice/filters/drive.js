@@ -16,9 +16,12 @@ const TREBLE_LIFT = 0.11;
 const DC_CUTOFF_HZ = 8;
 const FADE_IN_SECONDS = 0.004;
 
+/** How late the signal comes out, in the middle of the band. */
+export const DRIVE_DELAY_FRAMES = 3.4;
+
 /**
- * Saturation ahead of a filter, by x/√(1+x²), at twice the rate. It delays by about three frames,
- * so it fades in when a sounding note first needs it, and then stays until the note ends.
+ * Saturation ahead of a filter, by x/√(1+x²), at twice the rate. As that delays it,
+ * it fades in when a sounding note first needs it, and then stays until the note ends.
  */
 export class Drive {
   constructor(sampleRate) {

@@ -94,6 +94,18 @@ for (const filterRouting of ['serial', 'parallel']) {
   });
 }
 
+test('a driven layer stays in phase with the same wave in the other layer', () => {
+  const options = { patch: { 'layers.1.enabled': true } };
+  const [clean, ...touched] = [
+    inSecond(0),
+    inSecond(0.001),
+    { ...inFirst(0.001), ...inSecond(0.001) },
+  ].map((layer) => spectrum(steadyNote(layer, options)));
+  for (const measured of touched)
+    for (let hz = 220; hz < 10000; hz += 220)
+      assertNear(decibels(amplitudeAt(measured, hz) / amplitudeAt(clean, hz)), 0, 1, `${hz} Hz`);
+});
+
 const WAYS_UP = {
   turned: (engine) => engine.setParam('layers.0.filters.0.drive', 0.01),
   modulated: (engine) => engine.setModWheel(1),

@@ -31,6 +31,14 @@ export class FilterPair {
       this.stages[filters[order].index].update(voice, timing, jump);
   }
 
+  /** How many drives the signal goes through, one after the other. */
+  countDrives({ filters, isParallel }) {
+    let drives = 0;
+    for (let order = 0; order < filters.length; order++)
+      if (this.stages[filters[order].index].saturator.isActive) drives++;
+    return isParallel ? Math.min(1, drives) : drives;
+  }
+
   process(frames, { filters, isParallel }) {
     if (isParallel) {
       this.processInParallel(frames);
