@@ -30,11 +30,13 @@ const Label = memo(function Label({ text, height }) {
 /**
  * A knob with its label above and its value below: 60 × 76 points on a phone, and 66 high on a
  * short screen. All of that is one target, on which a drag turns the value, a tap types it and a
- * double tap on the knob resets it. `isMoving` is for one that a controller is turning.
+ * double tap on the knob resets it. `isMoving` is for one that a controller is turning. With a
+ * `path`, it shows what the patch's modulation does to it.
  */
 export default function Rotary({
   label,
   accessibilityLabel = label,
+  path,
   field,
   value,
   onChange,
@@ -84,7 +86,7 @@ export default function Rotary({
             position={toNormalized(field, value)}
             origin={restingPosition(field)}
             accent={dimmed ? palette.textMuted : accent}
-            {...{ isTouched, isMoving, dimmed }}
+            {...{ path, isTouched, isMoving, dimmed }}
           />
           <Legend
             kind="readout"

@@ -12,6 +12,7 @@ export default function EffectRotary({ path, row, owner, ...rotaryProps }) {
     <Rotary
       label={label}
       accessibilityLabel={`${owner} ${label}`}
+      path={path}
       field={row}
       value={fromNormalized(row, usePatchValue(path))}
       onChange={(value) => setPatchValue(path, toNormalized(row, value))}

@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 
+import { STAGES } from '../../engine/voice/envelope.js';
 import { PARAMETERS } from '../../preset/parameters.js';
 import { clamp, fromNormalized, toNormalized } from '../../preset/taper.js';
 import { distanceBetween } from '../graphs/plot.js';
@@ -48,6 +49,24 @@ export function layOutEnvelope(envelope, size, inset) {
     keyUp,
     floorY: start.y,
   };
+}
+
+/** How far through its time an exponential fall is, with `share` of the way still to go. */
+const fallProgress = (share) =>
+  clamp(Math.log(Math.max(share, SIXTY_DECIBELS_DOWN)) / Math.log(SIXTY_DECIBELS_DOWN), 0, 1);
+
+/** Where on an envelope's `layout` a voice is. It is always at the height of its true `level`. */
+export function locateOnEnvelope({ points, handles, keyUp, floorY }, { sustain }, stage, level) {
+  const { attack, decay, release } = handles;
+  const along = (from, to, progress) => ({
+    x: from.x + (to.x - from.x) * progress,
+    y: floorY + (attack.y - floorY) * level,
+  });
+  if (stage === STAGES.attack) return along(points[0], attack, level);
+  // With no sustain, a release starts from wherever the decay had got to.
+  if (stage === STAGES.release) return along(keyUp, release, fallProgress(level / (sustain || 1)));
+  if (level - sustain < SIXTY_DECIBELS_DOWN) return along(decay, keyUp, 0.5);
+  return along(attack, decay, fallProgress((level - sustain) / (1 - sustain)));
 }
 
 export function nearestStage(handles, point) {

@@ -1,5 +1,7 @@
 import { G, Path } from './liveShapes';
-import { linePath } from './plot.js';
+import { areaPath, linePath } from './plot.js';
+
+export const TINT_OPACITY = 0.14;
 
 /** A glowing line, tinted down to `baselineY` if there is one. Goes inside an Svg. */
 export default function Trace({ points, color, baselineY }) {
@@ -8,9 +10,9 @@ export default function Trace({ points, color, baselineY }) {
     <G fill="none" stroke={color} strokeLinejoin="round" strokeLinecap="round">
       {baselineY !== undefined && (
         <Path
-          d={`${line}V${baselineY}H${points[0].x}Z`}
+          d={areaPath(line, points[0].x, baselineY)}
           fill={color}
-          fillOpacity={0.14}
+          fillOpacity={TINT_OPACITY}
           stroke="none"
         />
       )}

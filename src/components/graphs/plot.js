@@ -10,6 +10,16 @@ const isTurn = ({ y }, index, points) =>
 
 export const linePath = (points) => `M${points.filter(isTurn).map(coordinate).join('L')}`;
 
+/** A line that starts at `startX`, closed along a baseline. */
+export const areaPath = (line, startX, baselineY) => `${line}V${baselineY}H${startX}Z`;
+
+export function dotPath({ x, y }, radius) {
+  const half = (across) => `a${radius} ${radius} 0 1 0 ${across} 0`;
+  return `M${coordinate({ x: x - radius, y })}${half(2 * radius)}${half(-2 * radius)}`;
+}
+
+export const EMPTY_PATH = 'M0 0';
+
 /** Spreads samples of −1..1 over a box, leaving `inset` free above and below. */
 export function spreadSamples(samples, { width, height }, inset) {
   return Array.from(samples, (sample, index) => ({

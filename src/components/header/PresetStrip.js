@@ -10,6 +10,7 @@ import PanelButton from '../controls/PanelButton.js';
 import TouchSurface from '../controls/TouchSurface.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import { tourTarget } from '../tour/tourTargets.js';
+import LevelMeter from './LevelMeter.js';
 import PresetName from './PresetName.js';
 
 /** The arrows give way before the name gets narrower than this. */
@@ -45,6 +46,7 @@ export default function PresetStrip({ onOpen }) {
         {hasArrows ? renderStep(-1, 'previous', 'left') : null}
         <PresetName width={width - (hasArrows ? 2 * size : 0)} onBrowse={() => onOpen('Browser')} />
         {hasArrows ? renderStep(1, 'next', 'right') : null}
+        {measured && <LevelMeter width={width} />}
       </View>
       <PanelButton
         ref={tourTarget('save')}

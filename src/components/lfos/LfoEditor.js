@@ -8,9 +8,11 @@ import Panel from '../chassis/Panel.js';
 import PatchPicker from '../controls/PatchPicker.js';
 import PatchToggle from '../controls/PatchToggle.js';
 import GraphNotice from '../graphs/GraphNotice.js';
+import { LiveSvg } from '../graphs/liveShapes';
 import ParameterRotary from '../sections/ParameterRotary.js';
 import { useSectionGap } from '../sections/SectionFrame.js';
 import LfoPicture from './LfoPicture.js';
+import LfoPlayhead from './LfoPlayhead.js';
 import LfoShapeRow from './LfoShapeRow.js';
 import StepEditor from './StepEditor.js';
 
@@ -32,9 +34,16 @@ export default function LfoEditor({ path, owner, accent, notice }) {
         <Display style={styles.fill}>
           {(size) =>
             isStepped ? (
-              <StepEditor path={`${path}.steps`} accent={accent} {...size} />
+              <>
+                <StepEditor path={`${path}.steps`} accent={accent} {...size} />
+                <View style={styles.overlay}>
+                  <LiveSvg {...size}>
+                    <LfoPlayhead path={path} {...size} />
+                  </LiveSvg>
+                </View>
+              </>
             ) : (
-              <LfoPicture path={path} color={accent} {...size} />
+              <LfoPicture path={path} color={accent} hasPlayhead {...size} />
             )
           }
         </Display>
@@ -71,6 +80,7 @@ export default function LfoEditor({ path, owner, accent, notice }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   controls: { flexDirection: 'row', alignItems: 'center' },
   rate: { width: '17%' },
   sync: { width: '15%' },

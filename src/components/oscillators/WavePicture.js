@@ -2,6 +2,7 @@ import { waveOutline } from '../../engine/voice/methods/outline.js';
 import { effectiveWave } from '../../preset/enumerations.js';
 import { usePatchValue } from '../../store/patchStore.js';
 import CyclePicture from '../graphs/CyclePicture.js';
+import { useMovingPaths } from '../readings/useModulation.js';
 
 const POINTS = 160;
 
@@ -9,8 +10,12 @@ const POINTS = 160;
 export default function WavePicture({ layerPath, index, ...picture }) {
   const engine = usePatchValue(`${layerPath}.engine`);
   const wave = usePatchValue(`${layerPath}.osc.${index}.wave`);
-  const position = usePatchValue(`${layerPath}.osc.${index}.tablePos`);
+  const positionPath = `${layerPath}.osc.${index}.tablePos`;
+  const position = usePatchValue(positionPath);
+  const readings = useMovingPaths([positionPath]);
   const method = engine === 'fm' ? 'va' : engine;
-  const samples = waveOutline(method, effectiveWave(method, wave), position, POINTS);
-  return <CyclePicture samples={samples} {...picture} />;
+  const samplesFor = ([shown]) => waveOutline(method, effectiveWave(method, wave), shown, POINTS);
+  return (
+    <CyclePicture samples={samplesFor([position])} {...{ readings, samplesFor }} {...picture} />
+  );
 }

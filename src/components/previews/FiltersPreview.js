@@ -1,18 +1,12 @@
-import Svg from 'react-native-svg';
-
-import { usePatchValue } from '../../store/patchStore.js';
-import { responsePoints } from '../filters/responseGeometry.js';
-import Trace from '../graphs/Trace.js';
+import ResponseTrace from '../filters/ResponseTrace.js';
+import { LiveSvg } from '../graphs/liveShapes';
 import { useSelectedLayer } from '../sections/useSelectedLayer.js';
 
 export default function FiltersPreview({ width, height }) {
   const { path, accent } = useSelectedLayer();
-  const filters = usePatchValue(`${path}.filters`);
-  const routing = usePatchValue(`${path}.filterRouting`);
-  const points = responsePoints(filters, routing, { width, height }, 0);
   return (
-    <Svg width={width} height={height}>
-      <Trace points={points} color={accent} baselineY={height} />
-    </Svg>
+    <LiveSvg width={width} height={height}>
+      <ResponseTrace layerPath={path} color={accent} size={{ width, height }} inset={0} />
+    </LiveSvg>
   );
 }

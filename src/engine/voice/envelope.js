@@ -5,6 +5,9 @@ const ATTACK = 1;
 const DECAY = 2;
 const RELEASE = 3;
 
+/** The values of `stage`, as the display report gives them. The sustain is the decay's end. */
+export const STAGES = { attack: ATTACK, decay: DECAY, release: RELEASE };
+
 // A little over 60 dB, so that a stage which starts between control points still ends in time.
 const NEPERS_PER_STAGE = 7;
 const SETTLED = 3e-5;

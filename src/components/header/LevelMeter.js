@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { palette } from '../../constants/theme.js';
+import { METER_FLOOR_DECIBELS } from '../../engine/report/meter.js';
+import { LiveSvg, Path } from '../graphs/liveShapes';
+import ReadingPath from '../readings/ReadingPath.js';
+
+const HEIGHT = 3;
+const MARGIN = 10;
+const LAMP_POINTS = 16;
+
+const between = (from, to) => `M${Math.round(from)} ${HEIGHT / 2}H${Math.round(to)}`;
+
+/** The output's level, as a strip along its parent's foot. Its end lights while it is limited. */
+export default function LevelMeter({ width }) {
+  const barEnd = width - MARGIN - LAMP_POINTS - HEIGHT;
+  const lamp = between(barEnd + HEIGHT, width - MARGIN);
+  const drawLevel = ([decibels]) =>
+    between(MARGIN, barEnd - ((barEnd - MARGIN) * decibels) / METER_FLOOR_DECIBELS);
+  return (
+    <View aria-hidden style={styles.strip}>
+      <LiveSvg width={width} height={HEIGHT} strokeWidth={HEIGHT}>
+        <Path d={between(MARGIN, barEnd) + lamp} stroke={palette.hairline} />
+        <ReadingPath readings={['level']} draw={drawLevel} stroke={palette.green} testID="level" />
+        <ReadingPath
+          readings={['limiting']}
+          draw={() => lamp}
+          stroke={palette.red}
+          testID="limiting"
+        />
+      </LiveSvg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: HEIGHT,
+    pointerEvents: 'none',
+  },
+});
