@@ -1,5 +1,5 @@
 import { assembleEngine } from './engine.js';
-import { ExercisePatches, ROUNDS_FOR_EFFECTS } from './exercisePatches.js';
+import { brightFmPatch, ExercisePatches, ROUNDS_FOR_EFFECTS } from './exercisePatches.js';
 import { decodeMidi } from './midi/decodeMidi.js';
 import { buildTables } from './voice/methods/tableBank.js';
 
@@ -15,6 +15,9 @@ const [MOD_WHEEL, SLIDE] = [1, 74];
 // So there are several, and the one that will play finds nothing left to loosen.
 const NEW_ENGINE_ROUNDS = [0, 3, 10];
 
+// Between them: pairs, a tree, and feedback on a modulator and on a carrier.
+const FM_ALGORITHMS = [3, 5, 7];
+
 const CHORD_ROUNDS = 4;
 const CHORD_SHARE = 0.25;
 const CHORD = Array.from({ length: 16 }, (_, index) => 36 + 3 * index);
@@ -22,6 +25,7 @@ const CHORD = Array.from({ length: 16 }, (_, index) => 36 + 3 * index);
 // An odd length puts events between two control points, and whole periods run too.
 const BLOCK_FRAMES = 91;
 const LONG_BLOCKS = 56;
+const FM_BLOCKS = 12;
 
 class Exercise {
   constructor(sampleRate) {
@@ -54,6 +58,17 @@ class Exercise {
     for (const note of CHORD.slice(0, 2)) yield this.engine.noteOn(null, note, 127, 1);
     yield* this.play(LONG_BLOCKS);
     yield this.engine.stopAll();
+  }
+
+  /** Chance seldom draws a stack bright enough to be oversampled. These cross rates as they rise. */
+  *playFm() {
+    const { engine } = this;
+    for (const algorithm of FM_ALGORITHMS) {
+      yield engine.loadPreset(brightFmPatch(algorithm));
+      for (const note of [LOW_NOTE, HIGH_NOTE]) yield engine.noteOn(null, note, 127, 1);
+      yield* this.play(FM_BLOCKS);
+      yield engine.stopAll();
+    }
   }
 
   /** Every path must run early, or V8 compiles without it, and starts again on meeting it. */
@@ -100,6 +115,7 @@ export function* warmUp(sampleRate) {
     if (NEW_ENGINE_ROUNDS.includes(round)) yield* exercise.replaceEngine();
     yield* exercise.playWidely(round);
     if (round === 0) yield* exercise.playLong();
+    if (round === 1) yield* exercise.playFm();
   }
   yield* exercise.replaceEngine();
   for (let round = 0; round < CHORD_ROUNDS; round++) yield* exercise.playChord();

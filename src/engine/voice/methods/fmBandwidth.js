@@ -63,7 +63,7 @@ export class RateChooser {
     if (jump || --this.updatesLeft <= 0 || this.hasRisen(fm, routes)) this.choose(fm, routes, jump);
     else if (!this.hasMoved) return;
     this.hasMoved = false;
-    const most = jump ? RATE_COUNT : timing.framesLeft / FADE_FRAMES;
+    const most = (jump ? RATE_COUNT * FADE_FRAMES : timing.framesLeft) / FADE_FRAMES;
     for (let first = 0; first < routes.length; first = routes[first].stackTop + 1) {
       const now = octaves[first];
       octaves[first] = Math.max(now - most, Math.min(now + most, wanted[first]));
