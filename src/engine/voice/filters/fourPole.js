@@ -2,10 +2,7 @@ import { add, complex, divide, polynomial } from '../../dsp/complex.js';
 import { Ramp } from '../../dsp/ramp.js';
 import { FeedbackLoop } from './feedbackLoop.js';
 import { processMoving, processPlain, processSquelched } from './fourPoleLoops.js';
-import { TwoPole } from './twoPole.js';
-
-// A cutoff that moves by less than this share can step there, with its buzz 80 dB down.
-const LARGEST_STEP = 0.002;
+import { LARGEST_STEP, TwoPole } from './twoPole.js';
 
 /**
  * Four one-pole stages inside a zero-delay feedback loop, wired as a `circuit`, which has:
