@@ -7,7 +7,11 @@ export const samplesFromBase64 = (text) =>
 /** Records all that the page sends to the speakers, at 48 kHz. Call it before the page loads. */
 export async function attachAudioTap(page) {
   await page.addInitScript(installTap, SAMPLE_RATE);
+  return listenToTap(page);
+}
 
+/** Reads the recording of a page in which `installTap` runs. */
+export function listenToTap(page) {
   /** The frame being rendered now, to pass to `read` later. */
   const mark = () =>
     page.evaluate(() => {
