@@ -5,6 +5,7 @@ import { serveFolder } from '../scripts/tools/serveFolder.js';
 import { DIST, expect, test } from './support/fixtures.js';
 import { openUserTab, presetRow, saveAs, typeCutoff } from './support/library.js';
 import { expectAKeyToSound } from './support/keys.js';
+import { copyWebApp } from './support/webApp.js';
 
 // Browsers trust any name under .localhost, and the service worker takes it for a distant server.
 const DISTANT_HOST = 'distant.localhost';
@@ -27,20 +28,24 @@ const withCopy = test.extend({
   },
 });
 
-/** Turns the build into another, whose script has a new name and says that it is the next one. */
+/**
+ * Turns the build into another, whose script has a new name and says that it is the next one.
+ * The plug-in's files stay, since an open page may still be fetching them.
+ */
 async function publishNextBuild(folder) {
-  const inFolder = (...parts) => path.join(folder, ...parts);
-  const [oldName] = await readdir(inFolder(SCRIPTS));
+  const next = test.info().outputPath('next');
+  await copyWebApp(next);
+  const [oldName] = await readdir(path.join(next, SCRIPTS));
   const newName = `index-${'a'.repeat(32)}.js`;
-  const script = await readFile(inFolder(SCRIPTS, oldName), 'utf8');
-  const html = await readFile(inFolder('index.html'), 'utf8');
-  for (const stale of [`${SCRIPTS}/${oldName}`, 'plugin', 'plugin-host', 'serviceWorker.js']) {
-    await rm(inFolder(stale), { recursive: true });
+  const script = await readFile(path.join(next, SCRIPTS, oldName), 'utf8');
+  const html = await readFile(path.join(next, 'index.html'), 'utf8');
+  for (const root of [next, folder]) {
+    await rm(path.join(root, SCRIPTS, oldName));
+    await writeFile(path.join(root, SCRIPTS, newName), `window.build = 'next';${script}`);
+    await writeFile(path.join(root, 'index.html'), html.replace(oldName, newName));
   }
-  await writeFile(inFolder(SCRIPTS, newName), `window.build = 'next';${script}`);
-  await writeFile(inFolder('index.html'), html.replace(oldName, newName));
-  await buildServiceWorker(folder, folder);
-  return { restoreOldPage: () => writeFile(inFolder('index.html'), html) };
+  await buildServiceWorker(next, folder);
+  return { restoreOldPage: () => writeFile(path.join(folder, 'index.html'), html) };
 }
 
 const buildOf = (page) => page.evaluate(() => window.build ?? 'first');
