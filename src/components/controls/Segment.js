@@ -5,7 +5,7 @@ import Legend from '../chassis/Legend.js';
 import TouchSurface from './TouchSurface.js';
 
 /** One option of a SegmentedChoice. */
-export default function Segment({ option, isChosen, accent, style, ...surfaceProps }) {
+export default function Segment({ option, isChosen, accent, style, faceStyle, ...surfaceProps }) {
   const color = isChosen ? accent : palette.textMuted;
   const hasIcon = Boolean(option.icon ?? option.iconPath);
   return (
@@ -19,6 +19,7 @@ export default function Segment({ option, isChosen, accent, style, ...surfacePro
       <View
         style={[
           styles.face,
+          faceStyle,
           isChosen && {
             borderColor: withAlpha(accent, 0.65),
             backgroundColor: withAlpha(accent, 0.16),

@@ -33,6 +33,7 @@ function CategoryChips({ chosen }) {
             accent={category === STARRED ? palette.amber : palette.violet}
             onPress={() => setFilter({ category: category === chosen ? null : category })}
             style={styles.chip}
+            faceStyle={styles.face}
             testID={`category-${category ?? 'all'}`}
           />
         ))}
@@ -44,6 +45,7 @@ function CategoryChips({ chosen }) {
 export default memo(CategoryChips);
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, gap: gaps.normal },
+  chips: { flexGrow: 1 },
   chip: { flexShrink: 0, paddingHorizontal: 0 },
+  face: { paddingHorizontal: gaps.tight + 1 },
 });
