@@ -190,6 +190,19 @@ test('the long ramps under a slow envelope follow it, and end at the release', (
   assertNear(relativeDifference(long[1], short[1]), 0, 0.02, 'the difference once released');
 });
 
+test('oversampled FM is the same however it is cut into blocks', () => {
+  for (const layer of [BRIGHT, ...Object.values(FEEDBACK_PATCHES)]) {
+    const [usual, ...recut] = [128, 1, 37].map((blockFrames) => {
+      const rig = createLayerRig({ ...layer, voiceMode: 'legato', glide: 40 });
+      return [72, 102].map((note) => {
+        rig.engine.noteOn(null, note, 100);
+        return rig.playFrames(3000, blockFrames).left;
+      });
+    });
+    for (const take of recut) assert.deepEqual(take, usual);
+  }
+});
+
 test('a cymbal keeps the level that its aliases give it, on every note', () => {
   // prettier-ignore
   const cymbals = [layerOf([[11.9, 1], [16.1, 0.5]], { feedback: 0.8 }), layerOf([[1, 0], [1, 1]], { algorithm: 8, feedback: 1 })];

@@ -159,41 +159,36 @@ export function renderFeedbackPair({ state, feedbackDepth }, top, length) {
 /** An oversampled pair's `stream` and the one half a frame later: each runs while the other waits. */
 export function renderTwoStreams({ state, octave, feedbackDepth }, top, stream, length) {
   const depth = feedbackDepth | 0;
-  const half = 1 << (octave - 1);
+  const stride = 1 << (octave - 1);
   const early = HISTORY + 2 * stream;
-  const late = early + 2 * half;
-  const increment = state[INCREMENT + top - 1] << (octave - 1);
-  const step = CARRIER_SCALE * (state[STEP + top - 1] << octave);
-  const topIncrement = state[INCREMENT + top] << (octave - 1);
-  const topStep = state[STEP + top] << octave;
+  const late = early + 2 * stride;
+  const increment = Math.imul(stride, state[INCREMENT + top - 1]);
+  const step = CARRIER_SCALE * stride * state[STEP + top - 1];
+  const topIncrement = Math.imul(stride, state[INCREMENT + top]);
+  const topStep = Math.imul(stride, state[STEP + top]);
   let phase = (state[PHASE + top - 1] + Math.imul(stream, state[INCREMENT + top - 1])) | 0;
   let gain = CARRIER_SCALE * state[GAIN + top - 1];
   let topPhase = (state[PHASE + top] + Math.imul(stream, state[INCREMENT + top])) | 0;
   let topGain = state[GAIN + top];
-  let earlyLast = state[early];
-  let earlySum = state[early + 1];
-  let lateLast = state[late];
-  let lateSum = state[late + 1];
-  for (let at = stream | 0; at < length; at = (at + half) | 0) {
-    const index = topGain >> GAIN_SHIFT;
-    const earlyWave = SINE[(topPhase + Math.imul(depth, earlySum)) >>> SINE_SHIFT];
-    earlySum = (earlyLast + earlyWave) | 0;
-    earlyLast = earlyWave;
-    output[at] += gain * SINE[(phase + Math.imul(index, earlyWave)) >>> SINE_SHIFT];
-    at = (at + half) | 0;
+  // The two streams' samples alternate, so the second and fourth are those of the stream in turn.
+  let newest = state[late];
+  let second = state[early];
+  let third = (state[late + 1] - newest) | 0;
+  let fourth = (state[early + 1] - second) | 0;
+  for (let at = stream | 0; at < length; at = (at + stride) | 0) {
+    const wave = SINE[(topPhase + Math.imul(depth, (second + fourth) | 0)) >>> SINE_SHIFT];
+    fourth = third;
+    third = second;
+    second = newest;
+    newest = wave;
+    output[at] += gain * SINE[(phase + Math.imul(topGain >> GAIN_SHIFT, wave)) >>> SINE_SHIFT];
     phase = (phase + increment) | 0;
-    topPhase = (topPhase + topIncrement) | 0;
-    const lateWave = SINE[(topPhase + Math.imul(depth, lateSum)) >>> SINE_SHIFT];
-    lateSum = (lateLast + lateWave) | 0;
-    lateLast = lateWave;
-    output[at] += gain * SINE[(phase + Math.imul(index, lateWave)) >>> SINE_SHIFT];
-    phase = (phase + increment) | 0;
-    topPhase = (topPhase + topIncrement) | 0;
     gain += step;
+    topPhase = (topPhase + topIncrement) | 0;
     topGain = (topGain + topStep) | 0;
   }
-  state[early] = earlyLast;
-  state[early + 1] = earlySum;
-  state[late] = lateLast;
-  state[late + 1] = lateSum;
+  state[early] = second;
+  state[early + 1] = second + fourth;
+  state[late] = newest;
+  state[late + 1] = newest + third;
 }
