@@ -24,11 +24,13 @@ const UNITS = {
   hertz: {
     round: (value) => round(threeFigures(value), 3),
     format: (value) => (value < 1000 ? `${value} Hz` : `${threeFigures(value / 1000)} kHz`),
+    hasKilo: true,
     factors: { hz: 1, k: 1000, khz: 1000 },
   },
   ms: {
     round: (value) => round(threeFigures(value), value < 10 ? 1 : 0),
     format: (value) => (value < 1000 ? `${value} ms` : `${threeFigures(value / 1000)} s`),
+    hasKilo: true,
     factors: { ms: 1, k: 1000, s: 1000, sec: 1000, seg: 1000 },
   },
   fraction: {
@@ -77,7 +79,17 @@ function readPitch(field, text) {
   return { value: (name.octave + 1) * 12 + name.semitone };
 }
 
-function readAmount(field, text) {
+/**
+ * Whether a bare number is in kilohertz or seconds: it is if the field shows those, unless it fits
+ * the range better as hertz or milliseconds. So on "2.8 s", 5 is 5 s and 250 is 250 ms.
+ */
+function isInKilo(field, number, shown) {
+  const unit = UNITS[field.unit];
+  if (!unit.hasKilo || unit.round(shown) < 1000) return false;
+  return (number * 1000) / field.max <= Math.max(1, field.min / number || 1);
+}
+
+function readAmount(field, text, shown) {
   if (field.unit === 'pan' && text === 'c') return { value: 0 };
   // Pan and ratio are shown with their symbol first.
   const match = AMOUNT_PATTERN.exec(text.replace(/^([lrx×]) ?([\d.,]+)$/, '$2$1'));
@@ -92,6 +104,7 @@ function readAmount(field, text) {
   const decimal = (hasThousands ? digits.replace(/[., ]/, '') : digits).replace(',', '.');
   const number = Number(sign + decimal);
   if (Number.isNaN(number)) return { fault: 'notNumber' };
+  if (!symbol && isInKilo(field, number, shown)) return { value: number * 1000 };
   if (symbol || !factors.has('%')) return { value: number * factor };
   // On a percentage, a bare 70 is 70% and a bare 0.7 is too.
   const isFraction = decimal.includes('.') && Math.abs(number) <= 1;
@@ -99,15 +112,19 @@ function readAmount(field, text) {
 }
 
 /**
- * Reads typed text as `{ value }`, clamped to the field, or as `{ fault, symbol }`, where `fault`
- * is 'empty', 'notNumber', 'wrongUnit', 'notNote' or 'noOctave'.
+ * Reads text that was typed over the value `shown`. It gives `{ value }`, clamped to the field, with
+ * `outOfRange` as the text of what was asked for if that is beyond it. Or it gives
+ * `{ fault, symbol }`, where `fault` is 'empty', 'notNumber', 'wrongUnit', 'notNote' or 'noOctave'.
  */
-export function readValue(field, typed) {
+export function readValue(field, typed, shown = 0) {
   const text = typed.trim().toLowerCase().replace(/[−–—]/g, '-').replace(/\s+/g, ' ');
   if (text === '') return { fault: 'empty' };
-  const isPitch = ['note', 'pitchClass'].includes(field.unit) && !/^[-+\d]/.test(text);
-  const reading = isPitch ? readPitch(field, text) : readAmount(field, text);
+  const isPitch = ['note', 'pitchClass'].includes(field.unit);
+  const reading =
+    isPitch && !/^[-+\d]/.test(text) ? readPitch(field, text) : readAmount(field, text, shown);
   if (reading.fault) return reading;
-  const value = clamp(reading.value, field.min, field.max);
-  return { value: round(value, field.integer ? 0 : 6) + 0 };
+  const asked = round(reading.value, field.integer ? 0 : 6) + 0;
+  const value = clamp(asked, field.min, field.max);
+  if (value === asked) return { value };
+  return { value, outOfRange: isPitch ? typed.trim() : formatValue(field, asked) };
 }

@@ -93,6 +93,28 @@ test('values are read as people type them', () => {
   }
 });
 
+test('a bare number is in the unit on show, unless it only fits the smaller one', () => {
+  const decay = { ...ATTACK, min: 500 };
+  for (const [field, shown, text, reading] of [
+    [decay, 2800, '5', { value: 5000 }],
+    [decay, 2800, '1,5', { value: 1500 }],
+    [decay, 2800, '900', { value: 900 }],
+    [decay, 2800, '30', { value: 20000, outOfRange: '30 s' }],
+    [decay, 2800, '250', { value: 500, outOfRange: '250 ms' }],
+    [decay, 800, '5', { value: 500, outOfRange: '5 ms' }],
+    [ATTACK, 2800, '250', { value: 250 }],
+    [ATTACK, 2800, '5 ms', { value: 5 }],
+    [ATTACK, 2800, '0', { value: 0 }],
+    [ATTACK, 2, '5', { value: 5 }],
+    [CUTOFF, 20000, '2.5', { value: 2500 }],
+    [CUTOFF, 20000, '440', { value: 440 }],
+    [CUTOFF, 20000, '1.200', { value: 1200 }],
+    [ROOT, 0, '14', { value: 11, outOfRange: '14' }],
+  ]) {
+    assert.deepEqual(readValue(field, text, shown), reading, `${text} over ${shown}`);
+  }
+});
+
 test('a number out of range is clamped', () => {
   assert.equal(parseValue(OPERATORS, '7'), 6);
   assert.equal(parseValue(CUTOFF, '-5'), 20);

@@ -13,8 +13,8 @@ import PanelButton from './PanelButton.js';
 
 const MAX_TYPED_LENGTH = 24;
 
-function readWith(parse, field, text) {
-  if (!parse) return readValue(field, text);
+function readWith(parse, field, text, shownValue) {
+  if (!parse) return readValue(field, text, shownValue);
   const value = parse(text);
   if (Number.isFinite(value)) return { value: clamp(value, field.min, field.max) };
   return { fault: text.trim() === '' ? 'empty' : 'notValue' };
@@ -39,10 +39,11 @@ export default function ValueEntry({
   const [restoreFocus] = useState(rememberFocus);
   useEffect(() => restoreFocus, [restoreFocus]);
 
+  // The readout is rounded, so reading it back could move a value that nobody edited.
+  const reading = text === shown ? null : readWith(parse, field, text, value ?? 0);
+
   const submit = () => {
-    // The readout is rounded, so reading it back could move a value that nobody edited.
-    if (text === shown) return onClose();
-    const reading = readWith(parse, field, text);
+    if (!reading) return onClose();
     if (reading.fault) {
       refusalHaptic();
       return setRefusal(reading);
@@ -101,6 +102,20 @@ export default function ValueEntry({
           testID="value-confirm"
         />
       </View>
+      {reading && !reading.fault ? (
+        <Legend
+          kind="body"
+          size={14}
+          aria-live="polite"
+          color={reading.outOfRange ? palette.amber : palette.text}
+          testID="value-result"
+        >
+          {t(`common.control.${reading.outOfRange ? 'clamped' : 'result'}`, {
+            asked: reading.outOfRange,
+            value: format(reading.value),
+          })}
+        </Legend>
+      ) : null}
       {refusal ? (
         <Legend
           kind="body"
