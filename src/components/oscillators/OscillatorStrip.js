@@ -9,15 +9,19 @@ import Led from '../chassis/Led.js';
 import Legend from '../chassis/Legend.js';
 import Panel from '../chassis/Panel.js';
 import PatchPicker from '../controls/PatchPicker.js';
+import useTouchSize from '../controls/useTouchSize.js';
 import { hasPosition } from '../sections/idleParameters.js';
 import ParameterRotary from '../sections/ParameterRotary.js';
+import { useSectionGap } from '../sections/SectionFrame.js';
 import OscillatorPicture from './OscillatorPicture.js';
 
 const KNOBS = ['octave', 'semi', 'fine', 'level'];
 
 /** One oscillator. Under FM the first has no wave of its own, and tunes the operators. */
-export default function OscillatorStrip({ layerPath, index, accent }) {
+export default function OscillatorStrip({ layerPath, index, accent, isTall }) {
   const { t } = useTranslation();
+  const gap = useSectionGap();
+  const height = useTouchSize();
   const path = `${layerPath}.osc.${index}`;
   const owner = t('sound.oscillators.name', { number: index + 1 });
   const method = usePatchValue(`${layerPath}.engine`);
@@ -32,8 +36,12 @@ export default function OscillatorStrip({ layerPath, index, accent }) {
   const color = isSounding ? accent : palette.textMuted;
 
   return (
-    <Panel role="group" aria-label={owner} style={styles.strip}>
-      <View style={styles.choice}>
+    <Panel
+      role="group"
+      aria-label={owner}
+      style={[styles.fill, isTall ? { gap, padding: gap } : styles.strip]}
+    >
+      <View style={isTall ? [styles.choiceAbove, { height }] : styles.choice}>
         <View style={styles.heading}>
           <Led on={isSounding} color={accent} />
           <Legend kind="title">{owner}</Legend>
@@ -49,6 +57,7 @@ export default function OscillatorStrip({ layerPath, index, accent }) {
             }))}
             columns={WAVES[method].length === 4 ? 2 : 3}
             accent={accent}
+            style={isTall && styles.half}
           />
         ) : (
           <Legend kind="body" size={13} numberOfLines={2} style={styles.note}>
@@ -56,10 +65,10 @@ export default function OscillatorStrip({ layerPath, index, accent }) {
           </Legend>
         )}
       </View>
-      <Display style={styles.picture}>
+      <Display style={styles.fill}>
         {(size) => <OscillatorPicture {...{ layerPath, index, color }} {...size} />}
       </Display>
-      <View style={styles.knobs}>
+      <View style={[styles.knobs, !isTall && styles.knobsBeside]}>
         <ParameterRotary
           {...{ path, owner, accent }}
           name="tablePos"
@@ -75,8 +84,11 @@ export default function OscillatorStrip({ layerPath, index, accent }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, flexDirection: 'row', gap: gaps.tight },
+  fill: { flex: 1 },
+  half: { width: '50%' },
+  strip: { flexDirection: 'row', gap: gaps.tight },
   choice: { width: '18%', justifyContent: 'space-evenly' },
+  choiceAbove: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -84,6 +96,6 @@ const styles = StyleSheet.create({
     marginLeft: gaps.normal,
   },
   note: { marginLeft: gaps.normal },
-  picture: { flex: 1 },
-  knobs: { width: '58%', flexDirection: 'row', alignItems: 'center' },
+  knobs: { flexDirection: 'row', alignItems: 'center' },
+  knobsBeside: { width: '58%' },
 });
