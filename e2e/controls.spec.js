@@ -42,7 +42,7 @@ test('a rotary is typed, dragged, stepped by keys and reset', async ({ app, page
   await expect(knob).toBeFocused();
 
   const centre = await app.pointOf(knob);
-  await app.tap(centre);
+  await app.tap(knob);
   await expect(input).toHaveValue('21.4 Hz');
   await expect(async () => {
     // On a busy machine two taps can be too far apart, and then they open the dialog.
@@ -88,7 +88,7 @@ test('the header fits a small phone in Spanish, and its tempo is clamped', async
   await page.setViewportSize({ width: 667, height: 375 });
   await app.launch();
   await app.tap('tile-oscillators');
-  await expect(page.getByTestId('back')).toHaveText('Osciladores');
+  await expect(page.getByTestId('section')).toHaveText('Osciladores');
   let rightEdge = 0;
   for (const control of await page.getByRole('banner').locator('[tabindex="0"]').all()) {
     const { x, width, height } = await control.boundingBox();

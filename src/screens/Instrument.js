@@ -21,6 +21,7 @@ import { palette, shading, SMALLEST_STAGE_POINTS } from '../constants/theme.js';
 import { pluginHost } from '../services/pluginHost';
 import { useInterfaceStore } from '../store/interfaceStore.js';
 import { useSettingsStore } from '../store/settingsStore.js';
+import { overMainPanel } from './overMainPanel.js';
 import { HOME_ROUTE, ROUTES } from './routes.js';
 import ScreenFrame, { ZOOM_MS } from './ScreenFrame.js';
 
@@ -55,6 +56,7 @@ const frameScreen = (screen) => <ScreenFrame {...screen} />;
 
 // A screen that is already in the stack is returned to, not opened twice.
 const open = (name) => navigation.navigate(name, undefined, { pop: true, merge: true });
+const openAlone = (name) => navigation.dispatch(overMainPanel(name));
 const goBack = () => navigation.canGoBack() && navigation.goBack();
 
 /** The header and the keyboard, which stay in place, and the stack of screens between them. */
@@ -67,9 +69,7 @@ export default function Instrument() {
   const isTourDue = useSettingsStore((state) => isPowered && !state.tourDone && !pluginHost);
 
   useEffect(() => {
-    if (!canNavigate || !isTourDue) return;
-    open(HOME_ROUTE);
-    open('Tour');
+    if (canNavigate && isTourDue) openAlone('Tour');
   }, [canNavigate, isTourDue]);
 
   useEffect(() => useInterfaceStore.setState({ section }), [section]);
@@ -87,6 +87,7 @@ export default function Instrument() {
         section={section}
         editsLayer={ROUTES[shownRoute].editsLayer}
         onOpen={open}
+        onSwitch={openAlone}
         onBack={goBack}
       />
       <View role="main" style={styles.window}>

@@ -7,11 +7,12 @@ import MidiClockSwitch from '../components/settings/MidiClockSwitch.js';
 import MidiInputsPanel from '../components/settings/MidiInputsPanel.js';
 import SettingsNote from '../components/settings/SettingsNote.js';
 import { pluginHost } from '../services/pluginHost';
+import { overMainPanel } from './overMainPanel.js';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   // Opened directly, since the tour offers itself only while standalone and with audio running.
-  const restartTour = () => navigation.replace('Tour');
+  const restartTour = () => navigation.dispatch(overMainPanel('Tour'));
   return (
     <SectionFrame row style={pluginHost && styles.hosted}>
       {pluginHost ? null : <MidiInputsPanel />}

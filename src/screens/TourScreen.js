@@ -6,11 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useMeasuredSize from '../components/chassis/useMeasuredSize.js';
 import usePanelScale from '../components/chassis/usePanelScale.js';
 import WindowOverlay from '../components/chassis/WindowOverlay.js';
+import TouchSurface from '../components/controls/TouchSurface.js';
 import { placeCard } from '../components/tour/placeCard.js';
 import Spotlight from '../components/tour/Spotlight.js';
 import TourCard from '../components/tour/TourCard.js';
 import TourKeys from '../components/tour/TourKeys.js';
 import { TOUR_STEPS } from '../components/tour/tourSteps.js';
+import { coverBox } from '../components/tour/tourTargets.js';
 import useTargetBox from '../components/tour/useTargetBox.js';
 import { updateSettings } from '../store/settingsStore.js';
 
@@ -32,6 +34,8 @@ export default function TourScreen({ navigation }) {
     if (navigation.isFocused()) navigation.goBack();
   };
 
+  const goOn = () => (index === TOUR_STEPS.length - 1 ? end() : setIndex(index + 1));
+
   // The stack keeps a closing screen for a moment, in which it would swallow the first note.
   if (!isFocused) return null;
 
@@ -39,11 +43,21 @@ export default function TourScreen({ navigation }) {
   return (
     <WindowOverlay label={t('tour.name')} onClose={end}>
       <View style={styles.area} onLayout={onAreaLayout}>
-        {area ? <Spotlight area={area} box={box} /> : null}
-        {isPlayable ? <TourKeys area={area} /> : null}
+        {area ? <Spotlight area={area} box={box} isLive={isPlayable} /> : null}
+        {isPlayable ? <TourKeys box={box} /> : null}
+        {box && !isPlayable ? (
+          <TouchSurface
+            aria-hidden
+            tabIndex={-1}
+            onPress={goOn}
+            style={coverBox(box)}
+            testID="tour-lit"
+          />
+        ) : null}
         <TourCard
           index={index}
-          onGoTo={setIndex}
+          onBack={() => setIndex(index - 1)}
+          onNext={goOn}
           onEnd={end}
           onLayout={onCardLayout}
           style={[{ width }, place]}

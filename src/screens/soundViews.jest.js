@@ -259,9 +259,9 @@ test('a quick stroke paints every LFO step that it crosses', () => {
   act(() => {
     // From the top of the first of five bars to the foot of the third, and on to the fourth.
     handlers.onTouchesDown(finger(60, 8));
-    handlers.onTouchesMove(finger(300, 192));
-    handlers.onTouchesMove(finger(420, 54));
-    handlers.onTouchesUp(finger(420, 54));
+    handlers.onTouchesMove(finger(300, 174));
+    handlers.onTouchesMove(finger(420, 49.5));
+    handlers.onTouchesUp(finger(420, 49.5));
   });
   expect(getPatchValue('layers.0.voiceLfo.steps')).toEqual([1, 0, -1, 0.5, 0.25]);
   press('lfo-step-count-increase');

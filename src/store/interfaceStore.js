@@ -6,7 +6,7 @@ export const useInterfaceStore = create(() => ({
   launched: false,
   selectedLayer: 0,
   octaveShift: 0,
-  /** `{ id, key, values }` or null. The id tells a repeated message from the one before it. */
+  /** `{ id, key, values, atTop }` or null. The id tells a repeated message from the one before it. */
   toast: null,
   /** The section or other screen on show, or null on the main panel. */
   section: null,
@@ -30,8 +30,9 @@ export function setOctaveShift(octaveShift) {
   useInterfaceStore.setState({ octaveShift });
 }
 
-export function showToast(translationKey, values) {
-  useInterfaceStore.setState({ toast: { id: uniqueId(), key: translationKey, values } });
+/** One that answers a knob sets `atTop`, since knobs are at the foot of most views. */
+export function showToast(translationKey, values, { atTop } = {}) {
+  useInterfaceStore.setState({ toast: { id: uniqueId(), key: translationKey, values, atTop } });
 }
 
 export function dismissToast() {

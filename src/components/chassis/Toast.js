@@ -10,7 +10,7 @@ import Legend from './Legend.js';
 const SHORTEST_MS = 3000;
 const MS_PER_CHARACTER = 50;
 
-/** A passing message above the keyboard. Touches go through it. */
+/** A passing message above the keyboard, or under the header. Touches go through it. */
 export default function Toast() {
   const { t } = useTranslation();
   const toast = useInterfaceStore((state) => state.toast);
@@ -27,7 +27,7 @@ export default function Toast() {
   }, [toast, message, isInView]);
 
   return (
-    <View role="status" style={styles.place}>
+    <View role="status" style={[styles.place, toast?.atTop ? styles.top : styles.bottom]}>
       {toast ? (
         <View style={styles.toast} testID="toast">
           <Led color={palette.amber} />
@@ -45,10 +45,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: gaps.section,
     right: gaps.section,
-    bottom: gaps.normal,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  top: { top: gaps.tight },
+  bottom: { bottom: gaps.normal },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',

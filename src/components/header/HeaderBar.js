@@ -5,18 +5,21 @@ import Shading from '../chassis/Shading.js';
 import PanelButton from '../controls/PanelButton.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import { tourTarget } from '../tour/tourTargets.js';
-import BackButton from './BackButton.js';
 import HistoryButtons from './HistoryButtons.js';
 import LayerSelector from './LayerSelector.js';
 import PresetStrip from './PresetStrip.js';
+import SectionSwitcher from './SectionSwitcher.js';
 import TransportStrip from './TransportStrip.js';
 import useHistoryKeys from './useHistoryKeys';
 import Wordmark from './Wordmark.js';
 
 const NARROW_BELOW_POINTS = 780;
 
-/** `section` is the route on show, or null on the main panel. `onOpen` takes a route's name. */
-export default function HeaderBar({ section, editsLayer, onOpen, onBack }) {
+/**
+ * `section` is the route on show, or null on the main panel. `onOpen` opens a route over it, and
+ * `onSwitch` in its place.
+ */
+export default function HeaderBar({ section, editsLayer, onOpen, onSwitch, onBack }) {
   const { t } = useTranslation();
   const height = useTouchSize();
   const isNarrow = useWindowDimensions().width < NARROW_BELOW_POINTS;
@@ -26,17 +29,18 @@ export default function HeaderBar({ section, editsLayer, onOpen, onBack }) {
       <Shading colors={shading.bar} />
       <View style={isNarrow ? null : { minWidth: Math.round(height * 2.7) }}>
         {section ? (
-          <BackButton title={t(`common.screen.${section}`)} onPress={onBack} />
+          <SectionSwitcher {...{ section, isNarrow, onSwitch, onBack }} />
         ) : (
           <Wordmark hasName={!isNarrow} />
         )}
       </View>
       {editsLayer ? <LayerSelector /> : null}
       <PresetStrip onOpen={onOpen} />
-      <HistoryButtons />
+      <View ref={tourTarget('history')} collapsable={false} style={styles.row}>
+        <HistoryButtons />
+      </View>
       <TransportStrip onOpen={onOpen} />
       <PanelButton
-        ref={tourTarget('settings')}
         icon="settings"
         label={t('common.screen.Settings')}
         active={section === 'Settings'}
@@ -48,6 +52,7 @@ export default function HeaderBar({ section, editsLayer, onOpen, onBack }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   bar: {
     zIndex: 1,
     flexDirection: 'row',

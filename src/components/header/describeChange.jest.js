@@ -1,6 +1,7 @@
 import { createEffectSlot, createInitPreset } from '../../preset/index.js';
 import { PARAMETERS } from '../../preset/parameters.js';
 import { i18n } from '../../services/translation.js';
+import { changeMethod } from '../../session/edits/methods.js';
 import { listChanges, withValues } from '../../session/patchValues.js';
 import { describeChange } from './describeChange.js';
 
@@ -23,6 +24,8 @@ test.each([
   [{ 'effects.0.params.0': 0 }, 'Time, FX 1 Tape delay'],
   [{ 'effects.0': createEffectSlot('empty'), 'matrix.0.amount': 1 }, 'FX 1 Tape delay'],
   [{ 'matrix.4': { source: 'key', amount: 1 } }, 'Cable 5'],
+  [{ 'matrix.1': { destination: 'layers.0.pan' }, 'layers.0.pan': -1 }, 'Cable 2'],
+  [changeMethod(earlier, 0, 'additive').edits, 'Synthesis method, layer A'],
   [{ 'layers.0.pan': 1, 'layers.1.pan': 1, 'tweaks.sag': 1, 'arp.gate': 1 }, 'Sound'],
 ])('%j is called "%s"', (values, text) => expect(describeEdit(values)).toBe(text));
 

@@ -1,8 +1,11 @@
+import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 import { LAYER_LETTERS } from '../../constants/theme.js';
 import { describeDestination } from '../matrix/destinationNames.js';
 
 const MOST_NAMES = 2;
+// A change of method brings its waves along.
+const METHOD_KEYS = ['engine', 'wave', 'tablePos'];
 
 /** The one value that all items have, or null if they differ. */
 function shared(items, read) {
@@ -34,9 +37,9 @@ function describeLayer(t, paths) {
     keys.length > 3 ? describeDestination(t, keys.join('.')).part : null
   );
   const part = shared(parts, (each) => each);
-  // A change of method brings its waves along.
-  const isMethod = paths.length <= 3 && paths.some((keys) => keys[2] === 'engine');
-  const names = isMethod ? ['engine'] : paths.map((keys) => keys.at(-1));
+  const edited = paths.map((keys) => keys.at(-1));
+  const isMethod = edited.includes('engine') && edited.every((key) => METHOD_KEYS.includes(key));
+  const names = isMethod ? ['engine'] : edited;
   const name = nameAll(
     t,
     names.map((key) => nameOf(t, key)),
@@ -95,10 +98,11 @@ export function describeChange(t, change) {
     return t(`history.borrowed.${change.borrowed.part}`, { name: change.borrowed.name });
   }
   const all = change.paths.map((path) => path.split('.'));
-  // Cables follow the effect or the layer that they end at.
-  const paths = all.some(([branch]) => branch !== 'matrix')
-    ? all.filter(([branch]) => branch !== 'matrix')
-    : all;
+  const [cables, others] = partition(all, ([branch]) => branch === 'matrix');
+  // A cable moves its destination to make room. Otherwise cables follow an effect or a layer.
+  const isCabled = (keys) =>
+    cables.some(([, slot]) => change.later.matrix[slot].destination === keys.join('.'));
+  const paths = others.every(isCabled) ? cables : others;
   const branch = shared(paths, ([first]) => first);
   if (branch in BY_BRANCH) return BY_BRANCH[branch](t, paths, change);
   const leading = paths.find(([first]) => LEADING_BRANCHES.includes(first));

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gaps, palette, shading } from '../../constants/theme.js';
 import Shading from '../chassis/Shading.js';
-import { tourTarget } from '../tour/tourTargets.js';
 import { deckHeight } from './deckHeight.js';
 import KeyBed from './KeyBed.js';
 import ModWheel from './ModWheel.js';
@@ -23,13 +22,7 @@ export default function KeyboardDeck() {
   useComputerKeys(lowestNote + 1, shiftBy);
 
   return (
-    <View
-      ref={tourTarget('keyboard')}
-      collapsable={false}
-      role="region"
-      aria-label={t('common.keyboard.name')}
-      style={[styles.deck, { height }]}
-    >
+    <View role="region" aria-label={t('common.keyboard.name')} style={[styles.deck, { height }]}>
       <Shading colors={shading.bar} />
       <ModWheel height={height} />
       <OctaveShift

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { gaps, palette, withAlpha } from '../../constants/theme.js';
+import { gaps, palette } from '../../constants/theme.js';
 import { paintLfoSteps } from '../../session/edits/lfoSteps.js';
 import { getPatchValue, setPatchValue, usePatchValue } from '../../store/patchStore.js';
 import { Stroke } from '../../utils/stroke.js';
@@ -11,12 +11,14 @@ import useFingers from '../controls/useFingers.js';
 import StepBar from './StepBar.js';
 
 const INSET = gaps.normal;
+const CAPTION_POINTS = 18;
 
 /** The bars of a stepped LFO. A tap sets one, and a stroke paints across them. */
 export default function StepEditor({ path, accent, width, height }) {
   const { t } = useTranslation();
   const steps = usePatchValue(path);
-  const reach = height / 2 - INSET;
+  const middle = (height - CAPTION_POINTS) / 2;
+  const reach = middle - INSET;
   const paint = (painted) => setPatchValue(path, paintLfoSteps(getPatchValue(path), painted));
 
   const gesture = useFingers(
@@ -24,9 +26,7 @@ export default function StepEditor({ path, accent, width, height }) {
       const stroke = new Stroke({ width, count: steps.length }, landing);
       const move = (touch) =>
         paint(
-          stroke
-            .extendTo(touch)
-            .map(({ column, y }) => ({ column, value: (height / 2 - y) / reach }))
+          stroke.extendTo(touch).map(({ column, y }) => ({ column, value: (middle - y) / reach }))
         );
       move(landing);
       return { move };
@@ -35,40 +35,35 @@ export default function StepEditor({ path, accent, width, height }) {
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        role="group"
-        aria-label={t('parameters.names.steps')}
-        collapsable={false}
-        style={styles.editor}
-        testID="lfo-steps"
-      >
-        <View style={styles.zeroLine} />
-        {steps.map((value, index) => (
-          <StepBar
-            key={index}
-            {...{ index, value, accent, reach }}
-            onChange={(next) => paint([{ column: index, value: next }])}
-          />
-        ))}
-        <Legend kind="body" size={12} style={styles.caption}>
-          {t('modulation.lfos.cycle', { steps: steps.length })}
-        </Legend>
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          role="group"
+          aria-label={t('parameters.names.steps')}
+          collapsable={false}
+          style={styles.editor}
+          testID="lfo-steps"
+        >
+          <View style={styles.zeroLine} />
+          {steps.map((value, index) => (
+            <StepBar
+              key={index}
+              {...{ index, value, accent, reach }}
+              onChange={(next) => paint([{ column: index, value: next }])}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      <Legend kind="body" size={12} style={styles.caption}>
+        {t('modulation.lfos.cycle', { steps: steps.length })}
+      </Legend>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   editor: { flex: 1, flexDirection: 'row', cursor: 'pointer' },
-  caption: {
-    position: 'absolute',
-    bottom: 0,
-    left: 0,
-    paddingHorizontal: gaps.normal,
-    backgroundColor: withAlpha(palette.display, 0.85),
-    pointerEvents: 'none',
-  },
+  caption: { height: CAPTION_POINTS, lineHeight: CAPTION_POINTS, textAlign: 'center' },
   zeroLine: {
     position: 'absolute',
     top: '50%',

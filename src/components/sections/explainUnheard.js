@@ -15,5 +15,5 @@ export function explainUnheard(path) {
   const isNews = lastExplained !== `${path} ${reason}`;
   lastExplained = `${path} ${reason}`;
   if (reason && isNews && !isSwitchedOff && !SHOWN_IN_GRAPHS.includes(reason))
-    showToast(`unheard.${reason}`);
+    showToast(`unheard.${reason}`, undefined, { atTop: true });
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { depth, palette, radii } from '../../constants/theme.js';
+import { depth, palette, radii, withAlpha } from '../../constants/theme.js';
 
 const MARGIN_POINTS = 3;
 const RADIUS = radii.panel;
@@ -22,8 +22,11 @@ function frameAround(box, area) {
   };
 }
 
-/** Darkens all of `area` but `box`, which may be null. */
-export default function Spotlight({ area, box }) {
+/**
+ * Darkens all of `area` but `box`, which may be null. Unless it `isLive`, what is in the box lies
+ * under a veil, as the tour takes its touches.
+ */
+export default function Spotlight({ area, box, isLive }) {
   const frame = box && frameAround(box, area);
   const outline = `M0 0H${area.width}V${area.height}H0z${frame ? roundedOutline(frame) : ''}`;
   return (
@@ -31,12 +34,15 @@ export default function Spotlight({ area, box }) {
       <Svg width={area.width} height={area.height}>
         <Path d={outline} fillRule="evenodd" fill={palette.scrim} />
       </Svg>
-      {frame ? <View style={[styles.ring, frame]} testID="tour-highlight" /> : null}
+      {frame ? (
+        <View style={[styles.ring, !isLive && styles.veil, frame]} testID="tour-highlight" />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  veil: { backgroundColor: withAlpha(palette.amber, 0.22) },
   ring: {
     position: 'absolute',
     borderWidth: 2,

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { gaps, palette } from '../../constants/theme.js';
+import { pluginHost } from '../../services/pluginHost';
 import Legend from '../chassis/Legend.js';
 import Panel from '../chassis/Panel.js';
 import PanelButton from '../controls/PanelButton.js';
 import { TOUR_STEPS } from './tourSteps.js';
 
-export default function TourCard({ index, onGoTo, onEnd, style, onLayout }) {
+export default function TourCard({ index, onBack, onNext, onEnd, style, onLayout }) {
   const { t } = useTranslation();
   const { name } = TOUR_STEPS[index];
   const isLast = index === TOUR_STEPS.length - 1;
@@ -25,7 +26,7 @@ export default function TourCard({ index, onGoTo, onEnd, style, onLayout }) {
           ) : null}
         </View>
         <Legend kind="body" numberOfLines={0}>
-          {t(`tour.steps.${name}.body`)}
+          {t(`tour.steps.${name}.body`, { context: pluginHost ? 'plugin' : undefined })}
         </Legend>
       </View>
       <View style={styles.row}>
@@ -39,7 +40,7 @@ export default function TourCard({ index, onGoTo, onEnd, style, onLayout }) {
         {index > 0 ? (
           <PanelButton
             label={t('common.back')}
-            onPress={() => onGoTo(index - 1)}
+            onPress={onBack}
             style={styles.button}
             testID="tour-back"
           />
@@ -48,7 +49,7 @@ export default function TourCard({ index, onGoTo, onEnd, style, onLayout }) {
           active
           accent={palette.amber}
           label={nextLabel}
-          onPress={isLast ? onEnd : () => onGoTo(index + 1)}
+          onPress={onNext}
           style={styles.button}
           testID="tour-next"
         />

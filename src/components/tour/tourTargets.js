@@ -24,3 +24,15 @@ export async function measureTargets(names) {
     bottom: outermost('bottom', Math.max),
   };
 }
+
+/** The style of a clear surface that takes the touches in a measured box. */
+export const coverBox = ({ left, top, right, bottom }) => ({
+  position: 'absolute',
+  left,
+  top,
+  width: right - left,
+  height: bottom - top,
+  cursor: 'pointer',
+  // Android lets a touch through a view that has no background.
+  backgroundColor: 'transparent',
+});
