@@ -7,7 +7,7 @@ import { finish } from './finish.js';
 import { writePath, writePreset } from './patchWriter.js';
 import { Performer } from './playing/performer.js';
 import { DisplayReport } from './report/displayReport.js';
-import { Sound } from './sound/sound.js';
+import { Mixer } from './mixer/mixer.js';
 import { buildTables } from './voice/methods/tableBank.js';
 import { MIX_LEFT, MIX_RIGHT } from './voice/scratch.js';
 
@@ -21,26 +21,26 @@ class Engine {
     const emit = onEvent ? (event) => onEvent({ ...event, frame: this.frame }) : null;
     this.frame = 0;
     this.patch = createInitPreset();
-    this.sound = new Sound({ sampleRate, seed, patch: this.patch, emit });
-    this.report = new DisplayReport(this.sound);
+    this.mixer = new Mixer({ sampleRate, seed, patch: this.patch, emit });
+    this.report = new DisplayReport(this.mixer);
     this.performer = new Performer({
       sampleRate,
       seed,
       loopTicks,
       patch: this.patch,
-      sound: this.sound,
+      mixer: this.mixer,
       emit,
     });
   }
 
   render(left, right) {
-    const { sound, performer } = this;
+    const { mixer, performer } = this;
 
     for (let start = 0; start < left.length;) {
       const frames = performer.fireDueEvents(
-        Math.min(left.length - start, sound.timing.framesLeft)
+        Math.min(left.length - start, mixer.timing.framesLeft)
       );
-      if (!sound.render(frames, performer.clock)) {
+      if (!mixer.render(frames, performer.clock)) {
         left.fill(0, start, start + frames);
         right.fill(0, start, start + frames);
       } else if (frames === mixLeft.length) {
@@ -66,15 +66,15 @@ export function assembleEngine({ sampleRate, seed = 1, loopTicks = null, onEvent
     throw new RangeError(`sampleRate must be from 8000 to 384000, not ${sampleRate}`);
   }
   const engine = new Engine({ sampleRate, seed: seed | 0, loopTicks, onEvent });
-  const { patch, sound, performer } = engine;
-  const midi = new MidiReceiver({ performer, patch, controls: sound.controls, emit: sound.emit });
+  const { patch, mixer, performer } = engine;
+  const midi = new MidiReceiver({ performer, patch, controls: mixer.controls, emit: mixer.emit });
 
   const calls = {
     ...bindPlayingCalls(performer, midi),
     setParam(path, value) {
       const stored = writePath(patch, path, value);
       if (stored === undefined) return;
-      sound.patchChanged(path, stored);
+      mixer.patchChanged(path, stored);
       performer.patchChanged(path);
     },
     setParams(valuesByPath) {
@@ -84,21 +84,21 @@ export function assembleEngine({ sampleRate, seed = 1, loopTicks = null, onEvent
     loadPreset(preset) {
       if (!Array.isArray(preset?.layers)) return;
       writePreset(patch, preset);
-      sound.presetLoaded();
+      mixer.presetLoaded();
       performer.presetLoaded();
     },
     silence() {
       performer.silence();
-      sound.silence();
+      mixer.silence();
     },
     resume() {
-      sound.resume();
+      mixer.resume();
       performer.resume();
     },
     restoreMorph(wanted) {
       const position = coerceValue(LIVE_MORPH, wanted, null);
-      sound.controls.morph = position ?? -1;
-      sound.emit?.({ type: 'morph', position });
+      mixer.controls.morph = position ?? -1;
+      mixer.emit?.({ type: 'morph', position });
     },
     watch: (names) => engine.report.watch(names),
     restore(snapshot) {
@@ -117,7 +117,7 @@ export function assembleEngine({ sampleRate, seed = 1, loopTicks = null, onEvent
     },
     render: engine.render.bind(engine),
   };
-  return { calls, layers: sound.layers };
+  return { calls, layers: mixer.layers };
 }
 
 /** createEngine in small steps, for an audio thread that has other work. */

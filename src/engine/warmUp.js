@@ -9,7 +9,7 @@ const SHARE_PER_ROUND = 0.1;
 const [LOW_NOTE, HIGH_NOTE] = [45, 100];
 
 const [NOTE_ON, CONTROL_CHANGE, PRESSURE, PITCH_BEND] = [0x90, 0xb0, 0xd0, 0xe0];
-const [MOD_WHEEL, SLIDE] = [1, 74];
+const [MOD_WHEEL, TIMBRE] = [1, 74];
 
 // Each new engine loosens the types that V8 has noted since the last, which discards compiled code.
 // So there are several, and the one that will play finds nothing left to loosen.
@@ -86,7 +86,7 @@ class Exercise {
     yield engine.setTempo(200.5 + round);
     sendMidi(PITCH_BEND, 1, 64 + round);
     sendMidi(PRESSURE, round);
-    yield sendMidi(CONTROL_CHANGE, round % 2 ? MOD_WHEEL : SLIDE, round);
+    yield sendMidi(CONTROL_CHANGE, round % 2 ? MOD_WHEEL : TIMBRE, round);
     yield* this.play(3);
 
     yield sendMidi(NOTE_ON, LOW_NOTE, 0);

@@ -25,7 +25,7 @@ export class EffectContext {
     /** The frame at index 0 of this control period, which places every delay line's write head. */
     this.frame = 0;
     this.lastPeriodFrames = 0;
-    /** In this period, whatever glides goes straight to its target. */
+    /** In this period, whatever is smoothed goes straight to its target. */
     this.jump = true;
     this.memory = new Float32Array(3 * nextPowerOfTwo(LONGEST_LINE_SECONDS * sampleRate));
     this.lentFrames = 0;

@@ -18,7 +18,7 @@ export class EffectRack {
     this.isSilent = true;
   }
 
-  /** Follows an edit. With `immediate`, for a silent engine, nothing fades or glides. */
+  /** Follows an edit. With `immediate`, for a silent engine, nothing is faded or smoothed. */
   setSlots(effects, immediate) {
     for (let index = 0; index < SLOT_COUNT; index++) {
       const slot = this.slots[index];

@@ -78,7 +78,7 @@ export class EffectSlot {
     this.shutPeriodsLeft = Math.ceil(CUT_SHUT_SECONDS / this.context.periodSeconds) + 1;
   }
 
-  /** Takes on what was set with no fade or glide. */
+  /** Takes on what was set with no fade or smoothing. */
   settle() {
     if (this.isOutdated()) this.swap();
     this.presence = 1;

@@ -44,7 +44,7 @@ export class SlotControls {
       const taper = this.tapers[index];
       const sum = this.stored[index] + this.offsets[index];
       let target = sum > 0 ? Math.min(sum, 1) : 0;
-      // Rounding before smoothing makes a stepped parameter glide between its steps.
+      // Rounding before smoothing makes a stepped parameter move smoothly between its steps.
       if (this.isWhole[index] === 1) target = Math.round(target * taper.span) / taper.span;
 
       const gap = target - this.positions[index];

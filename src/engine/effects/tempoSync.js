@@ -11,7 +11,7 @@ const DRIFT_SECONDS = 0.01;
 const CROSSFADE_SECONDS = 0.04;
 
 /**
- * A slot's division, as a time. The time never glides, since that would bend the echoes' pitch: it
+ * A slot's division, as a time. The time is never smoothed, since that would bend the echoes' pitch: it
  * stands still, or leaps, and each read head then crossfades from where it was.
  */
 export class TempoSync {

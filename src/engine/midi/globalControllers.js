@@ -1,4 +1,4 @@
-const DIMENSIONS = ['bend', 'pressure', 'slide'];
+const DIMENSIONS = ['bend', 'pressure', 'timbre'];
 
 /** The morph's sources that come to rest with their device. The others stay where they were left. */
 const RESTING_SOURCES = ['pressure', 'cc:74'];
@@ -9,10 +9,10 @@ export class GlobalControllers {
     this.patch = patch;
     this.controls = controls;
     this.emit = emit;
-    this.owners = { bend: null, pressure: null, slide: null, morph: null };
+    this.owners = { bend: null, pressure: null, timbre: null, morph: null };
   }
 
-  /** `dimension` is bend, pressure or slide. */
+  /** `dimension` is bend, pressure or timbre. */
   set(dimension, value, device) {
     this.owners[dimension] = device;
     this.controls[dimension] = value;

@@ -15,7 +15,7 @@ import { DATA_ENTRY, DATA_ENTRY_FINE, DEFAULT_BEND_SEMITONES, MidiDevice } from 
 
 const MOD_WHEEL = 1;
 const SUSTAIN_PEDAL = 64;
-const SLIDE = 74;
+const TIMBRE = 74;
 const ALL_SOUND_OFF = 120;
 const RESET_CONTROLLERS = 121;
 const ALL_NOTES_OFF = 123;
@@ -139,7 +139,7 @@ export class MidiReceiver {
     if (key?.down) key.expression.pressure = value / 127;
   }
 
-  /** Moves bend, pressure or slide: for an MPE member channel's own notes, or else for all. */
+  /** Moves bend, pressure or timbre: for an MPE member channel's own notes, or else for all. */
   express(deviceId, channel, dimension, value) {
     const device = this.device(deviceId);
     if (!this.isMember(channel)) return this.controllers.set(dimension, value, device);
@@ -189,7 +189,7 @@ export class MidiReceiver {
     if (!isAccepted) return;
 
     this.controllers.moveMorph(`cc:${controller}`, value / 127, device);
-    if (controller === SLIDE) this.express(deviceId, channel, 'slide', value / 127);
+    if (controller === TIMBRE) this.express(deviceId, channel, 'timbre', value / 127);
     else if (controller === ALL_SOUND_OFF) this.performer.cutAll();
     // Many keyboards send this whenever their last key lifts, so it must end no more than that.
     else if (controller === ALL_NOTES_OFF) this.performer.liftKeysOf(deviceId);

@@ -7,7 +7,7 @@ const NO_NOTE = -1;
 /** Far more than hands can play: it only bounds what a flood of note-ons can cost. */
 export const MAX_KEYS = 256;
 
-export const createExpression = () => ({ bendSemitones: 0, bend: 0, pressure: 0, slide: 0 });
+export const createExpression = () => ({ bendSemitones: 0, bend: 0, pressure: 0, timbre: 0 });
 
 /**
  * Every key that is down, latched by Hold or kept by a pedal, oldest first, and the note that each
@@ -15,9 +15,9 @@ export const createExpression = () => ({ bendSemitones: 0, bend: 0, pressure: 0,
  * `followPatch` and `voice` bring roles, latches and notes up to date.
  */
 export class Keys {
-  constructor({ patch, sound, emit }) {
+  constructor({ patch, mixer, emit }) {
     this.patch = patch;
-    this.sound = sound;
+    this.mixer = mixer;
     this.emit = emit;
     this.all = [];
     // The keys that drive the pattern.
@@ -65,7 +65,7 @@ export class Keys {
     if (!key?.down) return null;
     key.releaseVelocity = releaseVelocity;
     this.raise(key);
-    if (key.noteId !== NO_NOTE) this.sound.liftNote(key.noteId);
+    if (key.noteId !== NO_NOTE) this.mixer.liftNote(key.noteId);
     return key;
   }
 
@@ -153,12 +153,12 @@ export class Keys {
 
   startNote(key) {
     key.noteLayer = key.role.layer;
-    key.noteId = this.sound.startNote(key.noteLayer, key.pitch, key.velocity, key.expression);
-    if (!key.down) this.sound.liftNote(key.noteId);
+    key.noteId = this.mixer.startNote(key.noteLayer, key.pitch, key.velocity, key.expression);
+    if (!key.down) this.mixer.liftNote(key.noteId);
   }
 
   endNote(key, isRestruck = false) {
-    if (key.noteId !== NO_NOTE) this.sound.releaseNote(key.noteId, key.releaseVelocity, isRestruck);
+    if (key.noteId !== NO_NOTE) this.mixer.releaseNote(key.noteId, key.releaseVelocity, isRestruck);
     key.noteId = NO_NOTE;
   }
 }

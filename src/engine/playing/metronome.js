@@ -4,10 +4,10 @@ const BEATS_PER_BAR = 4;
 
 /** The click of real-time recording: each beat of the pattern's grid, with an accent on the bar. */
 export class Metronome {
-  constructor({ clock, grid, sound }) {
+  constructor({ clock, grid, mixer }) {
     this.clock = clock;
     this.grid = grid;
-    this.sound = sound;
+    this.mixer = mixer;
     this.running = false;
     this.originBeat = 0;
     this.nextBeat = 0;
@@ -17,7 +17,7 @@ export class Metronome {
 
   /** `moved` says that the clock has been put somewhere else since the last call. */
   follow(running, moved) {
-    // A change of rate slides the grid along the clock.
+    // A change of rate shifts the grid along the clock.
     if (moved || !this.running || this.originBeat !== this.grid.originBeat) {
       this.originBeat = this.grid.originBeat;
       this.nextBeat = Math.ceil(this.clock.earliestDueBeat() - this.originBeat);
@@ -30,7 +30,7 @@ export class Metronome {
     const { clock } = this;
     // A host's loop can bring back the beat that has only just clicked.
     if (clock.frame - this.clickFrame > clock.graceFrames) {
-      this.sound.click(wrap(this.nextBeat, BEATS_PER_BAR) === 0);
+      this.mixer.click(wrap(this.nextBeat, BEATS_PER_BAR) === 0);
     }
     this.clickFrame = clock.frame;
     this.dueFrame = clock.frameAt(this.originBeat + ++this.nextBeat);

@@ -16,10 +16,10 @@ const BEAT_TOLERANCE = 1e-9;
  *   isSameStep(tick, other)  whether a host's jump between the two repeats a step
  */
 export class PatternPlayer {
-  constructor({ clock, patch, sound }) {
+  constructor({ clock, patch, mixer }) {
     this.clock = clock;
     this.patch = patch;
-    this.sound = sound;
+    this.mixer = mixer;
     this.grid = new TickGrid();
     this.pattern = null;
     this.hit = { pitch: 0, velocity: 1, gate: 0.5, ratchet: 1, tie: false, expression: null };
@@ -168,14 +168,14 @@ export class PatternPlayer {
     if (!takesOver) return this.release();
 
     hit.pitch ??= this.notePitch;
-    if (hit.pitch !== this.notePitch) this.sound.slideNote(this.noteId, hit.pitch);
+    if (hit.pitch !== this.notePitch) this.mixer.slideNote(this.noteId, hit.pitch);
     this.openGate();
   }
 
   playHit() {
     const { pitch, velocity, expression } = this.hit;
     this.noteLayer = patternLayerOf(this.patch);
-    this.noteId = this.sound.startNote(this.noteLayer, pitch, velocity, expression);
+    this.noteId = this.mixer.startNote(this.noteLayer, pitch, velocity, expression);
     this.openGate();
   }
 
@@ -192,7 +192,7 @@ export class PatternPlayer {
   }
 
   release() {
-    if (this.noteId !== NO_NOTE) this.sound.releaseNote(this.noteId, RELEASE_VELOCITY.initial);
+    if (this.noteId !== NO_NOTE) this.mixer.releaseNote(this.noteId, RELEASE_VELOCITY.initial);
     this.noteId = NO_NOTE;
     this.gateOpen = false;
   }

@@ -25,16 +25,16 @@ const PLAYING_PATH = /^(patternLayer|layerMode|splitNote|(seq|arp)(\.rate|\.swin
  * changes can leave a note behind.
  */
 export class Performer {
-  constructor({ sampleRate, seed = 1, loopTicks = null, patch, sound, emit = null }) {
+  constructor({ sampleRate, seed = 1, loopTicks = null, patch, mixer, emit = null }) {
     const clock = new Clock(sampleRate);
-    const keys = new Keys({ patch, sound, emit });
-    const player = new PatternPlayer({ clock, patch, sound });
+    const keys = new Keys({ patch, mixer, emit });
+    const player = new PatternPlayer({ clock, patch, mixer });
     const sequence = new StepSequence({ clock, patch, seed, loopTicks, emit });
-    Object.assign(this, { patch, sound, emit, clock, keys, player, sequence });
+    Object.assign(this, { patch, mixer, emit, clock, keys, player, sequence });
     this.arpeggio = new Arpeggio({ clock, patch, seed, keys });
     this.recorder = new Recorder({ clock, patch, player, sequence, emit });
-    this.metronome = new Metronome({ clock, grid: player.grid, sound });
-    this.audition = new Audition({ clock, sound });
+    this.metronome = new Metronome({ clock, grid: player.grid, mixer });
+    this.audition = new Audition({ clock, mixer });
     this.phrase = new Phrase({ clock, keys });
     this.clockFollower = new ClockFollower({ clock, transport: this, emit });
     this.reporter = new PerformanceReporter({ keys, emit });
@@ -146,7 +146,7 @@ export class Performer {
 
   cutAll() {
     this.stopAll();
-    this.sound.cutAll();
+    this.mixer.cutAll();
   }
 
   /** A playing host or a MIDI clock sets the tempo itself. */

@@ -22,7 +22,7 @@ export class TickGrid {
     return this.startOf(after) - beat < beat - this.startOf(after - 1) ? after : after - 1;
   }
 
-  /** Slides the whole grid so that `tick` starts at `beat`. */
+  /** Shifts the whole grid so that `tick` starts at `beat`. */
   pin(tick, beat) {
     this.originBeat += beat - this.startOf(tick);
   }

@@ -7,9 +7,9 @@ const STEPS_PER_UNIT = 1000;
 
 /** Emits the readings that displays watch, at most 30 times a second and only when one has changed. */
 export class DisplayReport {
-  constructor(sound) {
-    this.sound = sound;
-    this.periodFrames = Math.ceil(sound.timing.sampleRate / REPORTS_PER_SECOND);
+  constructor(mixer) {
+    this.mixer = mixer;
+    this.periodFrames = Math.ceil(mixer.timing.sampleRate / REPORTS_PER_SECOND);
     this.meter = new Meter();
     this.readings = [];
     this.isWatched = false;
@@ -19,11 +19,11 @@ export class DisplayReport {
   }
 
   watch(names) {
-    if (!Array.isArray(names) || this.sound.emit === null) return;
+    if (!Array.isArray(names) || this.mixer.emit === null) return;
     if (!this.isWatched) this.meter = new Meter();
     this.readings = names
       .filter((name) => typeof name === 'string')
-      .map((name) => ({ name, read: createReader(name, this.sound, this.meter), value: null }));
+      .map((name) => ({ name, read: createReader(name, this.mixer, this.meter), value: null }));
     this.isWatched = this.readings.length > 0;
     // The last report may still be on show, and only another can clear it.
     this.isOutdated = !this.isBlank;
@@ -31,11 +31,11 @@ export class DisplayReport {
 
   /** Call this with each block that is rendered, while `isWatched`. */
   follow(left, right) {
-    const { sound, meter } = this;
-    if (!sound.isSilent) meter.listen(left, right);
+    const { mixer, meter } = this;
+    if (!mixer.isSilent) meter.listen(left, right);
     this.frames += left.length;
     if (this.frames < this.periodFrames) return;
-    meter.advance(this.frames / sound.timing.sampleRate);
+    meter.advance(this.frames / mixer.timing.sampleRate);
     this.frames = 0;
     if (this.takeReadings() || this.isOutdated) this.emitReadings();
   }
@@ -58,6 +58,6 @@ export class DisplayReport {
     this.isBlank = present.length === 0;
     this.isOutdated = false;
     const readings = Object.fromEntries(present.map(({ name, value }) => [name, value]));
-    this.sound.emit({ type: 'display', readings });
+    this.mixer.emit({ type: 'display', readings });
   }
 }

@@ -1,5 +1,5 @@
 import { Ramp } from '../dsp/ramp.js';
-import { slotOf } from './slots.js';
+import { valueIndexOf } from './valueIndices.js';
 import { MIX_CENTRE, MIX_LEFT, MIX_RIGHT, NEAR_SILENCE, SIGNALS } from './scratch.js';
 
 const signals = SIGNALS;
@@ -7,8 +7,8 @@ const mixCentre = MIX_CENTRE;
 const mixLeft = MIX_LEFT;
 const mixRight = MIX_RIGHT;
 
-const VOLUME_SLOT = slotOf('volume');
-const PAN_SLOT = slotOf('pan');
+const VOLUME_INDEX = valueIndexOf('volume');
+const PAN_INDEX = valueIndexOf('pan');
 // Leaves room for a chord below the limiter: one note of the initial patch peaks near −15 dBFS.
 const VOICE_GAIN = 0.5;
 
@@ -33,9 +33,9 @@ export class Amplifier {
   }
 
   update(values, timing) {
-    if (values[VOLUME_SLOT] !== this.volume || values[PAN_SLOT] !== this.pan) {
-      this.volume = values[VOLUME_SLOT];
-      this.pan = values[PAN_SLOT];
+    if (values[VOLUME_INDEX] !== this.volume || values[PAN_INDEX] !== this.pan) {
+      this.volume = values[VOLUME_INDEX];
+      this.pan = values[PAN_INDEX];
       const gain = VOICE_GAIN * Math.exp((this.volume * Math.LN10) / 20);
       this.leftGain = gain * Math.sqrt(1 - this.pan);
       this.rightGain = gain * Math.sqrt(1 + this.pan);

@@ -1,4 +1,4 @@
-import { slotOf } from './slots.js';
+import { valueIndexOf } from './valueIndices.js';
 
 const IDLE = 0;
 const ATTACK = 1;
@@ -15,10 +15,10 @@ const SETTLED = 3e-5;
 /** An ADSR at control rate: a straight attack, then exponential decay and release. */
 export class Envelope {
   constructor(path, sampleRate) {
-    this.attackSlot = slotOf(`${path}.attack`);
-    this.decaySlot = slotOf(`${path}.decay`);
-    this.sustainSlot = slotOf(`${path}.sustain`);
-    this.releaseSlot = slotOf(`${path}.release`);
+    this.attackIndex = valueIndexOf(`${path}.attack`);
+    this.decayIndex = valueIndexOf(`${path}.decay`);
+    this.sustainIndex = valueIndexOf(`${path}.sustain`);
+    this.releaseIndex = valueIndexOf(`${path}.release`);
     this.msPerFrame = 1000 / sampleRate;
     this.stage = IDLE;
     this.stageBeforeRelease = IDLE;
@@ -67,24 +67,24 @@ export class Envelope {
   advance(values, frames) {
     const { stage, level } = this;
     this.previousLevel = level;
-    if (stage === IDLE || (stage === DECAY && level === values[this.sustainSlot])) return;
+    if (stage === IDLE || (stage === DECAY && level === values[this.sustainIndex])) return;
     if (stage === ATTACK) {
       this.frames = frames;
       this.timeMs = -1;
       this.level = Math.min(
         1,
-        level + (frames * this.msPerFrame) / Math.max(1, values[this.attackSlot])
+        level + (frames * this.msPerFrame) / Math.max(1, values[this.attackIndex])
       );
       if (this.level === 1) this.stage = DECAY;
       return;
     }
-    const timeMs = values[stage === DECAY ? this.decaySlot : this.releaseSlot];
+    const timeMs = values[stage === DECAY ? this.decayIndex : this.releaseIndex];
     if (timeMs !== this.timeMs || frames !== this.frames) {
       this.timeMs = timeMs;
       this.frames = frames;
       this.shrink = Math.exp((-NEPERS_PER_STAGE * frames * this.msPerFrame) / Math.max(1, timeMs));
     }
-    const target = stage === DECAY ? values[this.sustainSlot] : 0;
+    const target = stage === DECAY ? values[this.sustainIndex] : 0;
     const distance = (level - target) * this.shrink;
     if (Math.abs(distance) > SETTLED) {
       this.level = target + distance;

@@ -1,6 +1,6 @@
-import { slotOf } from './slots.js';
+import { valueIndexOf } from './valueIndices.js';
 
-const GLIDE_SLOT = slotOf('glide');
+const GLIDE_INDEX = valueIndexOf('glide');
 // A sequencer's slide must be heard as one, even on a layer that doesn't glide.
 const DEFAULT_SLIDE_MS = 60;
 
@@ -29,7 +29,8 @@ export class Glide {
   }
 
   advance(values, frames) {
-    const timeMs = values[GLIDE_SLOT] === 0 && this.isSlide ? DEFAULT_SLIDE_MS : values[GLIDE_SLOT];
+    const timeMs =
+      values[GLIDE_INDEX] === 0 && this.isSlide ? DEFAULT_SLIDE_MS : values[GLIDE_INDEX];
     this.progress =
       timeMs > 0 ? Math.min(1, this.progress + (frames * this.msPerFrame) / timeMs) : 1;
     this.note = this.toNote + (this.fromNote - this.toNote) * (1 - this.progress);

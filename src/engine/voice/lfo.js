@@ -1,6 +1,6 @@
 import { DIVISION_BEATS } from '../../preset/enumerations.js';
 import { LFO_SHAPERS } from './lfoShapes.js';
-import { slotOf } from './slots.js';
+import { valueIndexOf } from './valueIndices.js';
 
 // Rounds the edges of stepped shapes over about a millisecond, so that they don't click.
 const EDGE_SMOOTHING = 0.7;
@@ -21,8 +21,8 @@ export function describeLfo({ shape, steps, sync, syncDivision, retrigger }) {
 
 export class Lfo {
   constructor(path, seed) {
-    this.rateSlot = slotOf(`${path}.rateHz`);
-    this.phaseSlot = slotOf(`${path}.phase`);
+    this.rateIndex = valueIndexOf(`${path}.rateHz`);
+    this.phaseIndex = valueIndexOf(`${path}.phase`);
     this.seed = seed;
     this.cyclesRun = 0;
     this.cycle = 0;
@@ -34,7 +34,7 @@ export class Lfo {
   advance(description, values, timing, frames) {
     const { cyclesPerBeat } = description;
     if (cyclesPerBeat === 0) {
-      this.cyclesRun += (values[this.rateSlot] * frames) / timing.sampleRate;
+      this.cyclesRun += (values[this.rateIndex] * frames) / timing.sampleRate;
     } else if (description.retrigger) {
       this.cyclesRun += timing.beatsPerFrame * frames * cyclesPerBeat;
     } else {
@@ -53,7 +53,7 @@ export class Lfo {
         inPair < 1 + swing ? inPair / (1 + swing) : 1 + (inPair - 1 - swing) / (1 - swing);
       position = (pairStart + straightened) / stepsPerCycle;
     }
-    position += values[this.phaseSlot] / 360;
+    position += values[this.phaseIndex] / 360;
     const cycle = Math.floor(position);
     this.cycle = cycle & 0xfffffff;
     this.fraction = position - cycle;

@@ -1,21 +1,22 @@
 import { smoothingPerControl } from '../dsp/rates.js';
 import { Lfo } from './lfo.js';
-import { slotOf, SOURCE, SOURCE_COUNT } from './slots.js';
+import { SOURCE, SOURCE_COUNT, valueIndexOf } from './valueIndices.js';
 
-const VOICE_DEPTH_SLOT = slotOf('voiceLfo.depth');
-const GLOBAL_DEPTH_SLOT = slotOf('globalLfo.depth');
+const VOICE_DEPTH_INDEX = valueIndexOf('voiceLfo.depth');
+const GLOBAL_DEPTH_INDEX = valueIndexOf('globalLfo.depth');
 const { velocity, releaseVelocity, key, random, modWheel, pressure, slide, bend } = SOURCE;
 const { ampEnv, filterEnv, modEnv, voiceLfo, globalLfo } = SOURCE;
 
 const CONTROLLER_SMOOTHING_MS = 4;
 
-export const NO_EXPRESSION = { bendSemitones: 0, bend: 0, pressure: 0, slide: 0 };
+export const NO_EXPRESSION = { bendSemitones: 0, bend: 0, pressure: 0, timbre: 0 };
 
 /** Writes the controllers' sources: the global ones, with a note's own on top. */
 export function readControllers(sources, controls, expression) {
   sources[modWheel] = controls.modWheel;
   sources[pressure] = Math.min(1, controls.pressure + expression.pressure);
-  sources[slide] = Math.min(1, controls.slide + expression.slide);
+  // The matrix calls MPE's timbre, CC 74, "slide".
+  sources[slide] = Math.min(1, controls.timbre + expression.timbre);
   sources[bend] = Math.max(-1, Math.min(1, controls.bend + expression.bend));
 }
 
@@ -58,7 +59,7 @@ export class Modulators {
     sources[filterEnv] = voice.filterEnvelope.level;
     sources[modEnv] = voice.modEnvelope.level;
     lfo.shape(layer.settings.voiceLfo, values, atOnce);
-    sources[voiceLfo] = lfo.value * values[VOICE_DEPTH_SLOT];
-    sources[globalLfo] = layer.globalLfo.value * values[GLOBAL_DEPTH_SLOT];
+    sources[voiceLfo] = lfo.value * values[VOICE_DEPTH_INDEX];
+    sources[globalLfo] = layer.globalLfo.value * values[GLOBAL_DEPTH_INDEX];
   }
 }

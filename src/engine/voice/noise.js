@@ -1,13 +1,13 @@
 import { Ramp } from '../dsp/ramp.js';
 import { nextNoiseState, NOISE_SCALE } from '../dsp/random.js';
 import { REFERENCE_RATE, whiteNoiseGain } from '../dsp/rates.js';
-import { slotOf } from './slots.js';
+import { valueIndexOf } from './valueIndices.js';
 import { SIGNALS } from './scratch.js';
 
 const signals = SIGNALS;
 
-const LEVEL_SLOT = slotOf('noiseLevel');
-const COLOR_SLOT = slotOf('noiseColor');
+const LEVEL_INDEX = valueIndexOf('noiseLevel');
+const COLOR_INDEX = valueIndexOf('noiseColor');
 const DARKEST_HZ = 120;
 const DARKEST_NEPERS = Math.log((2 * Math.PI * DARKEST_HZ) / REFERENCE_RATE);
 
@@ -32,16 +32,16 @@ export class Noise {
   }
 
   update(values, timing, jump) {
-    this.isAudible = values[LEVEL_SLOT] > 0 || this.gain.value > 1e-9;
+    this.isAudible = values[LEVEL_INDEX] > 0 || this.gain.value > 1e-9;
     if (!this.isAudible) return;
-    if (values[COLOR_SLOT] !== this.color) {
-      this.color = values[COLOR_SLOT];
+    if (values[COLOR_INDEX] !== this.color) {
+      this.color = values[COLOR_INDEX];
       // The low-pass has the corner and the gain that it has at the reference rate.
       const following = Math.exp(DARKEST_NEPERS * (1 - this.color));
       this.keeping = (1 - following) ** this.rateRatio;
       this.inputGain = this.whiteGain * Math.sqrt(2 / following - 1) * (1 - this.keeping);
     }
-    this.gain.target = values[LEVEL_SLOT];
+    this.gain.target = values[LEVEL_INDEX];
     this.gain.aim(timing, jump);
   }
 

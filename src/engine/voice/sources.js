@@ -2,14 +2,14 @@ import { DRIVE_DELAY_FRAMES } from './filters/drive.js';
 import { FmOscillator } from './methods/fm.js';
 import { TableOscillator } from './methods/tableOscillator.js';
 import { Noise } from './noise.js';
-import { slotOf } from './slots.js';
+import { valueIndexOf } from './valueIndices.js';
 
-const OSCILLATOR_SLOTS = [0, 1].map((index) => ({
-  tablePos: slotOf(`osc.${index}.tablePos`),
-  fine: slotOf(`osc.${index}.fine`),
-  level: slotOf(`osc.${index}.level`),
+const OSCILLATOR_INDICES = [0, 1].map((index) => ({
+  tablePos: valueIndexOf(`osc.${index}.tablePos`),
+  fine: valueIndexOf(`osc.${index}.fine`),
+  level: valueIndexOf(`osc.${index}.level`),
 }));
-const SUB_LEVEL_SLOT = slotOf('subLevel');
+const SUB_LEVEL_INDEX = valueIndexOf('subLevel');
 const NEPERS_PER_SEMITONE = Math.LN2 / 12;
 const SUB = 2;
 
@@ -55,12 +55,12 @@ export class Sources {
       const oscillator = this.oscillators[index];
       let note = voice.pitch + structure.transpositions[index];
       if (index === SUB) {
-        oscillator.level = values[SUB_LEVEL_SLOT];
+        oscillator.level = values[SUB_LEVEL_INDEX];
       } else {
-        const slots = OSCILLATOR_SLOTS[index];
-        note += values[slots.fine] / 100;
-        oscillator.level = values[slots.level];
-        oscillator.tablePos = values[slots.tablePos];
+        const indices = OSCILLATOR_INDICES[index];
+        note += values[indices.fine] / 100;
+        oscillator.level = values[indices.level];
+        oscillator.tablePos = values[indices.tablePos];
       }
       // The sub is divided down from Osc 1, so it shares that circuit's error.
       note += voice.tolerance * card.detuneSemitones[index & 1];

@@ -1,11 +1,11 @@
 import { Ramp } from '../dsp/ramp.js';
 import { FIRST_SHELF, NEAR_SILENCE, SECOND_SHELF, SIGNALS } from './scratch.js';
-import { slotOf } from './slots.js';
+import { valueIndexOf } from './valueIndices.js';
 
 const signals = SIGNALS;
 
-const DETUNE_SLOT = slotOf('unisonDetune');
-const WIDTH_SLOT = slotOf('unisonWidth');
+const DETUNE_INDEX = valueIndexOf('unisonDetune');
+const WIDTH_INDEX = valueIndexOf('unisonWidth');
 const NEPERS_PER_CENT = Math.LN2 / 1200;
 
 export const MOST_COPIES = 3;
@@ -36,12 +36,12 @@ export class Unison {
   }
 
   update(values, timing, jump) {
-    if (values[DETUNE_SLOT] !== this.detuneCents) {
-      this.detuneCents = values[DETUNE_SLOT];
+    if (values[DETUNE_INDEX] !== this.detuneCents) {
+      this.detuneCents = values[DETUNE_INDEX];
       this.ratios[1] = Math.exp(this.detuneCents * NEPERS_PER_CENT);
       this.ratios[2] = 1 / this.ratios[1];
     }
-    const width = values[WIDTH_SLOT];
+    const width = values[WIDTH_INDEX];
     if (width > 0) this.isWide = true;
     if (!this.isWide) return;
     this.near.target = Math.sqrt(1 + width);

@@ -3,10 +3,10 @@ import { Glide } from './glide.js';
 import { Loudness } from './loudness.js';
 import { Modulators, NO_EXPRESSION } from './modulators.js';
 import { SignalPath } from './signalPath.js';
-import { SLOT_PATHS, slotOf } from './slots.js';
+import { VALUE_PATHS, valueIndexOf } from './valueIndices.js';
 import { VoiceTiming } from './voiceTiming.js';
 
-const PITCH_SLOT = slotOf('pitch');
+const PITCH_INDEX = valueIndexOf('pitch');
 const FADE_SECONDS = 0.007;
 
 /** One sounding note of a layer. This is its control-rate half, which steers its `SignalPath`. */
@@ -30,7 +30,7 @@ export class Voice {
       ...operatorEnvelopes,
     ];
     // The layer's parameters with this voice's modulation on them.
-    this.values = new Float64Array(SLOT_PATHS.length);
+    this.values = new Float64Array(VALUE_PATHS.length);
     this.revision = -1;
     this.isModulated = false;
     this.structure = layer.settings.structure;
@@ -219,6 +219,6 @@ export class Voice {
     this.layerGain = this.layer.gain;
     this.tolerance = shared.tolerance;
     this.pitch =
-      this.glide.note + this.bendSemitones + this.values[PITCH_SLOT] - shared.sagSemitones;
+      this.glide.note + this.bendSemitones + this.values[PITCH_INDEX] - shared.sagSemitones;
   }
 }

@@ -4,7 +4,7 @@ import { MidiReceiver } from '../../midi/midiReceiver.js';
 import { Performer } from '../performer.js';
 
 /**
- * A performer over a sound that only lists what it is asked to do, so that hours can be played in
+ * A performer over a mixer that only lists what it is asked to do, so that hours can be played in
  * moments. `log` holds `{ type, frame, id, note }`, and `open` the ids that have not been released.
  */
 export function createBarePerformer(changes, { sampleRate = 48000, seed = 1 } = {}) {
@@ -19,8 +19,8 @@ export function createBarePerformer(changes, { sampleRate = 48000, seed = 1 } = 
     if (!open.has(id)) throw new Error(`note ${id} is not sounding`);
   }
 
-  const sound = {
-    controls: { bendSemitones: 0, bend: 0, pressure: 0, slide: 0, modWheel: 0, morph: -1 },
+  const mixer = {
+    controls: { bendSemitones: 0, bend: 0, pressure: 0, timbre: 0, modWheel: 0, morph: -1 },
     startNote(_layer, note, velocity, expression) {
       open.add(nextId);
       log.push({ type: 'noteOn', frame, id: nextId, note, velocity, expression });
@@ -40,8 +40,8 @@ export function createBarePerformer(changes, { sampleRate = 48000, seed = 1 } = 
     click: (accented) => log.push({ type: 'click', frame, accented }),
   };
   const emit = (event) => events.push({ ...event, frame });
-  const performer = new Performer({ sampleRate, seed, patch, sound, emit });
-  const midi = new MidiReceiver({ performer, patch, controls: sound.controls, emit });
+  const performer = new Performer({ sampleRate, seed, patch, mixer, emit });
+  const midi = new MidiReceiver({ performer, patch, controls: mixer.controls, emit });
   // So that a test can make every playing call on the one object.
   Object.assign(performer, { midi }, bindPlayingCalls(performer, midi));
 
@@ -54,5 +54,5 @@ export function createBarePerformer(changes, { sampleRate = 48000, seed = 1 } = 
     }
   }
 
-  return { performer, patch, controls: sound.controls, log, events, open, run };
+  return { performer, patch, controls: mixer.controls, log, events, open, run };
 }

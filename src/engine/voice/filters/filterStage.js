@@ -1,7 +1,7 @@
 import { PARAMETERS } from '../../../preset/parameters.js';
 import { copyState } from '../../dsp/copyState.js';
 import { HIGHEST_CUTOFF_SHARE } from '../../dsp/rates.js';
-import { slotOf } from '../slots.js';
+import { valueIndexOf } from '../valueIndices.js';
 import { Drive } from './drive.js';
 import { createFilters } from './index.js';
 
@@ -12,13 +12,13 @@ const PIVOT_NOTE = 60;
 /** One of a voice's two filters: works out its cutoff, and runs drive and then the chosen type. */
 export class FilterStage {
   constructor(index, sampleRate) {
-    this.cutoffSlot = slotOf(`filters.${index}.cutoff`);
-    this.resonanceSlot = slotOf(`filters.${index}.resonance`);
-    this.squelchSlot = slotOf(`filters.${index}.squelch`);
-    this.driveSlot = slotOf(`filters.${index}.drive`);
-    this.otherDriveSlot = slotOf(`filters.${1 - index}.drive`);
-    this.keyTrackSlot = slotOf(`filters.${index}.keyTrack`);
-    this.envAmountSlot = slotOf(`filters.${index}.envAmount`);
+    this.cutoffIndex = valueIndexOf(`filters.${index}.cutoff`);
+    this.resonanceIndex = valueIndexOf(`filters.${index}.resonance`);
+    this.squelchIndex = valueIndexOf(`filters.${index}.squelch`);
+    this.driveIndex = valueIndexOf(`filters.${index}.drive`);
+    this.otherDriveIndex = valueIndexOf(`filters.${1 - index}.drive`);
+    this.keyTrackIndex = valueIndexOf(`filters.${index}.keyTrack`);
+    this.envAmountIndex = valueIndexOf(`filters.${index}.envAmount`);
     this.highestHz = Math.min(HIGHEST_HZ, HIGHEST_CUTOFF_SHARE * sampleRate);
     this.filters = createFilters(sampleRate);
     this.filter = this.filters.svf;
@@ -50,23 +50,23 @@ export class FilterStage {
   update(voice, timing, jump) {
     const { values } = voice;
     const octaves =
-      values[this.keyTrackSlot] * (voice.pitch - PIVOT_NOTE) * (1 / 12) +
+      values[this.keyTrackIndex] * (voice.pitch - PIVOT_NOTE) * (1 / 12) +
       voice.tolerance * voice.card.cutoffOctaves;
     const nepers =
-      octaves * Math.LN2 + values[this.envAmountSlot] * voice.filterEnvelope.level * RANGE_NEPERS;
+      octaves * Math.LN2 + values[this.envAmountIndex] * voice.filterEnvelope.level * RANGE_NEPERS;
     if (nepers !== this.nepers) {
       this.nepers = nepers;
       this.findRatio();
     }
-    const cutoffHz = values[this.cutoffSlot] * this.ratio;
+    const cutoffHz = values[this.cutoffIndex] * this.ratio;
     this.cutoffHz =
       cutoffHz < LOWEST_HZ ? LOWEST_HZ : cutoffHz > this.highestHz ? this.highestHz : cutoffHz;
-    this.resonance = values[this.resonanceSlot];
-    this.squelch = values[this.squelchSlot];
-    this.drive = values[this.driveSlot];
+    this.resonance = values[this.resonanceIndex];
+    this.squelch = values[this.squelchIndex];
+    this.drive = values[this.driveIndex];
     this.filter.update(this, timing, jump);
     // Parallel branches must be delayed alike, or their sum would have a notch.
-    const keepsInStep = voice.structure.isParallel && values[this.otherDriveSlot] > 0;
+    const keepsInStep = voice.structure.isParallel && values[this.otherDriveIndex] > 0;
     if (this.drive > 0 || keepsInStep || this.saturator.isActive)
       this.saturator.update(this, timing, jump);
   }

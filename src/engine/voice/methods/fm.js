@@ -1,6 +1,6 @@
 import { CONTROL_FRAMES } from '../../dsp/rates.js';
 import { Envelope } from '../envelope.js';
-import { slotOf } from '../slots.js';
+import { valueIndexOf } from '../valueIndices.js';
 import { MOST_COPIES, startPhase } from '../unison.js';
 import { RateChooser, REFERENCE_HZ } from './fmBandwidth.js';
 import { FmCopy } from './fmCopy.js';
@@ -18,12 +18,12 @@ const FULL_FEEDBACK_RADIANS = 0.7 * Math.PI;
 const LONG_RAMP_FRAMES = 4 * CONTROL_FRAMES;
 const SLOW_ENVELOPE_MS = 2400;
 const SLOW_FEEDBACK_RADIANS_PER_FRAME = 0.002 / LONG_RAMP_FRAMES;
-const FEEDBACK_SLOT = slotOf('fm.feedback');
+const FEEDBACK_INDEX = valueIndexOf('fm.feedback');
 
 const PATHS = Array.from({ length: OPERATOR_COUNT }, (_, index) => `fm.operators.${index}`);
-const RATIO_SLOTS = PATHS.map((path) => slotOf(`${path}.ratio`));
-const FIXED_HZ_SLOTS = PATHS.map((path) => slotOf(`${path}.fixedHz`));
-const LEVEL_SLOTS = PATHS.map((path) => slotOf(`${path}.level`));
+const RATIO_INDICES = PATHS.map((path) => valueIndexOf(`${path}.ratio`));
+const FIXED_HZ_INDICES = PATHS.map((path) => valueIndexOf(`${path}.fixedHz`));
+const LEVEL_INDICES = PATHS.map((path) => valueIndexOf(`${path}.level`));
 
 /**
  * Up to six operators in Osc 1's place. The voice sets `hz` and `level`, then calls `update`. Each
@@ -74,11 +74,11 @@ export class FmOscillator {
   findCymbals(routes, values) {
     for (let index = 0; index < routes.length; index++) {
       operatorHz[index] = routes[index].isFixed
-        ? values[FIXED_HZ_SLOTS[index]]
-        : REFERENCE_HZ * values[RATIO_SLOTS[index]];
-      levels[index] = values[LEVEL_SLOTS[index]];
+        ? values[FIXED_HZ_INDICES[index]]
+        : REFERENCE_HZ * values[RATIO_INDICES[index]];
+      levels[index] = values[LEVEL_INDICES[index]];
     }
-    this.feedbackRadians = FULL_FEEDBACK_RADIANS * values[FEEDBACK_SLOT];
+    this.feedbackRadians = FULL_FEEDBACK_RADIANS * values[FEEDBACK_INDEX];
     this.rates.findCymbals(this, routes);
   }
 
@@ -93,13 +93,13 @@ export class FmOscillator {
       envelope.advance(values, frames);
       if (envelope.timeMs < SLOW_ENVELOPE_MS && envelope.level !== envelope.previousLevel)
         isSlow = false;
-      const hz = isFixed ? values[FIXED_HZ_SLOTS[index]] : this.hz * values[RATIO_SLOTS[index]];
-      const level = hz < this.nyquistHz ? values[LEVEL_SLOTS[index]] * envelope.level : 0;
+      const hz = isFixed ? values[FIXED_HZ_INDICES[index]] : this.hz * values[RATIO_INDICES[index]];
+      const level = hz < this.nyquistHz ? values[LEVEL_INDICES[index]] * envelope.level : 0;
       operatorHz[index] = hz;
       levels[index] = isCarrier ? level * this.level * carrierGain : level;
     }
     const radians =
-      FULL_FEEDBACK_RADIANS * values[FEEDBACK_SLOT] * envelopes[routes.length - 1].level;
+      FULL_FEEDBACK_RADIANS * values[FEEDBACK_INDEX] * envelopes[routes.length - 1].level;
     this.isSlow =
       isSlow && Math.abs(radians - this.feedbackRadians) < frames * SLOW_FEEDBACK_RADIANS_PER_FRAME;
     this.stage = envelopes[0].stage;

@@ -1,10 +1,10 @@
 import { isCableLive } from '../../preset/polyphony.js';
-import { SOURCE } from '../voice/slots.js';
+import { SOURCE } from '../voice/valueIndices.js';
 
 // Sixteen live cables, and room for as many again that are still fading out.
 const CAPACITY = 32;
 
-/** The live cables that end in one place. Their amounts glide, so that patching never clicks. */
+/** The live cables that end in one place. Their amounts are smoothed, so that patching never clicks. */
 export class CableSet {
   /** `indices` maps the path of each destination here to its index. */
   constructor(indices) {
@@ -62,7 +62,7 @@ export class CableSet {
     this.count = kept;
   }
 
-  glide(timing) {
+  smooth(timing) {
     this.isMoving = false;
     for (let cable = 0; cable < this.count; cable++) {
       const distance = this.targets[cable] - this.amounts[cable];

@@ -19,11 +19,11 @@ const KNOB_SMOOTHING_MS = 6;
  * Turns notes into audio: layers, morph, wear, effects, limiter. Control runs on a fixed grid of
  * frames, and ramps run on across calls, so the samples don't depend on how blocks are cut.
  */
-export class Sound {
+export class Mixer {
   constructor({ sampleRate, seed, patch, emit }) {
     this.patch = patch;
     this.emit = emit;
-    this.controls = { bendSemitones: 0, bend: 0, pressure: 0, slide: 0, modWheel: 0, morph: -1 };
+    this.controls = { bendSemitones: 0, bend: 0, pressure: 0, timbre: 0, modWheel: 0, morph: -1 };
     const timing = {
       sampleRate,
       knobSmoothing: smoothingPerControl(KNOB_SMOOTHING_MS, sampleRate),
@@ -179,7 +179,7 @@ export class Sound {
 
   control(jump) {
     const { cables } = this.modulation;
-    if (cables.isMoving) cables.glide(this.timing);
+    if (cables.isMoving) cables.smooth(this.timing);
     this.shared.hasGlobalCables = cables.count > 0;
     this.tweaks.update(this.timing, jump);
     this.mixLayers(jump);

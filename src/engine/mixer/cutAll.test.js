@@ -7,65 +7,65 @@ import { roughnessDb } from '../effects/testing/analysis.js';
 import { fillSlots } from '../effects/testing/rackRig.js';
 import { peak, relativeDifference, rms } from '../testing/measure.js';
 import { MIX_LEFT } from '../voice/scratch.js';
-import { Sound } from './sound.js';
+import { Mixer } from './mixer.js';
 
 const SILENT = 1e-5;
 
 /** A sine with a long release, through `algorithms`. */
-function createSoundRig(algorithms, sampleRate = 48000) {
+function createMixerRig(algorithms, sampleRate = 48000) {
   const patch = createInitPreset();
   patch.layers[0].osc[0].wave = 'sine';
   patch.layers[0].osc[1].level = 0;
   patch.layers[0].ampEnv.release = 5000;
   patch.effects = fillSlots(...algorithms.map((name) => createEffectSlot(name)));
-  const sound = new Sound({ sampleRate, seed: 1, patch, emit: null });
+  const mixer = new Mixer({ sampleRate, seed: 1, patch, emit: null });
   function play(seconds) {
     const samples = new Float64Array(Math.round(seconds * sampleRate));
     for (let done = 0; done < samples.length;) {
-      const frames = Math.min(samples.length - done, sound.timing.framesLeft);
-      if (sound.render(frames, { bpm: 120, beat: 0 }))
+      const frames = Math.min(samples.length - done, mixer.timing.framesLeft);
+      if (mixer.render(frames, { bpm: 120, beat: 0 }))
         samples.set(MIX_LEFT.subarray(0, frames), done);
       done += frames;
     }
     return samples;
   }
-  return { sound, play, strike: (note) => sound.startNote(null, note, 100, null) };
+  return { mixer, play, strike: (note) => mixer.startNote(null, note, 100, null) };
 }
 
 test('cutAll() silences notes, releases and every effect within 10 ms, for good', () => {
   const racks = [...EFFECT_ALGORITHMS.map((name) => [name]), ['tapeDelay', 'hall', 'shimmer']];
   racks.forEach((algorithms, index) => {
-    const { sound, play, strike } = createSoundRig(algorithms, index % 2 ? 44100 : 48000);
+    const { mixer, play, strike } = createMixerRig(algorithms, index % 2 ? 44100 : 48000);
     const released = strike(45);
     strike(52);
     play(0.3);
-    sound.releaseNote(released, 64);
+    mixer.releaseNote(released, 64);
     assert.ok(peak(play(0.3 + index / 15000)) > 0.02);
-    sound.cutAll();
+    mixer.cutAll();
     play(0.01);
     assert.ok(peak(play(0.6)) < SILENT, `${algorithms} rings on`);
   });
 });
 
 test('cutAll() makes no click', () => {
-  const { sound, play, strike } = createSoundRig(['tapeDelay', 'hall']);
+  const { mixer, play, strike } = createMixerRig(['tapeDelay', 'hall']);
   strike(45);
   const before = play(0.7).subarray(-2);
-  sound.cutAll();
+  mixer.cutAll();
   const roughness = roughnessDb(Float64Array.of(...before, ...play(0.03)));
   assert.ok(roughness < -65, `${roughness} dB`);
 });
 
 test('a note right after cutAll() keeps its attack, and gets its echo', () => {
-  const [cut, fresh] = [0, 1].map(() => createSoundRig(['tapeDelay']));
+  const [cut, fresh] = [0, 1].map(() => createMixerRig(['tapeDelay']));
   cut.strike(45);
   cut.play(0.5);
-  cut.sound.cutAll();
-  const [actual, expected] = [cut, fresh].map(({ sound, play, strike }) => {
+  cut.mixer.cutAll();
+  const [actual, expected] = [cut, fresh].map(({ mixer, play, strike }) => {
     strike(81);
     play(0.01);
     const start = rms(play(0.1));
-    sound.router.endAll();
+    mixer.router.endAll();
     play(0.3);
     return [start, rms(play(0.05))];
   });

@@ -1,25 +1,27 @@
 import { countPlayableVoices } from '../../preset/polyphony.js';
 import { describeLfo } from '../voice/lfo.js';
-import { placeValue, SLOT_PATHS, SLOT_TAPERS } from '../voice/slots.js';
+import { placeValue, VALUE_PATHS, VALUE_TAPERS } from '../voice/valueIndices.js';
 import { describeStructure, structureKey } from '../voice/structure.js';
 import { CableSet } from './cableSet.js';
 
-const SLOT_COUNT = SLOT_PATHS.length;
-const SLOT_KEYS = SLOT_PATHS.map((path) => path.split('.'));
-const MODULATED_POSITIONS = new Float64Array(SLOT_COUNT);
+const VALUE_COUNT = VALUE_PATHS.length;
+const VALUE_KEYS = VALUE_PATHS.map((path) => path.split('.'));
+const MODULATED_POSITIONS = new Float64Array(VALUE_COUNT);
 
 /** A layer's part of the patch, as its voices read it, with every knob smoothed. */
 export class LayerSettings {
   constructor(patch, index) {
     this.path = `layers.${index}`;
-    this.slotsByPath = new Map(SLOT_PATHS.map((path, slot) => [`${this.path}.${path}`, slot]));
+    this.indicesByPath = new Map(
+      VALUE_PATHS.map((path, valueIndex) => [`${this.path}.${path}`, valueIndex])
+    );
     this.patch = patch;
     this.index = index;
-    this.values = new Float64Array(SLOT_COUNT);
-    this.positions = new Float64Array(SLOT_COUNT);
-    this.targetValues = new Float64Array(SLOT_COUNT);
-    this.targetPositions = new Float64Array(SLOT_COUNT);
-    this.cables = new CableSet(this.slotsByPath);
+    this.values = new Float64Array(VALUE_COUNT);
+    this.positions = new Float64Array(VALUE_COUNT);
+    this.targetValues = new Float64Array(VALUE_COUNT);
+    this.targetPositions = new Float64Array(VALUE_COUNT);
+    this.cables = new CableSet(this.indicesByPath);
     // More than a knob has changed, so the whole layer must be read again, which allocates.
     this.isStale = true;
     // Goes up whenever `values` changes, so that voices copy them only then.
@@ -35,8 +37,8 @@ export class LayerSettings {
   }
 
   takeEdit(path, value) {
-    const slot = this.slotsByPath.get(path);
-    if (slot !== undefined) this.setTarget(slot, value);
+    const valueIndex = this.indicesByPath.get(path);
+    if (valueIndex !== undefined) this.setTarget(valueIndex, value);
     else if (path === 'layers' || path.startsWith(this.path)) this.isStale = true;
   }
 
@@ -56,18 +58,18 @@ export class LayerSettings {
     this.revision++;
   }
 
-  setTarget(slot, value) {
-    const taper = SLOT_TAPERS[slot];
+  setTarget(valueIndex, value) {
+    const taper = VALUE_TAPERS[valueIndex];
     taper.value = value;
     taper.findPosition();
-    this.targetValues[slot] = value;
-    this.targetPositions[slot] = taper.position;
+    this.targetValues[valueIndex] = value;
+    this.targetPositions[valueIndex] = taper.position;
   }
 
   readLayer(layer) {
-    // Pitch is the one slot that the patch doesn't store.
-    SLOT_KEYS.forEach((keys, slot) =>
-      this.setTarget(slot, keys.reduce((branch, key) => branch[key], layer) ?? 0)
+    // Pitch is the one value that the patch doesn't store.
+    VALUE_KEYS.forEach((keys, valueIndex) =>
+      this.setTarget(valueIndex, keys.reduce((branch, key) => branch[key], layer) ?? 0)
     );
     if (structureKey(layer) !== this.structure?.key) this.structure = describeStructure(layer);
     this.voiceLfo = describeLfo(layer.voiceLfo);
@@ -77,25 +79,25 @@ export class LayerSettings {
     this.isStale = false;
   }
 
-  glide(timing) {
+  smooth(timing) {
     const { values, positions, targetPositions } = this;
-    this.cables.glide(timing);
+    this.cables.smooth(timing);
     this.isMoving = this.cables.isMoving;
     this.revision = (this.revision + 1) & 0xfffffff;
-    for (let slot = 0; slot < SLOT_COUNT; slot++) {
-      const distance = targetPositions[slot] - positions[slot];
+    for (let valueIndex = 0; valueIndex < VALUE_COUNT; valueIndex++) {
+      const distance = targetPositions[valueIndex] - positions[valueIndex];
       if (Math.abs(distance) < 1e-5) {
-        positions[slot] = targetPositions[slot];
-        values[slot] = this.targetValues[slot];
+        positions[valueIndex] = targetPositions[valueIndex];
+        values[valueIndex] = this.targetValues[valueIndex];
       } else {
-        positions[slot] += distance * timing.knobSmoothing;
-        placeValue(values, positions, slot);
+        positions[valueIndex] += distance * timing.knobSmoothing;
+        placeValue(values, positions, valueIndex);
         this.isMoving = true;
       }
     }
   }
 
-  /** Sets each modulated slot of `values`: cables sum onto the parameter's 0–1 position. */
+  /** Sets each modulated one of `values`: cables sum onto the parameter's 0–1 position. */
   modulate(values, sources) {
     const { count, destinations } = this.cables;
     const positions = MODULATED_POSITIONS;

@@ -63,7 +63,7 @@ export class Layer {
 
   control() {
     const { settings, timing, newestVoice } = this;
-    if (settings.isMoving) settings.glide(timing);
+    if (settings.isMoving) settings.smooth(timing);
     // There is one global LFO for all voices, so it takes its modulation from the newest.
     const values =
       newestVoice === null || newestVoice.isNew || newestVoice.isDying

@@ -1,6 +1,6 @@
 import { Smoother } from '../dsp/smoother.js';
 import { NO_EXPRESSION, readControllers } from '../voice/modulators.js';
-import { slotOf, SOURCE, SOURCE_COUNT } from '../voice/slots.js';
+import { SOURCE, SOURCE_COUNT, valueIndexOf } from '../voice/valueIndices.js';
 import { CableSet } from './cableSet.js';
 
 // In the order of the effect rack's `modulation`, with the morph after them.
@@ -12,7 +12,7 @@ const PATHS = [0, 1, 2]
 const INDICES = new Map(PATHS.map((path, index) => [path, index]));
 const MORPH = PATHS.length - 1;
 const MORPH_SMOOTHING_MS = 6;
-const GLOBAL_DEPTH_SLOT = slotOf('globalLfo.depth');
+const GLOBAL_DEPTH_INDEX = valueIndexOf('globalLfo.depth');
 
 /** The morph and the effects' modulation, which belong to neither layer. */
 export class GlobalModulation {
@@ -54,6 +54,6 @@ export class GlobalModulation {
       sources.set(newest.modulators.sources);
     }
     const { values } = first === null || first.isNew || first.isDying ? layers[0].settings : first;
-    sources[SOURCE.globalLfo] = layers[0].globalLfo.value * values[GLOBAL_DEPTH_SLOT];
+    sources[SOURCE.globalLfo] = layers[0].globalLfo.value * values[GLOBAL_DEPTH_INDEX];
   }
 }
