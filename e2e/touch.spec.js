@@ -121,6 +121,23 @@ test('the second half of a double tap is not given to what the first uncovered',
   await doubleTap('back');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(type).toBeVisible();
+
+  // A lane, a preset's row and a tile take the places of these three.
+  await app.tap('back');
+  await app.tap('tile-sequencer');
+  await doubleTap('begin-seq');
+  await app.tap('undo');
+  await expect(page.getByTestId('begin-seq')).toBeVisible();
+  await app.tap('undo');
+  await app.tap('browse');
+  await page.getByTestId('search').fill('no such sound');
+  const name = await page.getByTestId('preset-name').innerText();
+  await doubleTap('empty-action');
+  await expect(page.getByTestId('preset-name')).toHaveText(name);
+  await doubleTap('new');
+  await expect(page.getByTestId('tile-lfos')).toBeVisible();
+  await app.tap('undo');
+  await expect(page.getByTestId('preset-name')).toHaveText(name);
 });
 
 test('“Sound paused” comes above a dialog and the tour, which then return', async ({

@@ -5,6 +5,7 @@ import { setFilter } from '../../store/libraryStore.js';
 import { requestNewPreset } from '../../store/presetFlow.js';
 import { openShareMenu } from '../../store/transferStore.js';
 import Legend from '../chassis/Legend.js';
+import { shieldSecondTap } from '../chassis/tapShieldStore.js';
 import usePanelScale from '../chassis/usePanelScale.js';
 import PanelButton from '../controls/PanelButton.js';
 import SegmentedChoice from '../controls/SegmentedChoice.js';
@@ -56,7 +57,10 @@ export default function BrowserToolbar({ filter, count }) {
         showLabel
         icon="plus"
         label={t('library.new')}
-        onPress={requestNewPreset}
+        onPress={() => {
+          shieldSecondTap();
+          requestNewPreset();
+        }}
         testID="new"
       />
     </View>

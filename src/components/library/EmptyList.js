@@ -9,6 +9,7 @@ import {
   useLibraryStore,
 } from '../../store/libraryStore.js';
 import Legend from '../chassis/Legend.js';
+import { shieldSecondTap } from '../chassis/tapShieldStore.js';
 import PanelButton from '../controls/PanelButton.js';
 
 /** Why the list is empty, and the one action that helps. */
@@ -49,7 +50,10 @@ export default function EmptyList({ filter, onSave }) {
         <PanelButton
           active
           label={label}
-          onPress={act}
+          onPress={() => {
+            shieldSecondTap();
+            act();
+          }}
           style={styles.action}
           testID="empty-action"
         />

@@ -5,6 +5,7 @@ import { usePatchValue } from '../../../store/patchStore.js';
 import { setPlayMode } from '../../../store/sequencer/playMode.js';
 import Legend from '../../chassis/Legend.js';
 import Panel from '../../chassis/Panel.js';
+import { shieldSecondTap } from '../../chassis/tapShieldStore.js';
 import { ARP_FIGURES } from '../pictures/arpFigures.js';
 import FigurePicture from '../pictures/FigurePicture.js';
 import PatternPicture from '../pictures/PatternPicture.js';
@@ -18,7 +19,10 @@ export default function ModeCards() {
   const card = (mode) => ({
     label: t(`sequencer.begin.${mode}`),
     caption: t(`sequencer.begin.${mode}Caption`),
-    onPress: () => setPlayMode(mode),
+    onPress: () => {
+      shieldSecondTap();
+      setPlayMode(mode);
+    },
     testID: `begin-${mode}`,
   });
   return (
