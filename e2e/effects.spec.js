@@ -131,3 +131,12 @@ test('arrow keys move an effect, a cancelled drag or a second finger does not, a
   await expect(page.getByTestId('effects.2.params.0-value')).toHaveText('4.5 s');
   await expectOrder(page, ['Empty', 'Phaser', 'Hall']);
 });
+
+test('the picker shows every effect at once on the smallest screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 667, height: 331 });
+  await openWithEffects(app, createInitPreset().effects);
+  await app.tap('effects.0.algorithm');
+  for (const algorithm of ['empty', 'chorus', 'resonator']) {
+    await expect(page.getByTestId(`effects.0.algorithm-${algorithm}`)).toBeInViewport({ ratio: 1 });
+  }
+});

@@ -18,6 +18,7 @@ export default function OptionPicker({
   onChange,
   accent = palette.violet,
   columns,
+  isCompact,
   disabled,
   style,
   testID,
@@ -47,7 +48,7 @@ export default function OptionPicker({
       </TouchSurface>
       {isOpen ? (
         <OptionSheet
-          {...{ label, options, value, onChange, accent, columns, testID }}
+          {...{ label, options, value, onChange, accent, columns, isCompact, testID }}
           onClose={() => setOpen(false)}
         />
       ) : null}

@@ -31,6 +31,7 @@ export default function EffectPicker({ index, style }) {
       showLabel={false}
       options={[option('empty'), ...effects]}
       columns={5}
+      isCompact
       value={algorithm}
       onChange={choose}
       accent={palette.green}
