@@ -47,6 +47,13 @@ test('a name that has the word comes first, and one that merely contains it last
   expect([arps[0].category, arps.at(-1).name]).toEqual(['arp', 'Aeolian Harp']);
 });
 
+test('a category’s own presets come before those whose character only resembles it', () => {
+  const found = search('pluck').filter(({ name }) => !name.includes('Pluck'));
+  const plucks = found.filter(({ category }) => category === 'pluck');
+  expect(found.length).toBeGreaterThan(plucks.length);
+  expect(found.slice(0, plucks.length)).toEqual(plucks);
+});
+
 test('search ignores case, accents and word order, and takes its text literally', () => {
   const presets = ['Marée Haute', 'Søvn', 'ΟΔΟΣ ΜΊΑ', 'a.c (1)'].map((name) => ({ name }));
   const find = (query) => namesOf(searchPresets(presets, query));

@@ -39,8 +39,7 @@ const tagTextsIn = memoize((language) =>
   )
 );
 
-const listTags = ({ category, tone, words = [], traits = [] }) =>
-  [category, tone, ...words, ...traits].filter(Boolean);
+const listTags = ({ tone, words = [], traits = [] }) => [tone, ...words, ...traits].filter(Boolean);
 
 /**
  * The test of whether a search text has a word that begins with `word`, or is its singular in
@@ -57,7 +56,8 @@ function matcherOf(word) {
 
 /**
  * The presets that match every word of `query`. Those with more of the words in their names come
- * first, and those that have one only inside a longer word, as "Harp" has "arp", come last.
+ * first, then those of a category that is named: "pluck" means plucks before plucked basses. Those
+ * that have a word only inside a longer one, as "Harp" has "arp", come last.
  */
 export function searchPresets(presets, query) {
   const words = foldForSearch(query)
@@ -71,6 +71,7 @@ export function searchPresets(presets, query) {
     return (preset) => {
       const name = toSearchText(preset.name);
       if (matches(name)) return 1;
+      if (preset.category && matchesTag(preset.category)) return 0.5;
       if (listTags(preset).some((tag) => matchesTag(tag))) return 0;
       return name.includes(word) ? -1 : -Infinity;
     };
