@@ -41,7 +41,7 @@ test('a report waits until its sound is heard', (t) => {
   const heard = [];
   const relay = relayHeardEvents(
     { outputLatency: 0.2 },
-    { send() {}, emit: heard.push.bind(heard) }
+    { userAgent: '', send() {}, emit: heard.push.bind(heard) }
   );
   relay([{ type: 'display', readings: {} }]);
   t.mock.timers.tick(199);

@@ -8,6 +8,7 @@ test('steps are reported when they are heard, in order, notes never, and other e
   const sent = [];
   const heard = [];
   const relay = relayHeardEvents(context, {
+    userAgent: 'Mozilla/5.0 (X11; Linux x86_64) Chrome/140.0.0.0',
     send: ({ call, args }) => sent.push([call, ...args]),
     emit: (event) => heard.push(event.type === 'step' ? event.step : event.type),
   });
@@ -23,4 +24,16 @@ test('steps are reported when they are heard, in order, notes never, and other e
     ['setOutputLatency', 0.2],
     ['setOutputLatency', 0.01],
   ]);
+});
+
+test('Firefox on Linux is never asked for its latency, which can freeze it', () => {
+  const context = {
+    get outputLatency() {
+      return assert.fail('it was asked');
+    },
+  };
+  const sent = [];
+  const userAgent = 'Mozilla/5.0 (X11; Linux x86_64; rv:153.0) Gecko/20100101 Firefox/153.0';
+  relayHeardEvents(context, { userAgent, send: (message) => sent.push(message) })([]);
+  assert.deepEqual(sent, [{ call: 'setOutputLatency', args: [0.02] }]);
 });
