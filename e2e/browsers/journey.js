@@ -85,6 +85,13 @@ test('a line is played, saved, found again and exported', async ({ app, site }) 
     expect([name, left.length]).toEqual([`${NAME}.wav`, 16 * STEP_FRAMES]);
     expect(rms(left)).toBeGreaterThan(AUDIBLE_LEVEL);
   });
+
+  await test.step('leave straight after an edit, and find that too', async () => {
+    await app.tap('playMode-arp');
+    await powerOn(app, `${site.url}?once-more`);
+    await app.tap('tile-sequencer');
+    await app.see('arp.mode-up');
+  });
 });
 
 test('the plug-in plays a note in the demo host', async ({ app, site }) => {

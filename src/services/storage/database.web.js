@@ -46,9 +46,23 @@ function connect() {
   return connection;
 }
 
+// WebKit freezes a page in its back-forward cache with its transactions open, and these then block
+// every other page for good. So such a page gives them up, and starts none until it is shown again.
+const openTransactions = new Set();
+let thawed = null;
+
+window.addEventListener('pagehide', ({ persisted }) => {
+  if (!persisted) return;
+  thawed = new Promise((resolve) => window.addEventListener('pageshow', resolve, { once: true }));
+  // One that is already committing refuses, and needs no more from this page.
+  for (const transaction of openTransactions) attempt(() => transaction.abort());
+});
+
 /** Runs `work(transaction)`, which may await nothing else, and resolves once that has committed. */
 async function transact(mode, work) {
+  await thawed;
   const transaction = (await connect()).transaction(STORES, mode, { durability: 'strict' });
+  openTransactions.add(transaction);
   const [outcome, commit] = await Promise.allSettled([
     work(transaction).catch((error) => {
       if (mode === 'readwrite' && !transaction.error) transaction.abort();
@@ -56,6 +70,7 @@ async function transact(mode, work) {
     }),
     transaction.done,
   ]);
+  openTransactions.delete(transaction);
   const failure = [outcome, commit].find(({ status }) => status === 'rejected');
   if (failure) throw transaction.error ?? failure.reason;
   return outcome.value;
