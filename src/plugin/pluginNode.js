@@ -24,7 +24,8 @@ export class PluginNode extends WamNode {
     const node = new PluginNode(module);
     await node._initialize();
     const isLive = !(context instanceof OfflineAudioContext);
-    while (!(await node.#ask('prepare', { isLive })));
+    const prepare = () => node.#ask('prepare', { isLive, isHeard: context.state === 'running' });
+    while (!(await prepare()));
     node.#connectInstrument();
     return node;
   }

@@ -5,6 +5,8 @@ import { createEventTimer, isPlaying, transportAt } from './hostTime.js';
 
 // The same project must bounce to the same samples.
 const SEED = 1;
+// Firefox answers only once for each audio buffer, so short turns add up to many seconds.
+const UNHEARD_TURN_MS = 25;
 const SUSTAIN_PEDAL = 64;
 const ALL_NOTES_OFF = 123;
 const CONTROL_CHANGE = 0xb0;
@@ -36,13 +38,13 @@ class PluginProcessor extends moduleScope.WamProcessor {
   }
 
   /**
-   * The host's other tracks share this thread, so a live instance works only until the clock's next
-   * millisecond, and is then asked again. True once the engine is ready.
+   * The host's other tracks share this thread, so while they are heard an instance works only until
+   * the clock's next millisecond, and is then asked again. True once the engine is ready.
    */
-  prepareFurther(isLive) {
+  prepareFurther({ isLive, isHeard }) {
     this.preparing ??= this.prepare(isLive);
-    const startMs = Date.now();
-    while (!this.preparing.next().done) if (isLive && Date.now() !== startMs) return false;
+    const endMs = Date.now() + (isHeard ? 1 : UNHEARD_TURN_MS);
+    while (!this.preparing.next().done) if (isLive && Date.now() >= endMs) return false;
     return true;
   }
 
@@ -51,7 +53,7 @@ class PluginProcessor extends moduleScope.WamProcessor {
     if (call) return this.synth.receive(message.data);
     if (question) {
       this.synth?.flush();
-      const answer = question === 'prepare' && this.prepareFurther(content.isLive);
+      const answer = question === 'prepare' && this.prepareFurther(content);
       return this.port.postMessage({ id, response: question, content: answer });
     }
     if (content?.event) content.event = this.admit(content.event, false);
