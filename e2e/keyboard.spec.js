@@ -13,7 +13,10 @@ test.beforeEach(async ({ app }) => {
   await loadInitialPatch(app);
 });
 
-test('fingers play chords, dynamics and slides, and a cancel ends them', async ({ app, page }) => {
+test('fingers play chords, dynamics and glissandos, and a cancel ends them', async ({
+  app,
+  page,
+}) => {
   await app.holdKeys([60, 64, 67]);
   await expect(page.locator('[data-down=true]')).toHaveCount(3);
   const chord = await app.audio.capture(0.7);

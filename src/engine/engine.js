@@ -4,10 +4,10 @@ import { PARAMETERS, PATCH_FIELDS } from '../preset/parameters.js';
 import { bindPlayingCalls } from './calls.js';
 import { MidiReceiver } from './midi/midiReceiver.js';
 import { finish } from './finish.js';
+import { Mixer } from './mixer/mixer.js';
 import { writePath, writePreset } from './patchWriter.js';
 import { Performer } from './playing/performer.js';
 import { DisplayReport } from './report/displayReport.js';
-import { Mixer } from './mixer/mixer.js';
 import { buildTables } from './voice/methods/tableBank.js';
 import { MIX_LEFT, MIX_RIGHT } from './voice/scratch.js';
 

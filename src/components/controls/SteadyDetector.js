@@ -3,12 +3,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 const Content = createContext(null);
 
-const ContentSlot = () => use(Content);
+const CurrentContent = () => use(Content);
 
 const Detector = memo(function Detector(detectorProps) {
   return (
     <GestureDetector {...detectorProps}>
-      <ContentSlot />
+      <CurrentContent />
     </GestureDetector>
   );
 });

@@ -10,7 +10,7 @@ export const CONTAINED = onWeb({ contain: 'size layout' });
 export const LIFTED = onWeb({ willChange: 'opacity' });
 
 /** The view is painted once, on a layer that its transform then moves. */
-export const SLIDING = onWeb({ willChange: 'transform' });
+export const SHIFTED = onWeb({ willChange: 'transform' });
 
 /**
  * The view is painted as a part of its parent. Chromium sorts the whole page into layers again

@@ -10,15 +10,15 @@ import useFingers from './useFingers.js';
 const TURN_START_POINTS = 3;
 const TAP_SLIP_POINTS = 5;
 // A fader may lie in a list, so it waits to see which way the finger goes.
-const SLIDE_START_POINTS = 8;
+const FADER_START_POINTS = 8;
 // A list can still take a finger that has gone no further than this.
 const SCROLL_START_POINTS = 24;
 
 const claimTurn = () => Gesture.Pan().activeOffsetY([-TURN_START_POINTS, TURN_START_POINTS]);
-const claimSlide = () =>
+const claimFader = () =>
   Gesture.Pan()
-    .activeOffsetX([-SLIDE_START_POINTS, SLIDE_START_POINTS])
-    .failOffsetY([-SLIDE_START_POINTS, SLIDE_START_POINTS]);
+    .activeOffsetX([-FADER_START_POINTS, FADER_START_POINTS])
+    .failOffsetY([-FADER_START_POINTS, FADER_START_POINTS]);
 
 /**
  * A vertical drag that moves a field through its range in `sweepPoints`, from wherever it stands.
@@ -69,14 +69,14 @@ export default function useValueDrag({
       if (next !== sent) onChange(next);
       sent = next;
     };
-    const slideTo = ({ x }) => send(fromNormalized(field, clamp(positionAt(x), 0, 1)));
+    const moveFaderTo = ({ x }) => send(fromNormalized(field, clamp(positionAt(x), 0, 1)));
     const tap = (touch) => {
       if (landing.y >= resetPoints) return onTap?.();
       if (isSecondTap) {
         tapHaptic();
         return onChange(field.initial);
       }
-      if (positionAt) slideTo(touch);
+      if (positionAt) moveFaderTo(touch);
       // A finger that rested on the knob meant to turn it.
       awaitSecondTap(startGesture, Date.now() - landedAt < DOUBLE_TAP_MS ? onTap : null);
     };
@@ -88,8 +88,8 @@ export default function useValueDrag({
         const along = Math.abs(touch.absoluteY - landing.absoluteY);
         slip = Math.max(slip, Math.hypot(across, along));
         if (positionAt) {
-          if (Math.max(across, along) >= SLIDE_START_POINTS) axis ??= across > along ? 'x' : 'y';
-          if (axis === 'x') slideTo(touch);
+          if (Math.max(across, along) >= FADER_START_POINTS) axis ??= across > along ? 'x' : 'y';
+          if (axis === 'x') moveFaderTo(touch);
         } else if (axis || along > TURN_START_POINTS) {
           axis = 'y';
           if (touch.absoluteY !== lastY) send(turn(lastY - touch.absoluteY));
@@ -106,6 +106,6 @@ export default function useValueDrag({
     };
   };
 
-  const claim = positionAt ? claimSlide : claimTurn;
+  const claim = positionAt ? claimFader : claimTurn;
   return [useFingers(follow, { isSingle: true, claim, editsPatch, disabled, testID }), isTouched];
 }

@@ -5,12 +5,12 @@ import { moveEffectEdit, moveItem, placeAfterMove } from '../../session/edits/ef
 import { setPatchValues, usePatchStore } from '../../store/patchStore.js';
 import { interruptGestures } from '../controls/useGestureLife.js';
 import { useSectionGap } from '../sections/SectionFrame.js';
-import SlidingCard from './SlidingCard.js';
+import DraggableCard from './DraggableCard.js';
 
 /** The three slots from left to right, in the order that the sound passes them. */
 export default function EffectChain({ width }) {
   const gap = useSectionGap();
-  // A card keeps its key as it moves, so that it slides, and keeps the keyboard's focus.
+  // A card keeps its key as it moves, so that it travels there, and keeps the keyboard's focus.
   const [keys, setKeys] = useState([0, 1, 2]);
   const [drag, setDrag] = useState(null);
   const isHeld = useRef(false);
@@ -39,7 +39,7 @@ export default function EffectChain({ width }) {
   }
 
   return keys.map((key, index) => (
-    <SlidingCard
+    <DraggableCard
       key={key}
       {...{ index, count, gap }}
       place={drag ? placeAfterMove(index, drag.from, drag.to) : index}

@@ -7,7 +7,7 @@ import { setModWheel, usePerformanceStore } from '../../store/performanceStore.j
 import Legend from '../chassis/Legend.js';
 import Shading from '../chassis/Shading.js';
 import Well from '../chassis/Well.js';
-import { SLIDING } from '../controls/isolation.js';
+import { SHIFTED } from '../controls/isolation.js';
 import SteadyDetector from '../controls/SteadyDetector.js';
 import useFieldAccess from '../controls/useFieldAccess.js';
 import useTouchSize from '../controls/useTouchSize.js';
@@ -55,8 +55,8 @@ const styles = StyleSheet.create({
   strip: { paddingHorizontal: 8, paddingTop: 7, paddingBottom: 4, cursor: 'pointer' },
   drum: { flex: 1, overflow: 'hidden', borderRadius: 4, pointerEvents: 'none' },
   ridge: { height: RIDGE_POINTS, borderTopWidth: 2, borderColor: 'rgba(0, 0, 0, 0.45)' },
-  // Sliding a part that is painted already costs a swept wheel no layout and no blur.
-  moving: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', ...SLIDING },
+  // Shifting a part that is painted already costs a swept wheel no layout and no blur.
+  moving: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', ...SHIFTED },
   level: { backgroundColor: withAlpha(palette.violet, 0.22) },
   mark: { height: 3, backgroundColor: palette.violet, ...depth.glow(palette.violet) },
   name: { alignSelf: 'center', letterSpacing: 0.4 },

@@ -30,7 +30,7 @@ function PianoKey({ note, isBlack, frame }) {
   const letter = LAYER_LETTERS[playedLayer];
   const accent = layerAccents[playedLayer ?? patternLayer ?? 0];
   const light = isDown ? accent : isLatched && palette.amber;
-  // A gradient measures itself as it mounts or changes size, so both stay, and the top only slides.
+  // A gradient measures itself as it mounts or changes size, so both stay, and the top only shifts.
   const [lastLight, setLastLight] = useState(null);
   if (light && light !== lastLight) setLastLight(light);
   const lip = Math.min(Math.round(frame.height * (isBlack ? 0.14 : 0.07)), isBlack ? 12 : 8);
@@ -46,7 +46,7 @@ function PianoKey({ note, isBlack, frame }) {
       {...pressAccess({ onPress: () => playBriefly(note) })}
       tabIndex={-1}
       dataSet={{ down: isDown, latched: isLatched }}
-      style={[styles.slot, frame, isBlack && styles.blackSlot]}
+      style={[styles.touchArea, frame, isBlack && styles.blackTouchArea]}
       testID={`key-${note}`}
     >
       <View style={[styles.body, isBlack ? styles.ebony : styles.ivory, isDown && styles.sunk]}>
@@ -70,7 +70,7 @@ function PianoKey({ note, isBlack, frame }) {
 export default memo(PianoKey);
 
 const styles = StyleSheet.create({
-  slot: {
+  touchArea: {
     position: 'absolute',
     top: 0,
     paddingRight: 1,
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  blackSlot: { zIndex: 1, paddingRight: 0 },
+  blackTouchArea: { zIndex: 1, paddingRight: 0 },
   body: { flex: 1, borderBottomLeftRadius: 5, borderBottomRightRadius: 5, pointerEvents: 'none' },
   ivory: { backgroundColor: palette.ivorySide },
   ebony: {

@@ -34,7 +34,7 @@ test('fingers that land together all play, and a cancel ends them all', () => {
   expect(played()).toEqual(['noteOn 48', 'noteOn 52', 'noteOff 48', 'noteOff 52']);
 });
 
-test('a slide starts the new note before it ends the old one', () => {
+test('a glissando starts the new note before it ends the old one', () => {
   touch('Down', [0, C3]);
   touch('Move', [0, C3 + 5]);
   touch('Move', [0, D3]);

@@ -10,13 +10,13 @@ import EffectCard from './EffectCard.js';
 const START_POINTS = 4;
 const SETTLE = { duration: 160 };
 
-const claimSlide = () => Gesture.Pan().activeOffsetX([-START_POINTS, START_POINTS]);
+const claimDrag = () => Gesture.Pan().activeOffsetX([-START_POINTS, START_POINTS]);
 
 /**
  * Slot `index`'s card, resting at `place`. `onGrab(index)` returns null if another card is held, and
  * otherwise `{ hover(place), drop(place) }`. A drag that is cut short drops on null.
  */
-export default function SlidingCard({
+export default function DraggableCard({
   index,
   place,
   count,
@@ -49,7 +49,7 @@ export default function SlidingCard({
         }
       );
     },
-    { isSingle: true, claim: claimSlide, editsPatch: false, testID: `effects.${index}-handle` }
+    { isSingle: true, claim: claimDrag, editsPatch: false, testID: `effects.${index}-handle` }
   );
 
   return (
