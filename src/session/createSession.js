@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createInitPreset } from '../preset/initialPreset.js';
+import { createHeardPatch } from './heardPatch.js';
 import { createPatchHistory } from './patchHistory.js';
 import { listChanges, withValues } from './patchValues.js';
 import {
@@ -21,18 +22,11 @@ export function createSession(send, firstPatch = createInitPreset()) {
   const patchStore = history.store;
   const performanceStore = createStore(() => INITIAL_PERFORMANCE);
 
-  /** The version whose patch, or baseline while comparing, the engine has. */
-  let heard = patchStore.getState();
-
   // Gestures that overlap, as two thumbs do, share one entry of the history.
   const gestures = new Set();
   let gestureGroup = null;
   /** What the engine records joins this group. It is null from a load until the next arming. */
   let takeGroup = null;
-
-  /** The tempo at which each loaded sound was left, for an undo that returns to it. */
-  const partingTempos = new WeakMap();
-  let playedBeforeComparing = false;
 
   function change(performance) {
     if (performance) performanceStore.setState(performance);
@@ -49,47 +43,23 @@ export function createSession(send, firstPatch = createInitPreset()) {
     if (isWriting(performanceStore.getState().recording)) perform('setRecording', 'off');
   }
 
-  function playLoaded(version, before) {
-    const { tempo, running, isTempoExternal } = performanceStore.getState();
+  function endTake() {
     // Steps that are still on their way belong to the patch that is leaving.
     takeGroup = null;
     disarm();
-    partingTempos.set(before.lineage, tempo);
-    const wanted =
-      partingTempos.get(version.lineage) ?? (version.dirty ? null : version.patch.tempo);
-    if (wanted !== null && !running && !isTempoExternal) perform('setTempo', wanted);
-    change({ liveMorph: null });
-    send('loadPreset', version.patch);
   }
 
-  /** Brings the engine to a version. Short of a load, notes and tails go on. */
-  function play(version) {
-    const before = heard;
-    heard = version;
-    if (version.lineage !== before.lineage) return playLoaded(version, before);
-    const changes = listChanges(before.patch, version.patch);
-    if (changes.length === 1) send('setParam', ...changes[0]);
-    // In one call, so that no block is rendered with half of them.
-    else if (changes.length > 1) send('setParams', Object.fromEntries(changes));
-  }
-
-  /** Plays the baseline in place of the patch, until this is turned off or the patch changes. */
-  function compare(on) {
-    const version = patchStore.getState();
-    const { comparing, playing } = performanceStore.getState();
-    if (on === comparing || (on && !version.baseline)) return;
-    const resumesSequence = heard.patch.playMode !== 'seq' && version.patch.playMode === 'seq';
-    change({ comparing: on });
-    play(on ? { ...version, patch: version.baseline } : version);
-    // A baseline with no sequence turns Play off.
-    if (on) playedBeforeComparing = playing;
-    else if (playedBeforeComparing && resumesSequence) perform('setPlaying', true);
-  }
+  const { compare, follow } = createHeardPatch({
+    patchStore,
+    performanceStore,
+    send,
+    perform,
+    beforeLoad: endTake,
+  });
 
   // Subscribed first, so that the engine has a change before any view acts on it.
   patchStore.subscribe(() => {
-    compare(false);
-    play(patchStore.getState());
+    follow();
     if (patchStore.getState().patch.playMode !== 'seq') disarm();
   });
 
