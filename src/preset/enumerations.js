@@ -116,6 +116,10 @@ export const EFFECT_ALGORITHMS = [
   'resonator',
 ];
 
+/** A layer's envelopes and LFOs. Each name is both its key in the layer and a matrix source. */
+export const ENVELOPES = ['ampEnv', 'filterEnv', 'modEnv'];
+export const LFOS = ['voiceLfo', 'globalLfo'];
+
 export const MODULATION_SOURCES = [
   'none',
   'velocity',
@@ -126,11 +130,8 @@ export const MODULATION_SOURCES = [
   'pressure',
   'slide',
   'bend',
-  'ampEnv',
-  'filterEnv',
-  'modEnv',
-  'voiceLfo',
-  'globalLfo',
+  ...ENVELOPES,
+  ...LFOS,
 ];
 
 export const MORPH_SOURCES = [

@@ -197,3 +197,6 @@ export const PARAMETERS = new Map(flattenFields(PATCH_FIELDS));
 
 /** A preset may be saved with a tempo, but that is the app's business and no part of the patch. */
 export const TEMPO = continuous(20, 300, 120, 'bpm', FIXED);
+
+/** The velocity source's value for an ordinary strike. */
+export const USUAL_VELOCITY = 100 / 127;

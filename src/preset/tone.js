@@ -4,7 +4,7 @@ import meanBy from 'lodash/meanBy.js';
 import { BAND_RATIOS, brightnessOf, HALF_BAND, HIGHEST_HZ, toneOf } from './brightness.js';
 import { effectiveWave } from './enumerations.js';
 import { activeLinks, FULL_INDEX_RADIANS, isCarrier } from './fmLinks.js';
-import { PARAMETERS } from './parameters.js';
+import { PARAMETERS, USUAL_VELOCITY } from './parameters.js';
 import { isCableLive } from './polyphony.js';
 import { fromNormalized, toNormalized } from './taper.js';
 
@@ -14,7 +14,6 @@ const BASS_NOTE = 36;
 const HELD_NOTE_MS = 2500;
 const PATTERN_NOTE_MS = 400;
 const CUTOFF_OCTAVES = 10;
-const USUAL_VELOCITY = 100 / 127;
 
 /** For each wave, the harmonic at which it falls away from a saw's slope, by table position. */
 const REACHES = {

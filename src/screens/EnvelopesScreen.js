@@ -7,8 +7,7 @@ import SectionFrame from '../components/sections/SectionFrame.js';
 import SelectorColumn from '../components/sections/SelectorColumn.js';
 import useKeptPage from '../components/sections/useKeptPage.js';
 import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
-
-const ENVELOPES = ['ampEnv', 'filterEnv', 'modEnv'];
+import { ENVELOPES } from '../preset/enumerations.js';
 
 export default function EnvelopesScreen() {
   const { t } = useTranslation();

@@ -7,9 +7,8 @@ import SectionFrame from '../components/sections/SectionFrame.js';
 import SelectorColumn from '../components/sections/SelectorColumn.js';
 import useKeptPage from '../components/sections/useKeptPage.js';
 import { useSelectedLayer } from '../components/sections/useSelectedLayer.js';
+import { LFOS } from '../preset/enumerations.js';
 import { usePatchStore } from '../store/patchStore.js';
-
-const LFOS = ['voiceLfo', 'globalLfo'];
 
 export default function LfosScreen() {
   const { t } = useTranslation();

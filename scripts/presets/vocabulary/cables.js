@@ -4,7 +4,7 @@ import get from 'lodash/get.js';
 import round from 'lodash/round.js';
 import set from 'lodash/set.js';
 import { EFFECT_CATALOG } from '../../../src/preset/effectCatalog.js';
-import { DESTINATIONS } from '../../../src/preset/parameters.js';
+import { DESTINATIONS, USUAL_VELOCITY } from '../../../src/preset/parameters.js';
 import { fromNormalized, taperFloor, toNormalized } from '../../../src/preset/taper.js';
 
 const LAYER_TARGETS = {
@@ -43,9 +43,6 @@ const LAYER_TARGETS = {
   globalDepth: 'globalLfo.depth',
   globalRate: 'globalLfo.rateHz',
 };
-
-// Nobody plays at velocity 0, so a recipe gives the values that are heard at this one.
-const USUAL_VELOCITY = 100 / 127;
 
 /** Keeps the asset short, and the same on every machine. */
 export const tidy = (value) => round(value, 5);
@@ -88,6 +85,7 @@ export function connectCables(patch, cables) {
     const { destination, span } = findTarget(patch, layerIndex, target);
     const amount = tidy(reach / (span ?? spanOf(DESTINATIONS.get(destination))));
     Object.assign(patch.matrix[index], { source, destination, amount });
+    // Nobody plays at velocity 0, so a recipe gives the values that are heard at the usual one.
     if (source === 'velocity') lowerBy(patch, destination, amount * USUAL_VELOCITY);
   });
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { depth, palette, shading, withAlpha } from '../../constants/theme.js';
-import { continuous } from '../../preset/fields.js';
+import { WHEEL } from '../../engine/playing/inputs.js';
 import { setModWheel, usePerformanceStore } from '../../store/performanceStore.js';
 import Legend from '../chassis/Legend.js';
 import Shading from '../chassis/Shading.js';
@@ -13,7 +13,6 @@ import useFieldAccess from '../controls/useFieldAccess.js';
 import useTouchSize from '../controls/useTouchSize.js';
 import useValueDrag from '../controls/useValueDrag.js';
 
-const WHEEL = continuous(0, 1, 0, 'fraction');
 const RIDGE_POINTS = 6;
 
 const Ridges = memo(function Ridges({ height }) {

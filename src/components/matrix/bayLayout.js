@@ -1,12 +1,13 @@
 // Where the patch bay's jacks are: sources on the left, and destinations on the right.
+import { ENVELOPES, LFOS } from '../../preset/enumerations.js';
 import { distanceBetween } from '../graphs/plot.js';
 import { LAYERS } from '../sections/useSelectedLayer.js';
 
 const SOURCE_ROWS = [
   ['velocity', 'releaseVelocity', 'key', 'random'],
   ['modWheel', 'pressure', 'slide', 'bend'],
-  ['ampEnv', 'filterEnv', 'modEnv'],
-  ['voiceLfo', 'globalLfo'],
+  ENVELOPES,
+  LFOS,
 ];
 
 // Each is [path, its label's key, the number in that label]. A leading dot means the layer's.

@@ -1,9 +1,10 @@
 // What the matrix calls each destination: the part of the instrument, then the parameter.
 import { LAYER_LETTERS } from '../../constants/theme.js';
 import { EFFECT_CATALOG } from '../../preset/effectCatalog.js';
+import { ENVELOPES, LFOS } from '../../preset/enumerations.js';
 
 const NUMBERED_PARTS = { osc: 'osc', filters: 'filter', operators: 'operator' };
-const SOURCE_PARTS = ['ampEnv', 'filterEnv', 'modEnv', 'voiceLfo', 'globalLfo'];
+const SOURCE_PARTS = [...ENVELOPES, ...LFOS];
 
 function describeEffect(t, [, slot, key, parameter], algorithms) {
   const algorithm = algorithms[slot];

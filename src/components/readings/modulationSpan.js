@@ -1,8 +1,8 @@
+import { LFOS } from '../../preset/enumerations.js';
 import { isCableLive, isModulated } from '../../preset/polyphony.js';
 import { readPath } from '../../session/patchValues.js';
 
 const BIPOLAR_SOURCES = ['key', 'random', 'bend'];
-const LFOS = ['voiceLfo', 'globalLfo'];
 
 function lfoExtremes(patch, lfoPath) {
   const { shape, steps, depth } = readPath(patch, lfoPath);

@@ -2,7 +2,8 @@ import { RELEASE_VELOCITY } from './inputs.js';
 import { keyRole, patternLayerOf, plainRole } from './keyRole.js';
 import { soundingPitch } from './scales.js';
 
-const NO_NOTE = -1;
+/** In place of the id of one of the mixer's notes. */
+export const NO_NOTE = -1;
 
 /** Far more than hands can play: it only bounds what a flood of note-ons can cost. */
 export const MAX_KEYS = 256;

@@ -1,9 +1,9 @@
 import { DIVISION_BEATS } from '../../preset/enumerations.js';
 import { RELEASE_VELOCITY } from './inputs.js';
 import { patternLayerOf } from './keyRole.js';
+import { NO_NOTE } from './keys.js';
 import { TickGrid } from './tickGrid.js';
 
-const NO_NOTE = -1;
 const BEAT_TOLERANCE = 1e-9;
 
 /**

@@ -3,6 +3,7 @@ import test from 'node:test';
 import { createEffectSlot } from '../../preset/index.js';
 import { DESTINATIONS } from '../../preset/parameters.js';
 import { fromNormalized } from '../../preset/taper.js';
+import { assertNear } from '../effects/testing/assertNear.js';
 import {
   centsBetween,
   decibels,
@@ -43,9 +44,6 @@ function watch(names, settings, options) {
   const reports = () => rig.events.filter(({ type }) => type === 'display');
   return { ...rig, reports, latest: () => reports().at(-1).readings };
 }
-
-const assertNear = (actual, expected, margin) =>
-  assert.ok(Math.abs(actual - expected) <= margin, `${actual} is not near ${expected}`);
 
 const cutoffHz = (readings) => fromNormalized(DESTINATIONS.get(CUTOFF), readings[CUTOFF]);
 

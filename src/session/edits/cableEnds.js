@@ -1,16 +1,15 @@
 // How a cable starts when its ends are chosen: more of the source gives audibly more.
 import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
-import { DESTINATIONS } from '../../preset/parameters.js';
+import { ENVELOPES, LFOS } from '../../preset/enumerations.js';
+import { DESTINATIONS, USUAL_VELOCITY } from '../../preset/parameters.js';
 import { isCableLive } from '../../preset/polyphony.js';
 import { clamp, fromNormalized, toNormalized } from '../../preset/taper.js';
 import { roundValue } from '../../utils/valueText.js';
 import { readPath } from '../patchValues.js';
 import { hasBothEnds, isPitch, layerOf, SEMITONES_PER_AMOUNT } from './cables.js';
 
-const ENVELOPES = ['ampEnv', 'filterEnv', 'modEnv'];
-const WAVERING = ['random', 'voiceLfo', 'globalLfo'];
-const USUAL_VELOCITY = 100 / 127;
+const WAVERING = ['random', ...LFOS];
 const VIBRATO_SEMITONES = 0.5;
 const BEND_SEMITONES = 2;
 
