@@ -10,6 +10,7 @@ import {
   relaunch,
   saveAs,
   submitSave,
+  typeCutoff,
   userPreset,
 } from './support/library.js';
 import { AUDIBLE_LEVEL } from './support/listen.js';
@@ -36,11 +37,7 @@ test('acceptance 2: Save and reload', async ({ app, page }) => {
   });
   await app.launch();
   await loadInitialPatch(app);
-  await app.tap('tile-filters');
-  await app.tap(CUTOFF_READOUT);
-  await page.getByTestId('value-input').fill('800');
-  await app.tap('value-confirm');
-  await expect(page.getByTestId('dirty')).toBeVisible();
+  await typeCutoff(app, 800);
   await saveAs(app, 'Dark Pad', 'pad');
   await expect(page.getByTestId('dirty')).toBeHidden();
   expect(await page.evaluate(() => window.hasAskedToPersist)).toBe(true);

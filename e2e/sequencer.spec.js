@@ -7,8 +7,8 @@ import {
   openSequencer,
   startPlaying,
   stepFramesAt,
-  typeValue,
 } from './support/sequencerLine.js';
+import { typeValue } from './support/typeValue.js';
 
 const BROWSER_WINDOWS = [
   { width: 844, height: 300 },

@@ -9,18 +9,12 @@ import {
   saveAs,
 } from './support/library.js';
 import { AUDIBLE_LEVEL, SILENT_LEVEL } from './support/listen.js';
+import { typeValue } from './support/typeValue.js';
 
 async function openOnInitialPatch(app, tile) {
   await app.launch();
   await loadInitialPatch(app);
   await app.tap(`tile-${tile}`);
-}
-
-async function typeValue(app, path, text) {
-  await app.tap(`${path}-value`);
-  await app.page.getByTestId('value-input').fill(text);
-  await app.tap('value-confirm');
-  await expect(app.page.getByTestId('value-input')).toBeHidden();
 }
 
 const brightness = async (app) => centroidHz(spectrum(await app.audio.capture(0.2)));

@@ -2,6 +2,7 @@
 import { expect } from '@playwright/test';
 import { createInitPreset } from '../../src/preset/index.js';
 import { leaveRecords } from './storedPreset.js';
+import { typeValue } from './typeValue.js';
 
 export const userPreset = (id, name, category = 'pad') => ({
   ...createInitPreset(),
@@ -97,8 +98,6 @@ export const cutoffOf = (text) => JSON.parse(text).layers[0].filters[0].cutoff;
 
 export async function typeCutoff(app, hertz) {
   await app.tap('tile-filters');
-  await app.tap(`${CUTOFF}-value`);
-  await app.page.getByTestId('value-input').fill(String(hertz));
-  await app.tap('value-confirm');
+  await typeValue(app, CUTOFF, String(hertz));
   await expect(app.page.getByTestId('dirty')).toBeVisible();
 }

@@ -27,13 +27,6 @@ export async function openSequencer(app, tempo, prepare) {
   await app.tap('tile-sequencer');
 }
 
-export async function typeValue(app, testID, text) {
-  await app.tap(`${testID}-value`);
-  await app.page.getByTestId('value-input').fill(text);
-  await app.tap('value-confirm');
-  await expect(app.page.getByTestId('value-input')).toBeHidden();
-}
-
 /** Presses Play in silence, and returns the frame at which the first note is heard. */
 export async function startPlaying(app) {
   let mark;
