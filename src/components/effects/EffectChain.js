@@ -10,7 +10,7 @@ import DraggableCard from './DraggableCard.js';
 /** The three slots from left to right, in the order that the sound passes them. */
 export default function EffectChain({ width }) {
   const gap = useSectionGap();
-  // A card keeps its key as it moves, so that it travels there, and keeps the keyboard's focus.
+  // A card keeps its key as it moves, so that the move is animated and the focus stays.
   const [keys, setKeys] = useState([0, 1, 2]);
   const [drag, setDrag] = useState(null);
   const isHeld = useRef(false);
