@@ -8,6 +8,9 @@ import { synthEngine } from '../services/audio/synthEngine.js';
 
 // Longer than the gap between two reports, which redraw an edited picture anyway.
 const EDIT_WAIT_MS = 60;
+// A frame that has already taken this long, as in a drag on a slow phone, has no time to spare.
+const BUSY_FRAME_MS = 6;
+const LONGEST_PAUSE_MS = 100;
 /** A lamp is a warning and no animation, so it is kept under reduced motion. */
 const STILL_READINGS = ['limiting'];
 
@@ -16,9 +19,14 @@ let readings = {};
 let prefersStillness = false;
 let isInBackground = false;
 let isFrameRequested = false;
+let drawnAtMs = -Infinity;
 
-function draw() {
+function draw(frameStartMs) {
   isFrameRequested = false;
+  const nowMs = performance.now();
+  const isBusy = nowMs - frameStartMs > BUSY_FRAME_MS;
+  if (isBusy && nowMs - drawnAtMs < LONGEST_PAUSE_MS) return drawInNextFrame();
+  drawnAtMs = nowMs;
   drawEdited.cancel();
   for (const display of displays) {
     const values = display.names.map((name) => readings[name]);

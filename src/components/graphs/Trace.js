@@ -1,7 +1,5 @@
 import { G, Path } from './liveShapes';
-import { areaPath, linePath } from './plot.js';
-
-export const TINT_OPACITY = 0.14;
+import { linePath } from './plot.js';
 
 /** A glowing line, tinted down to `baselineY` if there is one. Goes inside an Svg. */
 export default function Trace({ points, color, baselineY }) {
@@ -10,9 +8,9 @@ export default function Trace({ points, color, baselineY }) {
     <G fill="none" stroke={color} strokeLinejoin="round" strokeLinecap="round">
       {baselineY !== undefined && (
         <Path
-          d={areaPath(line, points[0].x, baselineY)}
+          d={`${line}V${baselineY}H${points[0].x}Z`}
           fill={color}
-          fillOpacity={TINT_OPACITY}
+          fillOpacity={0.14}
           stroke="none"
         />
       )}

@@ -10,9 +10,6 @@ const isTurn = ({ y }, index, points) =>
 
 export const linePath = (points) => `M${points.filter(isTurn).map(coordinate).join('L')}`;
 
-/** A line that starts at `startX`, closed along a baseline. */
-export const areaPath = (line, startX, baselineY) => `${line}V${baselineY}H${startX}Z`;
-
 export function dotPath({ x, y }, radius) {
   const half = (across) => `a${radius} ${radius} 0 1 0 ${across} 0`;
   return `M${coordinate({ x: x - radius, y })}${half(2 * radius)}${half(-2 * radius)}`;

@@ -8,7 +8,8 @@ const HEIGHT = 3;
 const MARGIN = 10;
 const LAMP_POINTS = 16;
 
-const between = (from, to) => `M${Math.round(from)} ${HEIGHT / 2}H${Math.round(to)}`;
+// Filled, since a stroke's bounds would reach past the fixed extent of so low a drawing.
+const between = (from, to) => `M${Math.round(from)} 0v${HEIGHT}H${Math.round(to)}V0Z`;
 
 /** The output's level, as a strip along its parent's foot. Its end lights while it is limited. */
 export default function LevelMeter({ width }) {
@@ -18,13 +19,13 @@ export default function LevelMeter({ width }) {
     between(MARGIN, barEnd - ((barEnd - MARGIN) * decibels) / METER_FLOOR_DECIBELS);
   return (
     <View aria-hidden style={styles.strip}>
-      <LiveSvg width={width} height={HEIGHT} strokeWidth={HEIGHT}>
-        <Path d={between(MARGIN, barEnd) + lamp} stroke={palette.hairline} />
-        <ReadingPath readings={['level']} draw={drawLevel} stroke={palette.green} testID="level" />
+      <LiveSvg width={width} height={HEIGHT}>
+        <Path d={between(MARGIN, barEnd) + lamp} fill={palette.hairline} />
+        <ReadingPath readings={['level']} draw={drawLevel} fill={palette.green} testID="level" />
         <ReadingPath
           readings={['limiting']}
           draw={() => lamp}
-          stroke={palette.red}
+          fill={palette.red}
           testID="limiting"
         />
       </LiveSvg>

@@ -1,23 +1,19 @@
 import { G } from '../graphs/liveShapes';
-import { areaPath, EMPTY_PATH, linePath } from '../graphs/plot.js';
-import Trace, { TINT_OPACITY } from '../graphs/Trace.js';
+import { EMPTY_PATH, linePath } from '../graphs/plot.js';
+import Trace from '../graphs/Trace.js';
 import { LiveGroup, LivePath, useLiveAttribute } from './liveAttribute';
 import useReadings from './useReadings.js';
 
-const FADED_OPACITY = 0.3;
+const FADED_OPACITY = 0.15;
 
 function MovingTrace({ readings, pointsFor, testID, ...trace }) {
-  const [restingProps, setOpacity] = useLiveAttribute('opacity', 1);
-  const [tintProps, setTint] = useLiveAttribute('d', EMPTY_PATH);
+  // With `opacity` on the group, Chromium would sort the whole page into layers at each report.
+  const [restingProps, setOpacity] = useLiveAttribute('strokeOpacity', 1);
   const [lineProps, setLine] = useLiveAttribute('d', EMPTY_PATH);
-  const { color, baselineY } = trace;
 
   useReadings(readings, (values) => {
-    const points = values && pointsFor(values);
-    const line = points ? linePath(points) : EMPTY_PATH;
-    setOpacity(points ? FADED_OPACITY : 1);
-    setTint(points ? areaPath(line, points[0].x, baselineY) : EMPTY_PATH);
-    setLine(line);
+    setOpacity(values ? FADED_OPACITY : 1);
+    setLine(values ? linePath(pointsFor(values)) : EMPTY_PATH);
   });
 
   return (
@@ -25,13 +21,12 @@ function MovingTrace({ readings, pointsFor, testID, ...trace }) {
       <LiveGroup {...restingProps}>
         <Trace {...trace} />
       </LiveGroup>
-      <LivePath {...tintProps} fill={color} fillOpacity={TINT_OPACITY} />
       <LivePath
         {...lineProps}
         testID={testID}
         fill="none"
-        stroke={color}
-        strokeWidth={2}
+        stroke={trace.color}
+        strokeWidth={2.4}
         strokeLinejoin="round"
       />
     </G>

@@ -81,6 +81,22 @@ test('a curve follows an edit while its reading stands still', async () => {
   expect(drawn('live-response')).not.toBe(before);
 });
 
+test('busy frames are drawn in only ten times a second', async () => {
+  await showAndStrike();
+  const frames = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation((callback) => setTimeout(() => callback(performance.now() - 10), 16));
+  const marks = new Set();
+  for (let report = 0; report < 12; report++) {
+    synthEngine.play(0.034);
+    await act(() => jest.advanceTimersByTimeAsync(34));
+    marks.add(drawn(MOVING[0]));
+  }
+  frames.mockRestore();
+  expect(marks.size).toBeGreaterThanOrEqual(3);
+  expect(marks.size).toBeLessThanOrEqual(6);
+});
+
 test.each([
   ['reduced motion', AccessibilityInfo, true, false, ['limiting']],
   ['the background', AppState, 'background', 'active', []],

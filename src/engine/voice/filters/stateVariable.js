@@ -119,7 +119,11 @@ export class StateVariableFilter {
   }
 
   response(hz) {
-    const gains = { ...this, bandGain: this.bandGain.target };
+    const gains = {
+      inputGain: this.inputGain,
+      bandGain: this.bandGain.target,
+      lowGain: this.lowGain,
+    };
     return this.poles.response(Math.tan(hz * this.radiansPerHz), gains);
   }
 }
