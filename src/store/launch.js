@@ -1,4 +1,3 @@
-import { synthEngine } from '../services/audio/synthEngine.js';
 import { subscribeToDrops } from '../services/files/files';
 import { pluginHost } from '../services/pluginHost';
 import { claimDraft } from '../services/storage/draftRecord.js';
@@ -28,8 +27,6 @@ export function shutDown() {
  */
 export async function launch() {
   shutDown();
-  // The engine warms up on its own thread, while storage is read and the panel is drawn.
-  synthEngine.prepare();
   const [claimed] = await Promise.all([pluginHost ? null : claimDraft(), restoreSettings()]);
   if (!pluginHost) {
     await restorePatch(claimed);
