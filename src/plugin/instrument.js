@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import { FACTORY_INDEX, loadFactoryPreset } from '../preset/factory.js';
 import { createSynthEngine } from '../services/audio/createSynthEngine.js';
-import { createSignal } from '../services/audio/signal.js';
+import { createSignal } from '../utils/signal.js';
 import { restoreHostState, writeHostState } from './hostState.js';
 
 function describeRefusal({ code, field }) {

@@ -10,7 +10,7 @@ import draft2 from '../preset/fixtures/format-2/draft.json';
 import preset2 from '../preset/fixtures/format-2/preset.json';
 import settings2 from '../preset/fixtures/format-2/settings.json';
 import { parsePreset } from '../preset/schema.js';
-import { createSignal } from '../services/audio/signal.js';
+import { createSignal } from '../utils/signal.js';
 import { createDisk, userRecord } from './testing/disk.js';
 import { CUTOFF, openTab, settle } from './testing/tab.js';
 

@@ -6,8 +6,8 @@ import { create } from 'zustand';
 import { FACTORY_INDEX } from '../preset/factory.js';
 import { createInitPreset } from '../preset/initialPreset.js';
 import { PARAMETERS } from '../preset/parameters.js';
-import { createSignal } from '../services/audio/signal.js';
 import { borrowLayer, borrowSound } from '../session/edits/borrowing.js';
+import { createSignal } from '../utils/signal.js';
 import {
   LAYER_OF_PART,
   playAudition,

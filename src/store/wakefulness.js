@@ -4,7 +4,7 @@ import noop from 'lodash/noop.js';
 import throttle from 'lodash/throttle.js';
 import { AppState } from 'react-native';
 import { synthEngine } from '../services/audio/synthEngine.js';
-import { createSignal } from '../services/audio/signal.js';
+import { createSignal } from '../utils/signal.js';
 import { usePerformanceStore } from './performanceStore.js';
 
 const IDLE_MS = 3 * 60_000;

@@ -1,6 +1,6 @@
 import { PERFORMANCE_CALLS } from '../../engine/calls.js';
 import { createSession } from '../../session/createSession.js';
-import { createSignal } from './signal.js';
+import { createSignal } from '../../utils/signal.js';
 
 const isLive = ({ state }) => state === 'running' || state === 'interrupted';
 

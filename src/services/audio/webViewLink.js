@@ -1,4 +1,4 @@
-import { createSignal } from './signal.js';
+import { createSignal } from '../../utils/signal.js';
 
 const START_TIMEOUT_MS = 20000;
 const MAX_DEATHS_WHILE_STARTING = 3;

@@ -1,7 +1,7 @@
 import workletSource from '../../../generated/worklet.json';
+import { createSignal } from '../../utils/signal.js';
 import { addWorkletSource } from './addWorkletSource.js';
 import { relayHeardEvents } from './heardEvents.js';
-import { createSignal } from './signal.js';
 import { watchClock } from './watchClock.js';
 
 const RESUME_TIMEOUT_MS = 5000;

@@ -5,7 +5,7 @@ import attempt from 'lodash/attempt.js';
 import chunk from 'lodash/chunk.js';
 import noop from 'lodash/noop.js';
 import zip from 'lodash/zip.js';
-import { createSignal } from '../audio/signal.js';
+import { createSignal } from '../../utils/signal.js';
 import { KEY_PREFIX } from './keyPrefix.js';
 import {
   listLeftoverKeys,

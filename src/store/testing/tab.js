@@ -1,7 +1,7 @@
 import omitBy from 'lodash/omitBy.js';
 import uniqueId from 'lodash/uniqueId.js';
 import { createEngine } from '../../engine/index.js';
-import { createSignal } from '../../services/audio/signal.js';
+import { createSignal } from '../../utils/signal.js';
 
 export const CUTOFF = 'layers.0.filters.0.cutoff';
 

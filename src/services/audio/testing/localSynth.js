@@ -1,5 +1,5 @@
 import { createSynthEngine } from '../createSynthEngine.js';
-import { createSignal } from '../signal.js';
+import { createSignal } from '../../../utils/signal.js';
 
 const SAMPLE_RATE = 48000;
 
