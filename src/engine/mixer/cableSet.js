@@ -76,6 +76,17 @@ export class CableSet {
     this.removeSpent(CAPACITY);
   }
 
+  /** Whether any cable's source differs from what is `remembered`, which is brought up to date. */
+  haveSourcesMoved(sourceValues, remembered) {
+    let haveMoved = false;
+    for (let cable = 0; cable < this.count; cable++) {
+      const source = this.sources[cable];
+      if (sourceValues[source] !== remembered[source]) haveMoved = true;
+      remembered[source] = sourceValues[source];
+    }
+    return haveMoved;
+  }
+
   /** Adds each cable's share of its source to its destination in `sums`. */
   addTo(sums, sourceValues) {
     for (let cable = 0; cable < this.count; cable++) {

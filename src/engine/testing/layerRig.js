@@ -27,6 +27,12 @@ export const cable = (source, destination, amount, index = 0) => ({
   [`matrix.${index}`]: { source, destination: `layers.0.${destination}`, amount },
 });
 
+/** A moving cable that changes no sound, but keeps a voice from lengthening its ramps. */
+export const RESTLESS = {
+  ...cable('voiceLfo', 'modEnv.release', 0.1),
+  'layers.0.voiceLfo.depth': 1,
+};
+
 export const UNFILTERED = { 'filters.0.enabled': false };
 
 export const BARE_SINE = { ...UNFILTERED, 'osc.0.wave': 'sine' };

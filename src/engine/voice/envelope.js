@@ -11,6 +11,8 @@ export const STAGES = { attack: ATTACK, decay: DECAY, release: RELEASE };
 // A little over 60 dB, so that a stage which starts between control points still ends in time.
 const NEPERS_PER_STAGE = 7;
 const SETTLED = 3e-5;
+// A straight ramp over this share of a stage's time strays from its curve by 90 dB less than the level.
+const STRAIGHT_SHARE = 1 / 450;
 
 /** An ADSR at control rate: a straight attack, then exponential decay and release. */
 export class Envelope {
@@ -31,6 +33,18 @@ export class Envelope {
 
   get isIdle() {
     return this.stage === IDLE;
+  }
+
+  /** Whether one ramp could stand for twice the frames of the last `advance`. */
+  get isSlow() {
+    return (
+      this.level === this.previousLevel ||
+      2 * this.frames * this.msPerFrame < STRAIGHT_SHARE * this.timeMs
+    );
+  }
+
+  get isInAttack() {
+    return this.stage === ATTACK;
   }
 
   reset() {
@@ -61,6 +75,7 @@ export class Envelope {
 
   /** Takes back the last `frames` of `advance`, for an event between two control points. */
   rewind(frames) {
+    if (this.stage === IDLE) return;
     this.level -= ((this.level - this.previousLevel) * frames) / this.frames;
   }
 

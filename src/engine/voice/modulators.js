@@ -24,6 +24,8 @@ export function readControllers(sources, controls, expression) {
 export class Modulators {
   constructor(sampleRate) {
     this.sources = new Float64Array(SOURCE_COUNT);
+    // What the cabled sources were when the voice's values were last worked out.
+    this.applied = new Float64Array(SOURCE_COUNT);
     // The sources that can jump, from velocity to bend, are smoothed toward these.
     this.wanted = new Float64Array(bend + 1);
     this.smoothing = smoothingPerControl(CONTROLLER_SMOOTHING_MS, sampleRate);

@@ -46,6 +46,13 @@ export class SignalPath {
     this.rightFilters.update(voice, timing, jump);
   }
 
+  /** Whether ramps twice as long as the last would do, if only the envelopes move. */
+  isSlow(structure) {
+    const { sources, filters } = this;
+    const areOperatorsSlow = structure.routes === null || sources.fm.isSlow;
+    return sources.isSettled && areOperatorsSlow && filters.isSlow(structure);
+  }
+
   /** Adds `frames` frames to the mix, from its frame `from` on. */
   render(structure, from, frames) {
     if (this.amplifier.isClosed) return;

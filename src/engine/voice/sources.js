@@ -22,9 +22,6 @@ export class Sources {
     // The note that each frequency was last worked out for, as most notes hold their pitch.
     this.tunedNotes = new Float64Array(3).fill(NaN);
     this.isSettled = false;
-    this.pitch = 60;
-    this.tolerance = 0;
-    this.revision = -1;
   }
 
   reset(random) {
@@ -35,21 +32,12 @@ export class Sources {
 
   update(voice, timing, jump) {
     const { structure, values } = voice;
-    const isUnchanged =
-      !jump &&
-      !voice.isModulated &&
-      voice.revision === this.revision &&
-      voice.pitch === this.pitch &&
-      voice.tolerance === this.tolerance;
-    if (!isUnchanged || !this.isSettled) this.followSettings(voice, timing, jump);
-    if (structure.routes !== null) this.fm.update(structure, values, timing, jump, isUnchanged);
+    if (jump || !voice.isUnchanged || !this.isSettled) this.followSettings(voice, timing, jump);
+    if (structure.routes !== null) this.fm.update(structure, values, timing, jump);
   }
 
   followSettings(voice, timing, jump) {
     const { structure, values, card } = voice;
-    this.revision = voice.revision;
-    this.pitch = voice.pitch;
-    this.tolerance = voice.tolerance;
     this.isSettled = true;
     for (let index = 0; index <= SUB; index++) {
       const oscillator = this.oscillators[index];

@@ -32,7 +32,6 @@ export class Voice {
     // The layer's parameters with this voice's modulation on them.
     this.values = new Float64Array(VALUE_PATHS.length);
     this.revision = -1;
-    this.isModulated = false;
     this.structure = layer.settings.structure;
     this.card = layer.shared.cards[0];
     this.expression = NO_EXPRESSION;
@@ -49,6 +48,10 @@ export class Voice {
     this.isDying = false;
     this.isFinished = true;
     this.needsUpdate = false;
+    // Its values, pitch and gain are as they were at the control point before.
+    this.isUnchanged = false;
+    // Only its envelopes move, so its ramps may span several control periods.
+    this.isCalm = false;
 
     this.fade = 1;
     this.fadePerFrame = 1 / (FADE_SECONDS * sampleRate);
@@ -68,6 +71,7 @@ export class Voice {
     this.isNew = true;
     this.isDying = false;
     this.isFinished = false;
+    this.isCalm = false;
     this.needsUpdate = true;
   }
 
@@ -112,18 +116,24 @@ export class Voice {
   fadeOut() {
     this.isHeld = false;
     this.isDying = true;
+    this.isCalm = false;
     if (this.isNew) this.isFinished = true;
   }
 
   /** Lets an event take effect on its very frame, though the ramps run to the next control point. */
   interrupt() {
     const { timing } = this;
-    if (!this.needsUpdate && !timing.onGrid) {
-      for (let index = 0; index < this.envelopes.length; index++)
-        this.envelopes[index].rewind(timing.framesLeft);
-      this.loudness.ring.rewind(timing.framesLeft);
-    }
+    if (!this.needsUpdate) this.rewind(timing.framesLeft + timing.framesAhead);
+    timing.framesAhead = 0;
     this.needsUpdate = true;
+    this.isCalm = false;
+  }
+
+  rewind(frames) {
+    if (frames === 0) return;
+    for (let index = 0; index < this.envelopes.length; index++)
+      this.envelopes[index].rewind(frames);
+    this.loudness.ring.rewind(frames);
   }
 
   updateIfDue(from) {
@@ -144,9 +154,34 @@ export class Voice {
   }
 
   update(from) {
-    const { layer, values, path, timing, isNew } = this;
-    timing.plan(layer.timing, from);
-    const frames = timing.framesLeft;
+    const { timing } = this;
+    const wasCalm = this.isCalm;
+    timing.plan(this.layer.timing, from);
+    if (wasCalm) this.followInputs(false);
+    if (this.isCalm && timing.framesAhead > 0) timing.framesAhead -= timing.framesLeft;
+    else this.steer(wasCalm);
+  }
+
+  /** A calm voice doubles the length of its ramps for as long as that can't be heard. */
+  planRamps() {
+    const { timing } = this;
+    this.rewind(timing.framesAhead);
+    if (!this.isCalm) timing.planRamps(timing.framesLeft);
+    else timing.planRamps(timing.rampFrames * (timing.canRampLonger && this.isSlow() ? 2 : 1));
+  }
+
+  isSlow() {
+    const { ampEnvelope, filterEnvelope, modEnvelope } = this;
+    // Even an unheard envelope must start its decay on time.
+    if (filterEnvelope.isInAttack || modEnvelope.isInAttack) return false;
+    return ampEnvelope.isSlow && this.loudness.ring.isIdle && this.path.isSlow(this.structure);
+  }
+
+  /** Moves the envelopes on, and aims the signal path's ramps. */
+  steer(hasFollowedInputs) {
+    const { values, path, timing, isNew } = this;
+    this.planRamps();
+    const frames = timing.rampFrames;
     this.needsUpdate = false;
     this.wasPedalled = false;
     if (
@@ -165,11 +200,7 @@ export class Voice {
     this.filterEnvelope.advance(values, frames);
     this.modEnvelope.advance(values, frames);
     if (this.glide.progress < 1) this.glide.advance(values, timing.newFrames);
-    if (!this.isDying) {
-      this.modulators.lfo.advance(layer.settings.voiceLfo, values, timing, timing.newFrames);
-      this.modulate(isNew);
-      this.followPlayer(isNew);
-    }
+    if (!hasFollowedInputs && !this.isDying) this.followInputs(isNew);
     const eased = this.fade * this.fade * (3 - 2 * this.fade);
     path.amplifier.level = this.loudness.level * this.layerGain * eased;
     path.update(this, timing, restarts);
@@ -193,20 +224,43 @@ export class Voice {
     return swaps;
   }
 
+  followInputs(jump) {
+    const { layer, timing, pitch, layerGain, tolerance } = this;
+    this.modulators.lfo.advance(layer.settings.voiceLfo, this.values, timing, timing.newFrames);
+    const haveValuesMoved = this.modulate(jump);
+    this.followPlayer(jump);
+    this.isUnchanged =
+      !jump &&
+      !haveValuesMoved &&
+      pitch === this.pitch &&
+      layerGain === this.layerGain &&
+      tolerance === this.tolerance;
+    this.isCalm =
+      this.isUnchanged &&
+      timing.hasJoinedSharedGrid &&
+      this.fade === 1 &&
+      this.glide.progress === 1 &&
+      this.structure === layer.settings.structure;
+  }
+
+  /** True if `values` may have changed. */
   modulate(jump) {
-    const { layer } = this;
+    const { layer, modulators } = this;
     const { settings } = layer;
-    if (this.revision !== settings.revision) {
+    const isRevised = this.revision !== settings.revision;
+    if (isRevised) {
       this.revision = settings.revision;
       this.values.set(settings.values);
     }
-    this.isModulated = settings.cables.count > 0;
-    if (this.isModulated || layer.shared.hasGlobalCables) {
-      this.modulators.update(this, layer, jump);
-      settings.modulate(this.values, this.modulators.sources);
-    } else {
-      this.modulators.isCurrent = false;
+    if (settings.cables.count === 0 && !layer.shared.hasGlobalCables) {
+      modulators.isCurrent = false;
+      return isRevised;
     }
+    modulators.update(this, layer, jump);
+    if (!settings.cables.haveSourcesMoved(modulators.sources, modulators.applied) && !isRevised)
+      return false;
+    settings.modulate(this.values, modulators.sources);
+    return true;
   }
 
   followPlayer(jump) {

@@ -2,6 +2,7 @@ import { CONTROL_FRAMES } from '../dsp/rates.js';
 
 // 85 ms at 48 kHz. By then a period more or less makes no difference to an envelope.
 const OWN_PERIODS = 64;
+const LONGEST_RAMP_FRAMES = 16 * CONTROL_FRAMES;
 
 /**
  * A voice's control grid. It starts on the strike's own frame, so that a note sounds the same
@@ -13,7 +14,6 @@ export class VoiceTiming {
     this.sampleRate = sampleRate;
     // The frames until the voice's next control point, and the clock's position there.
     this.framesLeft = 0;
-    this.perFrame = 1 / CONTROL_FRAMES;
     this.beat = 0;
     this.beatsPerFrame = 0;
     // How much further ahead the last `plan` looked than the one before it.
@@ -22,10 +22,23 @@ export class VoiceTiming {
     this.onSharedGrid = true;
     this.isStruck = false;
     this.ownPeriods = 0;
+    // The length of the ramps that were last aimed, and how far they pass the next control point.
+    this.rampFrames = CONTROL_FRAMES;
+    this.perFrame = 1 / CONTROL_FRAMES;
+    this.framesAhead = 0;
+  }
+
+  get hasJoinedSharedGrid() {
+    return this.onSharedGrid && this.ownPeriods === 0;
+  }
+
+  get canRampLonger() {
+    return this.rampFrames < LONGEST_RAMP_FRAMES;
   }
 
   reset() {
     this.framesLeft = 0;
+    this.framesAhead = 0;
     this.onGrid = true;
   }
 
@@ -48,7 +61,6 @@ export class VoiceTiming {
       this.framesLeft = shared.framesLeft - from;
     }
     this.newFrames = this.framesLeft - plannedFrames;
-    this.perFrame = 1 / this.framesLeft;
     this.onSharedGrid = this.onGrid && shared.onGrid && from === 0;
     this.beatsPerFrame = shared.beatsPerFrame;
     // Anywhere else, the shared position is rounded by how the blocks were cut.
@@ -56,6 +68,12 @@ export class VoiceTiming {
       this.beat = shared.beat + (this.framesLeft - shared.framesLeft) * this.beatsPerFrame;
     else this.beat += this.newFrames * this.beatsPerFrame;
     this.isStruck = false;
+  }
+
+  planRamps(frames) {
+    this.rampFrames = frames;
+    this.perFrame = 1 / frames;
+    this.framesAhead = frames - this.framesLeft;
   }
 
   advance(frames) {

@@ -31,6 +31,12 @@ export class FilterPair {
       this.stages[filters[order].index].update(voice, timing, jump);
   }
 
+  isSlow({ filters }) {
+    for (let order = 0; order < filters.length; order++)
+      if (!this.stages[filters[order].index].isSlow) return false;
+    return true;
+  }
+
   /** How many drives the signal goes through, one after the other. */
   countDrives({ filters, isParallel }) {
     let drives = 0;

@@ -4,10 +4,13 @@ import { HIGHEST_CUTOFF_SHARE } from '../../dsp/rates.js';
 import { valueIndexOf } from '../valueIndices.js';
 import { Drive } from './drive.js';
 import { createFilters } from './index.js';
+import { LARGEST_STEP } from './twoPole.js';
 
 const { min: LOWEST_HZ, max: HIGHEST_HZ } = PARAMETERS.get('layers.0.filters.0.cutoff');
 const RANGE_NEPERS = Math.log(HIGHEST_HZ / LOWEST_HZ);
 const PIVOT_NOTE = 60;
+// Twice this is still a step, with room for the warping of a high cutoff.
+const SLOW_NEPERS = 0.4 * LARGEST_STEP;
 
 /** One of a voice's two filters: works out its cutoff, and runs drive and then the chosen type. */
 export class FilterStage {
@@ -27,6 +30,7 @@ export class FilterStage {
     // How far the key and the envelope move the cutoff.
     this.nepers = 0;
     this.ratio = 1;
+    this.isSlow = false;
     this.cutoffHz = HIGHEST_HZ;
     this.resonance = 0;
     this.squelch = 0;
@@ -54,6 +58,7 @@ export class FilterStage {
       voice.tolerance * voice.card.cutoffOctaves;
     const nepers =
       octaves * Math.LN2 + values[this.envAmountIndex] * voice.filterEnvelope.level * RANGE_NEPERS;
+    this.isSlow = Math.abs(nepers - this.nepers) < SLOW_NEPERS;
     if (nepers !== this.nepers) {
       this.nepers = nepers;
       this.findRatio();

@@ -1,4 +1,3 @@
-import { CONTROL_FRAMES } from '../../dsp/rates.js';
 import { Envelope } from '../envelope.js';
 import { valueIndexOf } from '../valueIndices.js';
 import { MOST_COPIES, startPhase } from '../unison.js';
@@ -13,11 +12,8 @@ const levels = OPERATOR_LEVELS;
 
 // Over the sum of two samples: a saw at 60%, and breaking into noise at the top.
 const FULL_FEEDBACK_RADIANS = 0.7 * Math.PI;
-// While nothing but slow envelopes move, one ramp lasts this long. It strays from a decay of this
-// time by 90 dB less than the level. The feedback doesn't ramp, so it must hardly move at all.
-const LONG_RAMP_FRAMES = 4 * CONTROL_FRAMES;
-const SLOW_ENVELOPE_MS = 2400;
-const SLOW_FEEDBACK_RADIANS_PER_FRAME = 0.002 / LONG_RAMP_FRAMES;
+// The feedback doesn't ramp, so under longer ramps it may step by no more than twice this.
+const SLOW_FEEDBACK_RADIANS = 0.001;
 const FEEDBACK_INDEX = valueIndexOf('fm.feedback');
 
 const PATHS = Array.from({ length: OPERATOR_COUNT }, (_, index) => `fm.operators.${index}`);
@@ -39,10 +35,6 @@ export class FmOscillator {
     this.nyquistHz = sampleRate / 2;
     this.feedbackRadians = 0;
     this.feedbackDepth = 0;
-    // The timing of the operators' ramps, and how far they reach past the voice's next control point.
-    this.ramp = { framesLeft: CONTROL_FRAMES, perFrame: 1 / CONTROL_FRAMES };
-    this.framesAhead = 0;
-    this.stage = -1;
     this.isSlow = false;
     this.hz = 440;
     this.level = 0;
@@ -53,22 +45,14 @@ export class FmOscillator {
       this.copies[copy].reset(startPhase(copy, random));
   }
 
-  /** `isUnchanged` says that the pitch and every setting are as they were at the last call. */
-  update(structure, values, timing, jump, isUnchanged) {
+  update(structure, values, timing, jump) {
     const { routes, copies } = structure;
-    const { ramp, rates } = this;
-    // All operators are struck and released together, so one envelope's stage shows either.
-    const isCalm = isUnchanged && timing.onGrid && this.envelopes[0].stage === this.stage;
-    this.framesAhead -= timing.framesLeft;
-    if (isCalm && this.framesAhead >= 0) return;
-    const isLong = isCalm && this.isSlow && !rates.hasMoved;
-    ramp.framesLeft = isLong ? LONG_RAMP_FRAMES : timing.framesLeft;
-    ramp.perFrame = 1 / ramp.framesLeft;
-    this.framesAhead = ramp.framesLeft - timing.framesLeft;
+    const { rates } = this;
     if (jump) this.findCymbals(routes, values);
-    this.followSettings(structure, values);
-    rates.update(this, routes, ramp, jump);
-    for (let copy = 0; copy < copies; copy++) this.copies[copy].aim(this, routes, ramp, jump);
+    this.followSettings(structure, values, timing.rampFrames);
+    rates.update(this, routes, timing, jump);
+    if (rates.hasMoved) this.isSlow = false;
+    for (let copy = 0; copy < copies; copy++) this.copies[copy].aim(this, routes, timing, jump);
   }
 
   findCymbals(routes, values) {
@@ -82,17 +66,15 @@ export class FmOscillator {
     this.rates.findCymbals(this, routes);
   }
 
-  followSettings({ routes, carrierGain }, values) {
+  followSettings({ routes, carrierGain }, values, frames) {
     const { envelopes } = this;
-    const frames = this.ramp.framesLeft;
     let isSlow = true;
     for (let index = 0; index < routes.length; index++) {
       const isFixed = routes[index].isFixed === true;
       const isCarrier = routes[index].isCarrier === true;
       const envelope = envelopes[index];
       envelope.advance(values, frames);
-      if (envelope.timeMs < SLOW_ENVELOPE_MS && envelope.level !== envelope.previousLevel)
-        isSlow = false;
+      if (!envelope.isSlow) isSlow = false;
       const hz = isFixed ? values[FIXED_HZ_INDICES[index]] : this.hz * values[RATIO_INDICES[index]];
       const level = hz < this.nyquistHz ? values[LEVEL_INDICES[index]] * envelope.level : 0;
       operatorHz[index] = hz;
@@ -100,9 +82,7 @@ export class FmOscillator {
     }
     const radians =
       FULL_FEEDBACK_RADIANS * values[FEEDBACK_INDEX] * envelopes[routes.length - 1].level;
-    this.isSlow =
-      isSlow && Math.abs(radians - this.feedbackRadians) < frames * SLOW_FEEDBACK_RADIANS_PER_FRAME;
-    this.stage = envelopes[0].stage;
+    this.isSlow = isSlow && Math.abs(radians - this.feedbackRadians) < SLOW_FEEDBACK_RADIANS;
     this.feedbackRadians = radians;
     this.feedbackDepth = (0.5 * DEPTH_PER_RADIAN * radians) | 0;
   }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import range from 'lodash/range.js';
 import { assertNear } from '../../effects/testing/assertNear.js';
-import { createLayerRig, steadyNote, UNFILTERED } from '../../testing/layerRig.js';
+import { createLayerRig, RESTLESS, steadyNote, UNFILTERED } from '../../testing/layerRig.js';
 import {
   aliasingDb,
   amplitudeAt,
@@ -183,9 +183,7 @@ test('the long ramps under a slow envelope follow it, and end at the release', (
     rig.engine.noteOff(null, 57);
     return [held, rig.play(0.05).left];
   };
-  // A cable makes the voice follow its settings in every period, even one that changes nothing.
-  const idleCable = { source: 'modWheel', destination: 'layers.0.pan', amount: 1 };
-  const [long, short] = [play({}), play({ 'matrix.0': idleCable })];
+  const [long, short] = [play({}), play(RESTLESS)];
   assertNear(relativeDifference(long[0], short[0]), 0, 1e-3, 'the difference while held');
   assertNear(relativeDifference(long[1], short[1]), 0, 0.02, 'the difference once released');
 });

@@ -29,7 +29,7 @@ const FALLING_MARGIN = 0.97;
 const FADE_FRAMES = 128;
 // The choice is made again when any setting has risen by this much, and otherwise this often.
 const NOTICED_RISE = 1.01;
-const UPDATES_PER_CHOICE = 32;
+const FRAMES_PER_CHOICE = 4096;
 
 /** A stack runs at the sample rate, or one or two octaves above it. */
 export const RATE_COUNT = 3;
@@ -55,15 +55,17 @@ export class RateChooser {
     // Each operator's frequency and level, up to which the choice holds.
     this.ceilings = new Float64Array(2 * OPERATOR_COUNT);
     this.feedbackCeiling = 0;
-    this.updatesLeft = 0;
+    this.framesToChoice = 0;
   }
 
   update(fm, routes, timing, jump) {
     const { octaves, wanted } = this;
-    if (jump || --this.updatesLeft <= 0 || this.hasRisen(fm, routes)) this.choose(fm, routes, jump);
+    this.framesToChoice -= timing.rampFrames;
+    if (jump || this.framesToChoice <= 0 || this.hasRisen(fm, routes))
+      this.choose(fm, routes, jump);
     else if (!this.hasMoved) return;
     this.hasMoved = false;
-    const most = (jump ? RATE_COUNT * FADE_FRAMES : timing.framesLeft) / FADE_FRAMES;
+    const most = (jump ? RATE_COUNT * FADE_FRAMES : timing.rampFrames) / FADE_FRAMES;
     for (let first = 0; first < routes.length; first = routes[first].stackTop + 1) {
       const now = octaves[first];
       octaves[first] = Math.max(now - most, Math.min(now + most, wanted[first]));
@@ -101,7 +103,7 @@ export class RateChooser {
 
   choose(fm, routes, jump) {
     const { ceilings, wanted } = this;
-    this.updatesLeft = UPDATES_PER_CHOICE;
+    this.framesToChoice = FRAMES_PER_CHOICE;
     this.feedbackCeiling = NOTICED_RISE * fm.feedbackRadians;
     for (let index = 0; index < routes.length; index++) {
       ceilings[2 * index] = NOTICED_RISE * operatorHz[index];

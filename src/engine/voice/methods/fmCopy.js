@@ -60,7 +60,7 @@ export class FmCopy {
       this.topOctave = octave;
       this.ringingFrames = RINGING_FRAMES;
     } else {
-      this.ringingFrames -= timing.framesLeft;
+      this.ringingFrames -= timing.rampFrames;
     }
   }
 

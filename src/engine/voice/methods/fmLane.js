@@ -3,7 +3,7 @@ import {
   addRow,
   EMPTY_ROW,
   FULL_GAIN,
-  LAYOUT,
+  STATE_OFFSETS,
   renderCarrier,
   renderFeedback,
   renderFeedbackPair,
@@ -13,13 +13,13 @@ import {
 } from './fmLoop.js';
 import { OPERATOR_HZ, OPERATOR_LEVELS } from './fmRouting.js';
 
-const { PHASE, INCREMENT, GAIN, STEP, HISTORY } = LAYOUT;
+const { PHASE, INCREMENT, GAIN, STEP, HISTORY } = STATE_OFFSETS;
 const fullGain = FULL_GAIN;
 const operatorHz = OPERATOR_HZ;
 const levels = OPERATOR_LEVELS;
 
-// 120 dB down. A ramp in whole steps ends this near its target, not on it.
-const FADED_GAIN = Math.round(1e-6 * FULL_GAIN);
+// 108 dB down. A ramp in whole steps ends this near its target, not on it.
+const FADED_GAIN = Math.round(4e-6 * FULL_GAIN);
 
 /** The operators of one unison copy at one rate, `octave`s above the sample rate. */
 export class FmLane {

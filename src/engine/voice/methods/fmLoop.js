@@ -12,14 +12,14 @@ const output = OVERSAMPLED;
  * touches: four numbers for each operator, then for each stream of feedback its last sample and
  * the sum of its last two.
  */
-export const LAYOUT = {
+export const STATE_OFFSETS = {
   PHASE: 0,
   INCREMENT: OPERATOR_COUNT,
   GAIN: 2 * OPERATOR_COUNT,
   STEP: 3 * OPERATOR_COUNT,
   HISTORY: 4 * OPERATOR_COUNT,
 };
-const { PHASE, INCREMENT, GAIN, STEP, HISTORY } = LAYOUT;
+const { PHASE, INCREMENT, GAIN, STEP, HISTORY } = STATE_OFFSETS;
 
 const SINE_PEAK = 2 ** 15 - 1;
 // Long enough to read without interpolation: its spurs are 84 dB down. In integers, the feedback
