@@ -81,6 +81,28 @@ test('a curve follows an edit while its reading stands still', async () => {
   expect(drawn('live-response')).not.toBe(before);
 });
 
+test('a curve stays through a pattern’s gaps, and leaves in a long one', async () => {
+  await showAndStrike();
+  synthEngine.noteOff(0, 60, 64, 1);
+  act(() => setPatchValues({ playMode: 'seq', 'layers.0.ampEnv.release': 1 }));
+  synthEngine.setPlaying(true);
+  await play();
+  const frames = [];
+  for (let report = 0; report < 16; report++) {
+    synthEngine.play(0.034);
+    await act(() => jest.advanceTimersByTimeAsync(34));
+    frames.push(MOVING.map(drawn));
+  }
+  const fromFirstNote = frames.slice(frames.findIndex(([mark]) => mark !== EMPTY_PATH));
+  expect(fromFirstNote.map(([mark]) => mark)).toContain(EMPTY_PATH);
+  expect(fromFirstNote.map(([, curve]) => curve)).not.toContain(EMPTY_PATH);
+
+  act(() => setPatchValues({ 'seq.length': 1, 'seq.steps.0.note': null }));
+  for (let tenth = 0; tenth < 8; tenth++) await play();
+  expect(drawn('live-response')).toBe(EMPTY_PATH);
+  synthEngine.stopPattern();
+});
+
 test('busy frames are drawn in only ten times a second', async () => {
   await showAndStrike();
   const frames = jest
