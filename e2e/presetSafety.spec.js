@@ -171,3 +171,21 @@ test('a kill of the whole browser loses neither a save just confirmed nor an edi
     await second.context.close();
   }
 });
+
+test('a setting that is changed as the page closes is kept', async ({ app, page }) => {
+  await launchWith(app);
+  await app.tap('settings');
+  await page.evaluate(async () => {
+    // A transaction that never ends stands in for a slow disk.
+    const request = indexedDB.open('twinlayer');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const records = request.result.transaction('records', 'readwrite').objectStore('records');
+    const keepBusy = () => (records.get('settings').onsuccess = keepBusy);
+    keepBusy();
+  });
+  await app.tap(page.getByRole('radio', { name: 'Español' }));
+  await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+  await relaunch(app);
+  await expect(page.getByTestId('tile-filters')).toContainText('Filtros');
+  await expect(page.getByTestId('tour-card')).toHaveCount(0);
+});

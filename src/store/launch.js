@@ -2,7 +2,9 @@ import { subscribeToDrops } from '../services/files/files';
 import { pluginHost } from '../services/pluginHost';
 import { claimDraft } from '../services/storage/draftRecord.js';
 import { subscribeToPresetRecords } from '../services/storage/presetRecords.js';
+import { leavePendingSettings } from '../services/storage/settingsRecord.js';
 import { subscribeToStarsRecord } from '../services/storage/starsRecord.js';
+import { subscribeToLeaving } from '../services/storage/storageLifecycle';
 import { keepDraft } from './draftKeeper.js';
 import { showToast, useInterfaceStore } from './interfaceStore.js';
 import { followOtherTab } from './libraryStore.js';
@@ -38,6 +40,7 @@ export async function launch() {
     pluginHost ? pluginHost.subscribeNotices(showToast) : keepDraft(),
     // A host's word is final, also while the user is being asked about the patch.
     onLoad(cancelPrompt),
+    subscribeToLeaving(leavePendingSettings),
     subscribeToPresetRecords(followOtherTab),
     subscribeToStarsRecord(refreshStars),
     subscribeToDrops(importFiles)

@@ -1,4 +1,4 @@
-// Records that wait in localStorage: those of release 1.0.0, and drafts that closing pages left.
+// Records that wait in localStorage: those of release 1.0.0, and what closing pages left.
 // Each moves into IndexedDB with a receipt, and is removed only then. Chromium may take a minute to
 // put that removal on disk, so a kill can bring the record back: its receipt then says to ignore it.
 import attempt from 'lodash/attempt.js';
@@ -25,7 +25,11 @@ export const readLeftovers = (keys) =>
     ([, text]) => text !== null
   );
 
-export const writeLeftover = (key, text) => attempt(() => localStorage.setItem(key, text));
+export const writeLeftover = (key, text) =>
+  attempt(() => {
+    const left = kindOf(key) === 'settings' ? mergeFields(localStorage.getItem(key), text) : text;
+    localStorage.setItem(key, left);
+  });
 
 /** Leaves any that has been written again since it was read. */
 export function removeLeftovers(leftovers) {
@@ -42,6 +46,9 @@ function parseFields(text) {
   return isPlainObject(record) ? record : {};
 }
 
+const mergeFields = (older, newer) =>
+  JSON.stringify({ ...parseFields(older), ...parseFields(newer) });
+
 /**
  * What moving a leftover would write, as `{ key, text, receipts }`, or null if it has moved before.
  * `transaction` spans the stores `records` and `receipts`.
@@ -56,10 +63,8 @@ export async function planMove(transaction, key, text) {
   if (earlier.includes(receipt)) return null;
   const move = { key, text, receipts: [...earlier, receipt] };
   if (stored === undefined || stored === text || kind === 'draft') return move;
-  // A 1.0.0 tab has written after the move, and of the settings only the fields that it changed.
-  if (kind === 'settings') {
-    return { ...move, text: JSON.stringify({ ...parseFields(stored), ...parseFields(text) }) };
-  }
+  // A closing page, or a 1.0.0 tab after the move, has left only the settings that it changed.
+  if (kind === 'settings') return { ...move, text: mergeFields(stored, text) };
   // If both releases have changed a preset, both versions stay.
   return earlier.includes(stored) ? move : { ...move, key: `${key}-old${earlier.length}` };
 }
