@@ -31,13 +31,13 @@ test('modulation adds to the stored value, and is clamped', () => {
 
 test('the DSP reads the same values that the controls show', () => {
   const controls = new SlotControls(48000, new Float64Array(5));
-  for (const { params: rows } of Object.values(EFFECT_CATALOG)) {
-    controls.useRows(rows);
+  for (const [algorithm, { params: rows }] of Object.entries(EFFECT_CATALOG)) {
+    controls.useAlgorithm(algorithm);
     for (const position of [0, 0.31, 0.77, 1]) {
       controls.store({ mix: 1, params: rows.map(() => position) });
       controls.update(true);
       rows.forEach((row) =>
-        assertNear(controls.settings[row.name], fromNormalized(row, position), 1e-9, row.name)
+        assertNear(controls.settings[row.name].value, fromNormalized(row, position), 1e-9, row.name)
       );
     }
   }

@@ -103,7 +103,7 @@ export class EffectSlot {
     this.effect = new Algorithm(this.context);
     firstInstances[this.running] ??= this.effect;
     this.mixesLinearly = Algorithm.mixesLinearly === true;
-    this.controls.useRows(EFFECT_CATALOG[this.running].params);
+    this.controls.useAlgorithm(this.running);
   }
 
   control() {

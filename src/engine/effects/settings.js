@@ -1,26 +1,11 @@
-import { EFFECT_CATALOG } from '../../preset/effectCatalog.js';
-
-const ROWS = Object.values(EFFECT_CATALOG).flatMap(({ params }) => params);
-
-/** Every name that the catalog gives a parameter, in the order of a Settings' `values`. */
-export const SETTING_NAMES = [...new Set(ROWS.map(({ name }) => name))];
+import { Taper } from '../../preset/taper.js';
 
 /**
- * An effect's parameters by their catalog names, in real units: `settings.feedback`. The names are
- * getters over one array, since writing a property by a computed name would box each number.
+ * An effect's parameters by their catalog names, in real units: `settings.feedback.value`. Each
+ * number is a plain field, since V8 boxes one that goes through a getter or a computed name.
  */
-export class Settings {
-  constructor() {
-    this.values = new Float64Array(SETTING_NAMES.length);
-    /** Some value differs from the last period's. */
-    this.haveChanged = true;
-  }
+export function createSettings(rows) {
+  const tapers = rows.map((row) => [row.name, new Taper(row)]);
+  // `haveChanged` says that some value differs from the last period's.
+  return Object.fromEntries([['haveChanged', true], ...tapers]);
 }
-
-SETTING_NAMES.forEach((name, index) =>
-  Object.defineProperty(Settings.prototype, name, {
-    get() {
-      return this.values[index];
-    },
-  })
-);

@@ -1,13 +1,12 @@
-import { Taper } from '../../preset/taper.js';
+import { EFFECT_CATALOG } from '../../preset/effectCatalog.js';
 import { CONTROL_FRAMES } from '../dsp/rates.js';
-import { SETTING_NAMES, Settings } from './settings.js';
+import { createSettings } from './settings.js';
 
 export const SLOT_CONTROLS = 5;
 export const MIX = 0;
 
 const SMOOTHING_SECONDS = 0.01;
 const SETTLED = 1e-6;
-const TIME = SETTING_NAMES.indexOf('time');
 
 /** A slot's mix and four parameters: stored value plus modulation, smoothed, in real units. */
 export class SlotControls {
@@ -16,9 +15,12 @@ export class SlotControls {
     this.smoothing = 1 - Math.exp(-CONTROL_FRAMES / (SMOOTHING_SECONDS * sampleRate));
     this.stored = new Float64Array(SLOT_CONTROLS);
     this.positions = new Float64Array(SLOT_CONTROLS);
-    this.settings = new Settings();
-
-    this.places = new Uint8Array(SLOT_CONTROLS);
+    // Kept for every effect, as V8 discards compiled code once the last object of a shape is gone.
+    this.settingsByAlgorithm = new Map(
+      Object.entries(EFFECT_CATALOG).map(([name, { params }]) => [name, createSettings(params)])
+    );
+    this.settings = null;
+    this.time = null;
     this.tapers = new Array(SLOT_CONTROLS).fill(null);
     this.isWhole = new Uint8Array(SLOT_CONTROLS);
   }
@@ -28,18 +30,18 @@ export class SlotControls {
     this.stored.set(slot.params, 1);
   }
 
-  useRows(rows) {
+  useAlgorithm(algorithm) {
+    this.settings = this.settingsByAlgorithm.get(algorithm);
+    this.time = this.settings.time ?? null;
     for (let index = 1; index < SLOT_CONTROLS; index++) {
-      const row = rows[index - 1];
-      this.places[index] = SETTING_NAMES.indexOf(row.name);
-      this.tapers[index] = new Taper(row);
+      const row = EFFECT_CATALOG[algorithm].params[index - 1];
+      this.tapers[index] = this.settings[row.name];
       this.isWhole[index] = Number(row.integer);
     }
   }
 
   update(jump) {
-    const { settings } = this;
-    settings.haveChanged = false;
+    let haveChanged = false;
     for (let index = 0; index < SLOT_CONTROLS; index++) {
       const taper = this.tapers[index];
       const sum = this.stored[index] + this.offsets[index];
@@ -53,15 +55,15 @@ export class SlotControls {
         jump || Math.abs(gap) < SETTLED ? target : this.positions[index] + gap * this.smoothing;
       this.positions[index] = position;
       if (index === MIX) continue;
-      settings.haveChanged = true;
+      haveChanged = true;
       taper.position = position;
       taper.findValue();
-      settings.values[this.places[index]] = taper.value;
     }
+    this.settings.haveChanged = haveChanged;
   }
 
   /** A synced echo's time is the division's, whatever its knob and cables say. */
   followSync(sync) {
-    this.settings.values[TIME] = sync.ms;
+    if (this.time !== null) this.time.value = sync.ms;
   }
 }

@@ -27,12 +27,12 @@ export class BbdDelay {
 
   control(settings) {
     const { context, frames, lfo } = this;
-    frames.target = settings.time * context.framesPerMs;
+    frames.target = settings.time.value * context.framesPerMs;
     frames.advance(context.jump);
-    this.loop.feedback.target = settings.feedback;
-    lfo.hz = settings.rate;
+    this.loop.feedback.target = settings.feedback.value;
+    lfo.hz = settings.rate.value;
     lfo.advance();
-    const swing = CLOCK_SWING * settings.depth;
+    const swing = CLOCK_SWING * settings.depth.value;
 
     const bucketsPerFrame = BUCKETS / frames.end;
     const clockHz = bucketsPerFrame * context.sampleRate;

@@ -25,10 +25,10 @@ export class Bitcrusher {
   }
 
   control(settings) {
-    this.stepSize = FULL_SPAN * Math.exp(-Math.LN2 * settings.bits);
-    this.periodFrames = this.sampleRate / settings.rate;
-    this.tone.hz = settings.tone;
-    this.jitter = 0.8 * settings.jitter * NOISE_SCALE;
+    this.stepSize = FULL_SPAN * Math.exp(-Math.LN2 * settings.bits.value);
+    this.periodFrames = this.sampleRate / settings.rate.value;
+    this.tone.hz = settings.tone.value;
+    this.jitter = 0.8 * settings.jitter.value * NOISE_SCALE;
   }
 
   process(left, right, from, to) {

@@ -38,8 +38,9 @@ export class Cassette {
   }
 
   control(settings) {
-    const { wow, age } = settings;
-    this.saturator.drive = 1 + 15 * settings.drive * settings.drive;
+    const wow = settings.wow.value;
+    const age = settings.age.value;
+    this.saturator.drive = 1 + 15 * settings.drive.value * settings.drive.value;
     this.saturator.control();
     this.governor.control();
     this.wobble.advance();
@@ -53,7 +54,7 @@ export class Cassette {
     const lift = 0.5 + 0.5 * this.contact.value;
     const dropout = age * lift * lift;
     this.contactGain.target = 1 + 0.2 * age - 0.7 * dropout;
-    this.tone.hz = settings.tone * (1 - 0.6 * dropout);
+    this.tone.hz = settings.tone.value * (1 - 0.6 * dropout);
     this.hissGain.target = age * Math.sqrt(age);
   }
 

@@ -12,7 +12,10 @@ export class Chorus {
   }
 
   control(settings) {
-    const { rate: rateHz, depth, delay: delayMs, width } = settings;
+    const rateHz = settings.rate.value;
+    const depth = settings.depth.value;
+    const delayMs = settings.delay.value;
+    const width = settings.width.value;
     const { delay, lfo, framesPerMs } = this;
     lfo.hz = rateHz;
     lfo.advance();

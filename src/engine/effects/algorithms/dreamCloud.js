@@ -36,11 +36,11 @@ export class DreamCloud {
 
   control(settings) {
     const { network, grains } = this;
-    network.decayMs = settings.decay;
-    network.dampingHz = settings.tone;
-    network.swayMs = MAX_SWAY_MS * (0.25 + 0.75 * settings.drift);
+    network.decayMs = settings.decay.value;
+    network.dampingHz = settings.tone.value;
+    network.swayMs = MAX_SWAY_MS * (0.25 + 0.75 * settings.drift.value);
     network.control();
-    this.tone.hz = 1.2 * settings.tone;
+    this.tone.hz = 1.2 * settings.tone.value;
     for (let index = 0; index < grains.length; index++) {
       if (grains[index].age >= grains[index].periods) this.scatter(grains[index], settings);
       grains[index].control();
@@ -49,8 +49,8 @@ export class DreamCloud {
 
   scatter(grain, settings) {
     const { random, framesPerMs } = this.context;
-    const grainFrames = settings.grain * framesPerMs;
-    const { drift } = settings;
+    const grainFrames = settings.grain.value * framesPerMs;
+    const drift = settings.drift.value;
     const direction = random.unipolar() < REVERSED_SHARE ? -1 : 1;
     grain.fadePeriods = Math.ceil((grainFrames * (0.5 + 0.15 * random.bipolar())) / CONTROL_FRAMES);
     grain.periods = 2 * grain.fadePeriods;

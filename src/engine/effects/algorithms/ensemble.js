@@ -27,10 +27,10 @@ export class Ensemble {
 
   control(settings) {
     const { slow, fast, taps } = this;
-    slow.hz = settings.rate;
-    const sweepMs = (SWEEP_MS * settings.depth) / (1 + slow.hz);
-    const vibratoMs = VIBRATO_MS * settings.vibrato;
-    this.tone.hz = settings.tone;
+    slow.hz = settings.rate.value;
+    const sweepMs = (SWEEP_MS * settings.depth.value) / (1 + slow.hz);
+    const vibratoMs = VIBRATO_MS * settings.vibrato.value;
+    this.tone.hz = settings.tone.value;
     slow.advance();
     fast.advance();
     for (let index = 0; index < taps.length; index++) {

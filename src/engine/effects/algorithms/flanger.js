@@ -16,16 +16,16 @@ export class Flanger {
   }
 
   control(settings) {
-    const { depth } = settings;
-    const centerFrames = settings.delay * this.framesPerMs;
-    this.lfo.hz = settings.rate;
+    const depth = settings.depth.value;
+    const centerFrames = settings.delay.value * this.framesPerMs;
+    this.lfo.hz = settings.rate.value;
     this.lfo.advance();
     for (let side = 0; side < 2; side++) {
       const comb = this.combs[side];
       const sweep = Math.sin(this.lfo.phase + side * STEREO_RADIANS);
       const ratio = Math.exp(Math.LN2 * depth * (CENTER_OCTAVES + SWEEP_OCTAVES * sweep));
       comb.frames.target = Math.max(MIN_DELAY_FRAMES, centerFrames * ratio);
-      comb.feedback.target = settings.feedback;
+      comb.feedback.target = settings.feedback.value;
       comb.control();
     }
   }

@@ -16,11 +16,11 @@ export class Hall {
 
   control(settings) {
     const { input, network } = this;
-    network.decayMs = settings.decay;
-    network.scale = SMALLEST_SCALE + (1 - SMALLEST_SCALE) * settings.size;
-    network.dampingHz = settings.tone;
-    input.highCut.hz = 1.5 * settings.tone;
-    input.preDelayMs = settings.preDelay;
+    network.decayMs = settings.decay.value;
+    network.scale = SMALLEST_SCALE + (1 - SMALLEST_SCALE) * settings.size.value;
+    network.dampingHz = settings.tone.value;
+    input.highCut.hz = 1.5 * settings.tone.value;
+    input.preDelayMs = settings.preDelay.value;
     input.control();
     network.control();
   }

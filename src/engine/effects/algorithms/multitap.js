@@ -20,10 +20,10 @@ export class Multitap {
   }
 
   control(settings) {
-    const timeFrames = settings.time * this.framesPerMs;
-    const curve = Math.exp(-Math.LN2 * settings.skew);
-    const { width } = settings;
-    this.loop.feedback.target = settings.feedback;
+    const timeFrames = settings.time.value * this.framesPerMs;
+    const curve = Math.exp(-Math.LN2 * settings.skew.value);
+    const width = settings.width.value;
+    this.loop.feedback.target = settings.feedback.value;
     this.delay.leftFrames.target = Math.round(timeFrames);
     this.delay.rightFrames.target = Math.round(timeFrames);
     for (let index = 0; index < LEVELS.length; index++) {

@@ -18,8 +18,10 @@ export class Phaser {
   }
 
   control(settings) {
-    const { depth, center: centerHz, feedback } = settings;
-    this.lfo.hz = settings.rate;
+    const depth = settings.depth.value;
+    const centerHz = settings.center.value;
+    const feedback = settings.feedback.value;
+    this.lfo.hz = settings.rate.value;
     this.lfo.advance();
     this.feedback.target = feedback;
     this.inputGain.target = Math.sqrt(1 - feedback * feedback);

@@ -18,11 +18,12 @@ export class PitchEcho {
 
   control(settings) {
     const { shifter, context } = this;
-    shifter.delayFrames = settings.time * context.framesPerMs;
-    this.loop.feedback.target = settings.feedback;
-    shifter.ratio = Math.exp((Math.LN2 / 12) * settings.shift);
+    shifter.delayFrames = settings.time.value * context.framesPerMs;
+    this.loop.feedback.target = settings.feedback.value;
+    shifter.ratio = Math.exp((Math.LN2 / 12) * settings.shift.value);
     // The filter comes before the shift, so that it also holds back what would alias.
-    this.tone.hz = Math.min(settings.tone, 0.35 * context.sampleRate) / Math.max(1, shifter.ratio);
+    this.tone.hz =
+      Math.min(settings.tone.value, 0.35 * context.sampleRate) / Math.max(1, shifter.ratio);
     shifter.control();
   }
 

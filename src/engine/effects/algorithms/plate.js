@@ -54,13 +54,13 @@ export class Plate {
 
   control(settings) {
     const { input, legs } = this;
-    input.lowCut.hz = settings.lowCut;
-    input.highCut.hz = 1.5 * settings.tone;
-    input.preDelayMs = settings.preDelay;
+    input.lowCut.hz = settings.lowCut.value;
+    input.highCut.hz = 1.5 * settings.tone.value;
+    input.preDelayMs = settings.preDelay.value;
     input.control();
-    if (settings.decay !== this.decayMs || settings.tone !== this.dampingHz) {
-      this.decayMs = settings.decay;
-      this.dampingHz = settings.tone;
+    if (settings.decay.value !== this.decayMs || settings.tone.value !== this.dampingHz) {
+      this.decayMs = settings.decay.value;
+      this.dampingHz = settings.tone.value;
       this.tune();
     }
     for (let index = 0; index < legs.length; index++) legs[index].control();

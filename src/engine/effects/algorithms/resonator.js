@@ -36,13 +36,14 @@ export class Resonator {
 
   tune(settings) {
     const { damping, sampleRate } = this;
-    const decayFrames = 0.001 * settings.decay * sampleRate;
-    this.governor.decayMs = settings.decay;
-    this.tone.hz = 1.5 * settings.tone;
-    damping.hz = settings.tone;
+    const decayFrames = 0.001 * settings.decay.value * sampleRate;
+    this.governor.decayMs = settings.decay.value;
+    this.tone.hz = 1.5 * settings.tone.value;
+    damping.hz = settings.tone.value;
     for (let index = 0; index < OCTAVES.length; index++) {
       const string = this.strings[index];
-      const note = settings.pitch + 12 * OCTAVES[index] + settings.interval * INTERVALS[index];
+      const note =
+        settings.pitch.value + 12 * OCTAVES[index] + settings.interval.value * INTERVALS[index];
       const periodFrames = sampleRate / (440 * Math.exp((Math.LN2 / 12) * (note - 69)));
       const exponent = (DECAY_EXPONENT * periodFrames) / decayFrames;
       damping.exponent = TREBLE_LOSS * exponent;

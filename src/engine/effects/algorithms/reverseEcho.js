@@ -33,10 +33,10 @@ export class ReverseEcho {
 
   control(settings) {
     const { grains } = this;
-    const timeFrames = Math.round(settings.time * this.framesPerMs);
-    const fade = SHORTEST_FADE + (LONGEST_FADE - SHORTEST_FADE) * settings.smooth;
-    this.loop.feedback.target = settings.feedback;
-    this.tone.hz = settings.tone;
+    const timeFrames = Math.round(settings.time.value * this.framesPerMs);
+    const fade = SHORTEST_FADE + (LONGEST_FADE - SHORTEST_FADE) * settings.smooth.value;
+    this.loop.feedback.target = settings.feedback.value;
+    this.tone.hz = settings.tone.value;
     this.delay.leftFrames.target = timeFrames;
     this.delay.rightFrames.target = timeFrames;
 

@@ -23,10 +23,10 @@ export class RingMod {
   }
 
   control(settings) {
-    const cycles = settings.frequency / this.sampleRate;
-    const { shape } = settings;
-    const spread = settings.spread * (Math.PI / 180);
-    this.tone.hz = settings.tone;
+    const cycles = settings.frequency.value / this.sampleRate;
+    const shape = settings.shape.value;
+    const spread = settings.spread.value * (Math.PI / 180);
+    this.tone.hz = settings.tone.value;
 
     this.stepSine = Math.sin(2 * Math.PI * cycles);
     this.stepCosine = Math.cos(2 * Math.PI * cycles);

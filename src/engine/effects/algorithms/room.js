@@ -44,12 +44,12 @@ export class Room {
 
   control(settings) {
     const { network } = this;
-    const { early } = settings;
-    network.decayMs = settings.decay;
-    network.scale = SMALLEST_SCALE + (1 - SMALLEST_SCALE) * settings.size;
-    network.dampingHz = settings.tone;
+    const early = settings.early.value;
+    network.decayMs = settings.decay.value;
+    network.scale = SMALLEST_SCALE + (1 - SMALLEST_SCALE) * settings.size.value;
+    network.dampingHz = settings.tone.value;
     network.control();
-    this.tone.hz = 1.5 * settings.tone;
+    this.tone.hz = 1.5 * settings.tone.value;
     this.earlyGain.target = Math.sin(0.4 * Math.PI * early);
     this.tailGain.target = Math.cos(0.4 * Math.PI * early);
     for (let side = 0; side < 2; side++) {

@@ -38,10 +38,12 @@ export class RotarySpeaker {
   }
 
   control(settings) {
-    const { speed: speedHz, depth, balance } = settings;
+    const speedHz = settings.speed.value;
+    const depth = settings.depth.value;
+    const balance = settings.balance.value;
     const { horn, drum } = this;
     const { jump, periodSeconds, framesPerMs } = this.context;
-    this.amplifier.drive = 0.5 + 20 * settings.drive * settings.drive;
+    this.amplifier.drive = 0.5 + 20 * settings.drive.value * settings.drive.value;
     this.amplifier.control();
 
     horn.hz += (speedHz - horn.hz) * (jump ? 1 : periodSeconds / HORN_INERTIA_SECONDS);

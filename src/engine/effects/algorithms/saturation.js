@@ -18,11 +18,11 @@ export class Saturation {
 
   control(settings) {
     const { saturator } = this;
-    saturator.drive = Math.exp(EXPONENT_PER_DECIBEL * settings.drive);
+    saturator.drive = Math.exp(EXPONENT_PER_DECIBEL * settings.drive.value);
     // The bias grows with the drive, or a hot signal would drown it.
-    saturator.bias = settings.bias * (0.4 + 0.05 * saturator.drive);
-    this.tone.hz = settings.tone;
-    saturator.trim = Math.exp(EXPONENT_PER_DECIBEL * settings.output);
+    saturator.bias = settings.bias.value * (0.4 + 0.05 * saturator.drive);
+    this.tone.hz = settings.tone.value;
+    saturator.trim = Math.exp(EXPONENT_PER_DECIBEL * settings.output.value);
     saturator.control();
   }
 

@@ -30,12 +30,12 @@ export class Shimmer {
 
   control(settings) {
     const { network, shifter, governor } = this;
-    network.decayMs = settings.decay;
-    governor.decayMs = settings.decay;
-    this.returnGain.target = MAX_RETURN * settings.shimmer;
-    network.dampingHz = settings.tone;
-    this.tone.hz = 1.2 * settings.tone;
-    shifter.ratio = Math.exp((Math.LN2 / 12) * settings.shift);
+    network.decayMs = settings.decay.value;
+    governor.decayMs = settings.decay.value;
+    this.returnGain.target = MAX_RETURN * settings.shimmer.value;
+    network.dampingHz = settings.tone.value;
+    this.tone.hz = 1.2 * settings.tone.value;
+    shifter.ratio = Math.exp((Math.LN2 / 12) * settings.shift.value);
     this.aliasFilter.hz = (0.25 * this.sampleRate) / Math.max(1, shifter.ratio);
     network.control();
     shifter.control();

@@ -24,10 +24,10 @@ export class StereoWidener {
   }
 
   control(settings) {
-    this.width.target = settings.width;
-    this.spread.target = settings.spread;
-    this.frames.target = Math.round(settings.delay * this.framesPerMs);
-    this.lowCut.hz = settings.monoBelow;
+    this.width.target = settings.width.value;
+    this.spread.target = settings.spread.value;
+    this.frames.target = Math.round(settings.delay.value * this.framesPerMs);
+    this.lowCut.hz = settings.monoBelow.value;
   }
 
   process(left, right, from, to) {

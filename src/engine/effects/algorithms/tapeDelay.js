@@ -19,9 +19,10 @@ export class TapeDelay {
   }
 
   control(settings) {
-    const { time: timeMs, wow } = settings;
-    this.loop.feedback.target = settings.feedback;
-    this.tone.hz = settings.tone;
+    const timeMs = settings.time.value;
+    const wow = settings.wow.value;
+    this.loop.feedback.target = settings.feedback.value;
+    this.tone.hz = settings.tone.value;
     this.wobble.advance();
     // The two tracks weave a little against each other, which gives the echoes some width.
     const offsetMs = wow * this.wobble.offsetMs;

@@ -25,7 +25,7 @@ export class Tremolo {
   control(settings) {
     const { lfo, gains, leftovers } = this;
     if (!this.context.sync.isOn) {
-      lfo.hz = settings.rate;
+      lfo.hz = settings.rate.value;
       lfo.advance();
       this.aimGains(settings);
       return;
@@ -57,9 +57,10 @@ export class Tremolo {
 
   aimGains(settings) {
     const { lfo } = this;
-    const { depth, shape } = settings;
+    const depth = settings.depth.value;
+    const shape = settings.shape.value;
     const swing = 0.5 * depth;
-    const spread = settings.spread * (Math.PI / 180);
+    const spread = settings.spread.value * (Math.PI / 180);
     const steepest = Math.min(MAX_STEEPNESS, 1 / (Math.PI * lfo.hz * EDGE_SECONDS));
     const steepness = 1 + shape * shape * (steepest - 1);
     const middle = 1 - swing;
