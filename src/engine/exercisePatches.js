@@ -1,5 +1,6 @@
 // Patches for the warm-up, drawn from the parameter table, so that a new parameter or option is
 // exercised as soon as it has a row.
+import { createEffectSlot } from '../preset/effectCatalog.js';
 import { EFFECT_ALGORITHMS } from '../preset/enumerations.js';
 import { mapChildren } from '../preset/fields.js';
 import { createInitPreset } from '../preset/initialPreset.js';
@@ -33,6 +34,25 @@ export function brightFmPatch(algorithm) {
     Object.assign(operator, { ratio: 2, level: 0.6 });
     operator.env.attack = 20;
   }
+  return patch;
+}
+
+/** A two-layer sound of the commonest parts. Only the first layer has vibrato. */
+export function everydayPatch(effects = []) {
+  const patch = createInitPreset();
+  effects.forEach((name, index) => (patch.effects[index] = createEffectSlot(name)));
+  const [analog, fm] = patch.layers;
+  analog.filters[0].type = 'ladder';
+  analog.voiceLfo.depth = 0.5;
+  Object.assign(fm, { enabled: true, engine: 'fm' });
+  Object.assign(fm.fm, { algorithm: 3, operatorCount: 4, feedback: 0.1 });
+  // Its sidebands close in, so that a high note comes down from a higher rate.
+  Object.assign(fm.fm.operators[1], { ratio: 5, level: 0.6 });
+  Object.assign(fm.fm.operators[1].env, { decay: 40, sustain: 0.1 });
+  for (const layer of patch.layers) layer.ampEnv = { ...layer.ampEnv, decay: 9000, sustain: 0.5 };
+  const cable = { amount: 0.01, enabled: true };
+  Object.assign(patch.matrix[0], cable, { source: 'voiceLfo', destination: 'layers.0.pitch' });
+  Object.assign(patch.matrix[1], cable, { source: 'modWheel', destination: 'layers.1.volume' });
   return patch;
 }
 

@@ -1,5 +1,10 @@
 import { assembleEngine } from './engine.js';
-import { brightFmPatch, ExercisePatches, ROUNDS_FOR_EFFECTS } from './exercisePatches.js';
+import {
+  brightFmPatch,
+  everydayPatch,
+  ExercisePatches,
+  ROUNDS_FOR_EFFECTS,
+} from './exercisePatches.js';
 import { decodeMidi } from './midi/decodeMidi.js';
 import { buildTables } from './voice/methods/tableBank.js';
 
@@ -18,8 +23,9 @@ const NEW_ENGINE_ROUNDS = [0, 3, 10];
 // Between them: pairs, a tree, and feedback on a modulator and on a carrier.
 const FM_ALGORITHMS = [3, 5, 7];
 
-const CHORD_ROUNDS = 4;
-const CHORD_SHARE = 0.25;
+const CHORD_BLOCKS = 6;
+const CHORD_ROUNDS = 10;
+const EVERYDAY_EFFECTS = ['chorus', 'tapeDelay', 'hall'];
 const CHORD = Array.from({ length: 16 }, (_, index) => 36 + 3 * index);
 
 // An odd length puts events between two control points, and whole periods run too.
@@ -52,12 +58,16 @@ class Exercise {
     yield* this.play(1);
   }
 
-  /** What only a long, loud sound reaches, such as the limiter's release. It is cheap while plain. */
+  /** What only a long, loud sound reaches, such as the limiter's release and long ramps. */
   *playLong() {
-    yield this.engine.setParam('layers.0.volume', 12);
-    for (const note of CHORD.slice(0, 2)) yield this.engine.noteOn(null, note, 127, 1);
+    const { engine } = this;
+    yield engine.loadPreset(everydayPatch());
+    yield engine.setParam('layers.0.volume', 12);
+    for (const note of [LOW_NOTE, HIGH_NOTE]) yield engine.noteOn(null, note, 127, 1);
     yield* this.play(LONG_BLOCKS);
-    yield this.engine.stopAll();
+    yield engine.setModWheel(0.5);
+    yield* this.play(2);
+    yield engine.stopAll();
   }
 
   /** Chance seldom draws a stack bright enough to be oversampled. These cross rates as they rise. */
@@ -94,12 +104,11 @@ class Exercise {
     yield* this.play(3);
   }
 
-  /** Makes the common paths hot: full chords, held through loads. */
+  /** Makes the common paths hot: full chords, held through loads. A new path would undo that. */
   *playChord() {
-    yield* this.load(CHORD_SHARE);
-    this.engine.setParams({ playMode: 'off', 'layers.0.volume': 12 });
+    yield this.engine.loadPreset(everydayPatch(EVERYDAY_EFFECTS));
     for (const note of CHORD) yield this.engine.noteOn(null, note, 127, 1);
-    yield* this.play(8);
+    yield* this.play(CHORD_BLOCKS);
   }
 }
 
@@ -118,5 +127,7 @@ export function* warmUp(sampleRate) {
     if (round === 1) yield* exercise.playFm();
   }
   yield* exercise.replaceEngine();
+  // Again, as V8 has by now forgotten what it noted on these paths about the first engine's objects.
+  yield* exercise.playLong();
   for (let round = 0; round < CHORD_ROUNDS; round++) yield* exercise.playChord();
 }

@@ -29,7 +29,7 @@ const FALLING_MARGIN = 0.97;
 const FADE_FRAMES = 128;
 // The choice is made again when any setting has risen by this much, and otherwise this often.
 const NOTICED_RISE = 1.01;
-const FRAMES_PER_CHOICE = 4096;
+const FRAMES_PER_CHOICE = 2048;
 
 /** A stack runs at the sample rate, or one or two octaves above it. */
 export const RATE_COUNT = 3;
