@@ -86,10 +86,9 @@ export class Layer {
     const { voices } = this;
     let load = 0;
     let anyFinished = false;
-    // Each update is one long chain of steps. Side by side, the processor overlaps them.
-    for (let index = 0; index < this.activeCount; index++) voices[index].updateIfDue(0);
     for (let index = 0; index < this.activeCount; index++) {
       const voice = voices[index];
+      voice.updateIfDue(0);
       if (!voice.isFinished) voice.render(frames);
       if (voice.isFinished) anyFinished = true;
       else load += voice.ampEnvelope.level * voice.fade;
