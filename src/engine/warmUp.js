@@ -23,8 +23,8 @@ const NEW_ENGINE_ROUNDS = [0, 3, 10];
 // Between them: pairs, a tree, and feedback on a modulator and on a carrier.
 const FM_ALGORITHMS = [3, 5, 7];
 
-const CHORD_BLOCKS = 6;
-const CHORD_ROUNDS = 10;
+const CHORD_BLOCKS = 2;
+const CHORD_ROUNDS = 14;
 const EVERYDAY_EFFECTS = ['chorus', 'tapeDelay', 'hall'];
 const CHORD = Array.from({ length: 16 }, (_, index) => 36 + 3 * index);
 
@@ -123,11 +123,10 @@ export function* warmUp(sampleRate) {
   for (let round = 0; round < ROUNDS_FOR_EFFECTS; round++) {
     if (NEW_ENGINE_ROUNDS.includes(round)) yield* exercise.replaceEngine();
     yield* exercise.playWidely(round);
-    if (round === 0) yield* exercise.playLong();
     if (round === 1) yield* exercise.playFm();
   }
   yield* exercise.replaceEngine();
-  // Again, as V8 has by now forgotten what it noted on these paths about the first engine's objects.
+  // Last, or V8 would forget what it noted on these rare paths when it loosens the objects’ types.
   yield* exercise.playLong();
   for (let round = 0; round < CHORD_ROUNDS; round++) yield* exercise.playChord();
 }
