@@ -17,3 +17,25 @@ test('the panel leaves its host’s history and service workers alone', async ({
   );
   expect(await page.evaluate(() => history.length)).toBe(entries);
 });
+
+test('a view has its graphs in the first frame that shows it', async ({ host, touch }) => {
+  for (const [tile, screen, graph] of [
+    ['tile-filters', 'screen-Filters', 'filter-graph'],
+    ['tile-effects', 'screen-Effects', 'effects.0.mix'],
+  ]) {
+    const body = host.panel.locator('body');
+    await body.evaluate(
+      (_, testIds) => {
+        const find = (testId) => document.querySelector(`[data-testid="${testId}"]`);
+        window.firstFrame = new Promise(function look(resolve) {
+          if (find(testIds[0])) resolve(Boolean(find(testIds[1])?.querySelector('svg')));
+          else requestAnimationFrame(() => look(resolve));
+        });
+      },
+      [screen, graph]
+    );
+    await touch.tap(host.panel.getByTestId(tile));
+    expect(await body.evaluate(() => window.firstFrame), screen).toBe(true);
+    await touch.tap(host.panel.getByTestId('back'));
+  }
+});

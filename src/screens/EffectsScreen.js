@@ -5,10 +5,10 @@ import EffectChain from '../components/effects/EffectChain.js';
 import SectionFrame from '../components/sections/SectionFrame.js';
 
 export default function EffectsScreen() {
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout, ref] = useMeasuredSize();
   return (
     <SectionFrame>
-      <View onLayout={onLayout} style={styles.fill}>
+      <View ref={ref} onLayout={onLayout} style={styles.fill}>
         {size && <EffectChain width={size.width} />}
       </View>
     </SectionFrame>

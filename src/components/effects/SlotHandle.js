@@ -22,7 +22,7 @@ const LARGE_HEIGHT = 140;
 export default function SlotHandle({ index, count, isCompact, gesture, onMove }) {
   const { t } = useTranslation();
   const { algorithm, name, title, color } = useEffectSlot(index);
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout, ref] = useMeasuredSize();
   const height = usePanelScale() > 1 ? LARGE_HEIGHT : TOUCH_POINTS;
   const access = adjustAccess({
     label: t('effects.position', { name }),
@@ -45,7 +45,7 @@ export default function SlotHandle({ index, count, isCompact, gesture, onMove })
             {index + 1}
           </Legend>
           {isCompact ? null : (
-            <View onLayout={onLayout} style={styles.emblem}>
+            <View ref={ref} onLayout={onLayout} style={styles.emblem}>
               {size && (
                 <View style={StyleSheet.absoluteFill}>
                   <EffectEmblem {...{ algorithm, color }} {...size} />

@@ -15,7 +15,7 @@ import PatternSettings from './settings/PatternSettings.js';
 export default function PatternEditor() {
   const lane = useSequencerStore((state) => state.lane);
   const areSettingsShown = useSequencerStore((state) => state.areSettingsShown);
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout, ref] = useMeasuredSize();
   const stage = useWindowDimensions();
   const { padHeight, hintHeight, isWide, isTall, showsPads, stepBar } = editorLayout(
     size ?? { width: stage.width, height: FULL_STAGE_POINTS },
@@ -24,6 +24,7 @@ export default function PatternEditor() {
   );
   return (
     <View
+      ref={ref}
       onLayout={onLayout}
       style={[styles.fill, stepBar === 'beside' && styles.row]}
       testID="pattern-editor"

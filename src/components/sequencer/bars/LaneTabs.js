@@ -12,7 +12,7 @@ const FULL_NAMES_POINTS = 490;
 export default function LaneTabs({ rowCount }) {
   const { t } = useTranslation();
   const lane = useSequencerStore((state) => state.lane);
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout, ref] = useMeasuredSize();
   const scale = usePanelScale();
   const names = size?.width >= FULL_NAMES_POINTS * scale ? 'lanes' : 'lanesShort';
   const options = LANE_NAMES.map((value) => ({
@@ -22,7 +22,7 @@ export default function LaneTabs({ rowCount }) {
     testID: `lane-tab-${value}`,
   }));
   return (
-    <View onLayout={onLayout} style={styles.tabs} testID="lane-tab">
+    <View ref={ref} onLayout={onLayout} style={styles.tabs} testID="lane-tab">
       {chunk(options, options.length / rowCount).map((row) => (
         <SegmentedChoice
           key={row[0].value}

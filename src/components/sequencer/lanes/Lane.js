@@ -31,7 +31,7 @@ export default function Lane({ lane }) {
     () => LANES[lane].rowsIn({ scale, root }, noteWindow),
     [lane, scale, root, noteWindow]
   );
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout, ref] = useMeasuredSize();
   const { width, height } = size ?? UNMEASURED;
   const bubble = useRef(null);
   const gesture = useLanePainting({ lane, page, rows, width, height, bubble });
@@ -45,6 +45,7 @@ export default function Lane({ lane }) {
           <View
             role="group"
             aria-label={t(`sequencer.lanes.${lane}`)}
+            ref={ref}
             onLayout={onLayout}
             style={styles.columns}
             testID={`lane-${lane}`}

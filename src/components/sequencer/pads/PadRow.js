@@ -15,7 +15,7 @@ import usePadTouch from './usePadTouch.js';
 export default function PadRow({ style }) {
   const { t } = useTranslation();
   const page = usePage();
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout, ref] = useMeasuredSize();
   const width = size?.width ?? 1;
   const bubble = useRef(null);
   const gesture = usePadTouch({ page, width, bubble });
@@ -25,6 +25,7 @@ export default function PadRow({ style }) {
         <View
           role="radiogroup"
           aria-label={t('sequencer.steps')}
+          ref={ref}
           onLayout={onLayout}
           style={styles.row}
           testID="pads"
