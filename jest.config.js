@@ -3,7 +3,8 @@ import iosPreset from 'jest-expo/jest-preset.js';
 const SCRIPTS = '\\.[jt]sx?$';
 
 // The platform presets expect a Babel config file. The plain one finds Expo's own preset.
-const [transformer, babelOptions] = iosPreset.transform[SCRIPTS];
+const [, babelOptions] = iosPreset.transform[SCRIPTS];
+const transformer = '<rootDir>/scripts/tools/sharedBabelJest.cjs';
 
 const project = (platform) => ({
   displayName: platform,

@@ -7,11 +7,6 @@ import { runTool } from './tools/run.js';
 
 const DIST = inProject(process.env.DIST ?? 'dist');
 
-async function testSources() {
-  await stage('Node tests', () => runNodeTests(listNodeTests()));
-  await stage('Jest as iOS and Android', () => runTool('jest/bin/jest.js', [], QUIET));
-}
-
 async function lintAndBuild() {
   await lint();
   const isBuilt = await stage('Web and plug-in build', () => buildSite(DIST));
@@ -21,8 +16,12 @@ async function lintAndBuild() {
 
 // Jest needs these before Metro has made them.
 await generateAudioScripts();
-// On two cores, these take about as long as each other.
-const [isBuilt] = await Promise.all([lintAndBuild(), testSources()]);
+// Side by side, so that no core waits for another.
+const [isBuilt] = await Promise.all([
+  lintAndBuild(),
+  stage('Node tests', () => runNodeTests(listNodeTests())),
+  stage('Jest as iOS and Android', () => runTool('jest/bin/jest.js', [], QUIET)),
+]);
 
 // These play audio in real time, so they get the machine to themselves.
 if (isBuilt) await stage('Browser tests', () => runTool('@playwright/test/cli.js', ['test']));
