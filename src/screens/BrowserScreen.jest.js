@@ -50,8 +50,8 @@ test('a screen reader can delete a preset, after confirming', async () => {
 
 test('a dirty patch is kept on backgrounding, and saved on the way to another', async () => {
   setPatchValue('splitNote', 31);
-  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
-  await act(async () => onAppStateChange('background'));
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener('background')));
   expect(JSON.parse(await AsyncStorage.getItem('draft')).patch.splitNote).toBe(31);
 
   await press('Dark Pad, Pad');
