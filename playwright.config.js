@@ -6,7 +6,8 @@ export default defineConfig({
   testMatch: '*.spec.js',
   outputDir: process.env.DIST ? `${process.env.DIST}-test-results` : 'test-results',
   fullyParallel: true,
-  workers: 2,
+  // A test spends about a third of its time waiting for sound, so three keep two cores busy.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
