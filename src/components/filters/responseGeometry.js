@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
+import memoize from 'lodash/memoize.js';
 import range from 'lodash/range.js';
 
 import { filterResponse } from '../../engine/voice/filters/index.js';
@@ -25,14 +26,18 @@ export function decibelsToY(decibels, { height }) {
   return (height * (TOP_DECIBELS - decibels)) / (TOP_DECIBELS - BOTTOM_DECIBELS);
 }
 
+const magnitudeOf = ({ real, imaginary }) => Math.sqrt(real * real + imaginary * imaginary);
+
 /** The gain of the enabled filters together. In parallel their phases matter, and can cancel. */
 function combinedGain(curves, routing, hz) {
-  const responses = curves.map((curve) => curve(hz));
-  if (routing === 'serial' || responses.length < 2) {
-    return responses.reduce((gain, { real, imaginary }) => gain * Math.hypot(real, imaginary), 1);
+  if (routing === 'serial' || curves.length < 2) {
+    return curves.reduce((gain, curve) => gain * magnitudeOf(curve(hz)), 1);
   }
-  const [first, second] = responses;
-  return Math.hypot(first.real + second.real, first.imaginary + second.imaginary) / 2;
+  const [first, second] = curves.map((curve) => curve(hz));
+  return (
+    magnitudeOf({ real: first.real + second.real, imaginary: first.imaginary + second.imaginary }) /
+    2
+  );
 }
 
 /**
@@ -53,27 +58,39 @@ function findTip(start, sign, ratio, probe) {
   }, start);
 }
 
+const gridOf = memoize((count) =>
+  range(count + 1).map((index) => fromNormalized(CUTOFF, index / count))
+);
+
 /** `{ hz, gain }` on an even grid, and at each cutoff, peak and dip, which the grid would miss. */
 function sampleResponse(filters, routing, width) {
   const curves = filters.filter(({ enabled }) => enabled).map(filterResponse);
-  const probe = (hz) => ({ hz, gain: combinedGain(curves, routing, hz) });
+  const probe = (hz, isOnGrid = false) => ({
+    hz,
+    gain: combinedGain(curves, routing, hz),
+    isOnGrid,
+  });
   const combs = filters.filter(({ enabled, type }) => enabled && type === 'comb');
   // Only a comb needs close points, and each one costs frame time during a drag.
   const count = Math.min(240, Math.ceil(width / (combs.length > 0 ? 2 : 5)));
-  const gridHz = range(count + 1).map((index) => fromNormalized(CUTOFF, index / count));
-  const samples = gridHz.flatMap((hz, index) => {
-    const teethHz = combs.flatMap((comb) => teethBetween(comb, gridHz[index - 1] ?? hz, hz));
-    const isCrowded = teethHz.length > 1 && index < count;
-    return [...teethHz.map(probe), ...(isCrowded ? [] : [{ ...probe(hz), isOnGrid: true }])];
+  const gridHz = gridOf(count);
+  // Plain loops, since this runs in every frame of a drag.
+  const samples = [];
+  gridHz.forEach((hz, index) => {
+    const start = samples.length;
+    for (const comb of combs)
+      samples.push(...teethBetween(comb, gridHz[index - 1] ?? hz, hz).map((tooth) => probe(tooth)));
+    const isCrowded = samples.length - start > 1 && index < count;
+    if (!isCrowded) samples.push(probe(hz, true));
   });
-  const tips = samples.flatMap((sample, index) => {
-    const [rise, fall] = [-1, 1].map((side) => sample.gain - samples[index + side]?.gain);
-    const isTip = sample.isOnGrid && rise * fall > 0;
-    return isTip ? findTip(sample, Math.sign(rise), gridHz[1] / gridHz[0], probe) : [];
-  });
-  return [...samples, ...tips, ...filters.map(({ cutoff }) => probe(cutoff))].sort(
-    (lower, higher) => lower.hz - higher.hz
-  );
+  const extras = filters.map(({ cutoff }) => probe(cutoff));
+  for (let index = 1; index < samples.length - 1; index++) {
+    const sample = samples[index];
+    const rise = sample.gain - samples[index - 1].gain;
+    const isTip = sample.isOnGrid && rise * (sample.gain - samples[index + 1].gain) > 0;
+    if (isTip) extras.push(findTip(sample, Math.sign(rise), gridHz[1] / gridHz[0], probe));
+  }
+  return samples.concat(extras).sort((lower, higher) => lower.hz - higher.hz);
 }
 
 /** The response as the points of a line. */
