@@ -6,8 +6,7 @@ export default defineConfig({
   testMatch: '*.spec.js',
   outputDir: process.env.DIST ? `${process.env.DIST}-test-results` : 'test-results',
   fullyParallel: true,
-  // A test spends about a third of its time waiting for sound, so three keep two cores busy.
-  workers: 3,
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
