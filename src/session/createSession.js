@@ -17,8 +17,8 @@ const isWriting = (recording) => recording === 'step' || recording === 'realtime
  * The one owner of the patch, its history and the performance. `send(call, ...args)` takes a call
  * to the engine, and the engine's events come back through `applyEvent`.
  */
-export function createSession(send, firstPatch = createInitPreset()) {
-  const history = createPatchHistory(firstPatch);
+export function createSession(send) {
+  const history = createPatchHistory(createInitPreset());
   const patchStore = history.store;
   const performanceStore = createStore(() => INITIAL_PERFORMANCE);
 

@@ -10,7 +10,7 @@ import ValueEntry from './ValueEntry.js';
 
 /**
  * A value with its unit; a tap lets it be typed. `caption` is a line above it, and `children`
- * replace its whole face. `format(value)` and `parse(text)` replace the field's own unit.
+ * replace its whole face. `format(value)` replaces the field's own unit.
  * One that has no knob beside it sets `isAdjustable`, for arrow keys and screen readers.
  * `Accessory` is a further control for the dialog, whose `onChange` sets the value at once.
  */
@@ -21,7 +21,6 @@ export default function Readout({
   value,
   onChange,
   format = (shown) => formatValue(field, shown),
-  parse,
   accent = palette.violet,
   color,
   size,
@@ -67,7 +66,7 @@ export default function Readout({
       </TouchSurface>
       {isTyping ? (
         <ValueEntry
-          {...{ label, field, value, format, parse, accent, Accessory, onChange }}
+          {...{ label, field, value, format, accent, Accessory, onChange }}
           onClose={() => setTyping(false)}
         />
       ) : null}

@@ -41,7 +41,6 @@ export default function Rotary({
   value,
   onChange,
   format = (shown) => formatValue(field, shown),
-  parse,
   accent = palette.violet,
   size = 44,
   disabled = false,
@@ -104,7 +103,7 @@ export default function Rotary({
         </View>
       </SteadyDetector>
       {isTyping ? (
-        <ValueEntry {...control} {...{ parse, accent }} onClose={() => setTyping(false)} />
+        <ValueEntry {...control} accent={accent} onClose={() => setTyping(false)} />
       ) : null}
     </>
   );

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { gaps, palette, radii, textStyles } from '../../constants/theme.js';
-import { clamp } from '../../preset/taper.js';
 import { refusalHaptic } from '../../services/haptics.js';
 import { readValue } from '../../utils/valueText.js';
 import Dialog from '../chassis/Dialog.js';
@@ -13,20 +12,12 @@ import PanelButton from './PanelButton.js';
 
 const MAX_TYPED_LENGTH = 24;
 
-function readWith(parse, field, text, shownValue) {
-  if (!parse) return readValue(field, text, shownValue);
-  const value = parse(text);
-  if (Number.isFinite(value)) return { value: clamp(value, field.min, field.max) };
-  return { fault: text.trim() === '' ? 'empty' : 'notValue' };
-}
-
 /** The dialog in which a value is typed. It is two rows high, to clear a phone's keyboard. */
 export default function ValueEntry({
   label,
   field,
   value,
   format,
-  parse,
   accent,
   Accessory,
   onChange,
@@ -40,7 +31,7 @@ export default function ValueEntry({
   useEffect(() => restoreFocus, [restoreFocus]);
 
   // The readout is rounded, so reading it back could move a value that nobody edited.
-  const reading = text === shown ? null : readWith(parse, field, text, value ?? 0);
+  const reading = text === shown ? null : readValue(field, text, value ?? 0);
 
   const submit = () => {
     if (!reading) return onClose();

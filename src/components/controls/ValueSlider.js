@@ -23,7 +23,6 @@ export default function ValueSlider({
   value,
   onChange,
   format = (shown) => formatValue(field, shown),
-  parse,
   accent = palette.violet,
   disabled = false,
   style,
@@ -62,7 +61,6 @@ export default function ValueSlider({
       </SteadyDetector>
       <Readout
         {...control}
-        parse={parse}
         accent={accent}
         style={{ height: size, width: size + 12 }}
         testID={testID && `${testID}-value`}

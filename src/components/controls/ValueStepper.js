@@ -18,7 +18,6 @@ export default function ValueStepper({
   onChange,
   onStep,
   format,
-  parse,
   accent = palette.violet,
   disabled = false,
   style,
@@ -50,7 +49,7 @@ export default function ValueStepper({
       <Well />
       <StepperSide {...side} direction={-1} disabled={disabled || value === field.min} />
       <Readout
-        {...{ field, value, onChange, format, parse, accent, disabled }}
+        {...{ field, value, onChange, format, accent, disabled }}
         label={accessibilityLabel}
         isAdjustable
         onStep={onStep && ((steps) => onStep(Math.sign(steps)))}
